@@ -1,0 +1,7 @@
+import type { AppContext } from "../../src/context.ts";
+import type { SeedAccounts } from "./accounts.ts";
+
+export async function seedApplications(
+  _context: AppContext,
+  _accounts: SeedAccounts,
+): Promise<void> {}

@@ -1,0 +1,4 @@
+import type { AppContext } from "../../src/context.ts";
+import type { SeedAccounts } from "./accounts.ts";
+
+export async function seedPhotos(_context: AppContext, _accounts: SeedAccounts): Promise<void> {}

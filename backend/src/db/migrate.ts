@@ -1,0 +1,9 @@
+import { fileURLToPath } from "node:url";
+import { migrate } from "drizzle-orm/mysql2/migrator";
+import type { Database } from "./connection.ts";
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+}

@@ -1,0 +1,80 @@
+import { describe, expect, it } from "vitest";
+import { parseProxyTrust } from "../src/http/tls.ts";
+import { createActor, createAnonymousClient, setUpTestServer } from "./support/testServer.ts";
+
+describe("HTTP layer", () => {
+  const server = setUpTestServer();
+
+  it("answers /health with 200", async () => {
+    const response = await createAnonymousClient(server).get("/health");
+    expect(response.status).toBe(200);
+  });
+
+  it("publishes the sign-in channels and emergency numbers", async () => {
+    const response = await createAnonymousClient(server).get("/config");
+    expect(response.body).toMatchObject({
+      signInChannels: ["phone", "email"],
+      emergencyNumbers: { police: "117" },
+    });
+  });
+
+  it.each([
+    ["malformed JSON", '{"identifier":', 400, "malformed_body"],
+    ["a JSON array", "[]", 422, "validation_failed"],
+    ["an empty body", "", 422, "validation_failed"],
+    [
+      "oversized JSON",
+      JSON.stringify({ identifier: "a".repeat(200_000) }),
+      413,
+      "payload_too_large",
+    ],
+  ])("rejects %s", async (_description, body, expectedStatus, expectedCode) => {
+    const response = await createAnonymousClient(server)
+      .post("/auth/request-code")
+      .type("json")
+      .send(body);
+    expect([response.status, response.body.code]).toEqual([expectedStatus, expectedCode]);
+  });
+
+  it("answers an unknown path with not_found", async () => {
+    const response = await createAnonymousClient(server).get("/missing");
+    expect([response.status, response.body.code]).toEqual([404, "not_found"]);
+  });
+
+  it("answers 304 to the ETag of an unchanged resource", async () => {
+    const { client } = await createActor(server);
+    const { headers } = await client.get("/me");
+    const response = await client.get("/me").set("If-None-Match", headers.etag);
+    expect(response.status).toBe(304);
+  });
+
+  it("logs the route pattern and request id without the query string", async () => {
+    const response = await createAnonymousClient(server).get("/config?query=private-text");
+    await expect.poll(() => server.logLines.join()).toContain(response.headers["x-request-id"]);
+    expect(JSON.parse(server.logLines.at(-1))).toMatchObject({ route: "/config", status: 200 });
+    expect(server.logLines.join()).not.toContain("private-text");
+  });
+});
+
+describe("with TLS required", () => {
+  const server = setUpTestServer({
+    settings: { requiresTls: true, isTrustedProxy: parseProxyTrust("loopback") },
+  });
+
+  it("rejects a plain HTTP request", async () => {
+    const response = await createAnonymousClient(server).get("/config");
+    expect([response.status, response.body.code]).toEqual([403, "tls_required"]);
+  });
+
+  it("accepts a request that a trusted proxy received over TLS", async () => {
+    const response = await createAnonymousClient(server)
+      .get("/config")
+      .set("X-Forwarded-Proto", "https");
+    expect(response.status).toBe(200);
+  });
+
+  it("answers /health over plain HTTP", async () => {
+    const response = await createAnonymousClient(server).get("/health");
+    expect(response.status).toBe(200);
+  });
+});
