@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Circle, Path, Svg } from "react-native-svg";
+import { colors, radii } from "../tokens";
+import { Gradient } from "./Gradient";
+import { Icon, type IconName } from "./Icon";
+import { ILLUSTRATION_SHAPES } from "./illustrationShapes";
+
+export interface IllustrationProps {
+  shape: keyof typeof ILLUSTRATION_SHAPES;
+  icon: IconName;
+}
+
+/** A drawing made of a base shape and a gold badge. Each empty or error state uses its own pair. */
+export function Illustration({ shape, icon }: IllustrationProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Svg width={220} height={190} viewBox="0 0 220 190">
+        <Circle cx={110} cy={95} r={90} fill={colors.info} opacity={0.06} />
+        <Circle cx={110} cy={95} r={66} fill={colors.info} opacity={0.07} />
+        {ILLUSTRATION_SHAPES[shape]}
+        <Path d="M194 32l5 9-5 9-5-9zM20 122l4 7-4 7-4-7z" fill={colors.accent} />
+        <Circle cx={36} cy={30} r={3} fill={colors.teal} />
+      </Svg>
+      <Gradient name="accent" style={styles.badge}>
+        <Icon name={icon} size={26} tone="onAccent" />
+      </Gradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: "center" },
+  badge: {
+    position: "absolute",
+    left: 148,
+    top: 112,
+    width: 48,
+    height: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+  },
+});

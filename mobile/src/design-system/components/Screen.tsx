@@ -1,0 +1,129 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { use, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, spacing } from "../tokens";
+import { useRefreshControl } from "../useRefreshControl";
+import { Gradient } from "./Gradient";
+
+interface ScreenProps {
+  /** Fixed above the content, with the screen's padding. */
+  header?: ReactNode;
+  /** Fixed below the content and kept above the keyboard; holds the main action. */
+  footer?: ReactNode;
+  /** Drawn edge to edge behind the header and content. */
+  backdrop?: ReactNode;
+  children: ReactNode;
+}
+
+/** Returns 0 inside a tab, where the tab bar covers the bottom inset. */
+function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  return use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+}
+
+function ScreenFrame({ header, backdrop, children }: Omit<ScreenProps, "footer">): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Gradient name="background" style={styles.frame}>
+      {backdrop}
+      <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>{header}</View>
+      {children}
+    </Gradient>
+  );
+}
+
+function Footer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>
+      {children}
+    </View>
+  );
+}
+
+/** For content that manages its own scrolling and padding: a `List`, a map or a thread. */
+export function Screen({ footer, children, ...frameProps }: ScreenProps): ReactElement {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.frame}
+    >
+      <ScreenFrame {...frameProps}>
+        <View style={[styles.fill, !footer && { paddingBottom: bottomInset }]}>{children}</View>
+        {footer ? <Footer>{footer}</Footer> : null}
+      </ScreenFrame>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollScreenProps extends ScreenProps {
+  onRefresh?: () => Promise<unknown>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** For forms and details: pads and spaces its children, and keeps the focused input above the keyboard and footer. */
+export function ScrollScreen({
+  footer,
+  children,
+  onRefresh,
+  scrollRef,
+  ...frameProps
+}: ScrollScreenProps): ReactElement {
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <ScreenFrame {...frameProps}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        style={styles.fill}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <Footer>{footer}</Footer>
+        </KeyboardStickyView>
+      ) : null}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: "hidden", backgroundColor: colors.background },
+  fill: { flex: 1 },
+  header: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.footer,
+  },
+});

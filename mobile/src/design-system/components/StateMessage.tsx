@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { spacing } from "../tokens";
+import { Button } from "./Button";
+import { Illustration, type IllustrationProps } from "./Illustration";
+import { Column } from "./Layout";
+import type { Action } from "./Notice";
+import { Text } from "./Text";
+
+interface StateMessageProps extends IllustrationProps {
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+/** An empty or error state: a drawing, a title, one sentence and one action. */
+export function StateMessage({
+  shape,
+  icon,
+  title,
+  message,
+  action,
+}: StateMessageProps): ReactElement {
+  return (
+    <Column gap="lg" align="center" style={styles.container}>
+      <Illustration shape={shape} icon={icon} />
+      <Column gap="sm">
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text tone="secondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button isCompact label={action.label} onPress={action.onPress} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+});

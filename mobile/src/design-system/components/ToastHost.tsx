@@ -1,0 +1,86 @@
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hideToast, useToastStore } from "../toastStore";
+import { colors, getTint, radii, sizes, spacing } from "../tokens";
+import { useAnnouncement } from "../useAnnouncement";
+import { FadeInView } from "./FadeInView";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const DURATION_MS = 4000;
+const EXTENDED_DURATION_MS = 8000;
+/** Clears the tab bar and a one-button footer. */
+const BOTTOM_OFFSET = 96;
+
+const APPEARANCES = {
+  success: { icon: "checkmark-circle", tone: "success" },
+  error: { icon: "alert-circle", tone: "danger" },
+  info: { icon: "information-circle", tone: "info" },
+} as const;
+
+export function ToastHost(): ReactElement | null {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      hideToast,
+      toast.action || toast.kind === "error" ? EXTENDED_DURATION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action, kind = "success" } = toast;
+  const { icon, tone } = APPEARANCES[kind];
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView
+      style={[
+        styles.host,
+        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? "auto" : "none" },
+      ]}
+    >
+      <FadeInView key={message}>
+        <Row role="alert" gap="md" style={[styles.toast, { borderColor: getTint(tone, 0.45) }]}>
+          <Icon name={icon} tone={tone} size={22} />
+          <Text variant="label" fill style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Touchable label={action.label} onPress={runAction} style={styles.action}>
+              <Text variant="labelBold" tone="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Row>
+      </FadeInView>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: "absolute", left: spacing.lg, right: spacing.lg },
+  toast: {
+    minHeight: sizes.input,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    backgroundColor: colors.raised,
+    boxShadow: `0 8px 24px ${colors.overlay}`,
+  },
+  message: { paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+});

@@ -1,0 +1,57 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import type { ReactElement, ReactNode } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
+  /** Read by screen readers in place of the children. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: role, label, pressed state and haptic feedback. */
+export function Touchable({
+  label,
+  role = "button",
+  onPress,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactElement {
+  const prefersReducedMotion = useReducedMotion();
+
+  function handlePress(): void {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    onPress();
+  }
+
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressed && !prefersReducedMotion && styles.scaled,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.85 },
+  scaled: { transform: [{ scale: 0.97 }] },
+  disabled: { opacity: 0.45 },
+});
