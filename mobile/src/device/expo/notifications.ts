@@ -1,0 +1,5 @@
+import type { NotificationAdapter } from "../notifications";
+
+export const expoNotificationAdapter: NotificationAdapter = {
+  cancelAllReminders: async () => undefined,
+};

@@ -1,0 +1,3 @@
+import type { PhotoAdapter } from "../photos";
+
+export const expoPhotoAdapter: PhotoAdapter = { deleteAccountPhotos: async () => undefined };

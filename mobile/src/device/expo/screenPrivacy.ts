@@ -1,0 +1,3 @@
+import type { ScreenPrivacyAdapter } from "../screenPrivacy";
+
+export const expoScreenPrivacyAdapter: ScreenPrivacyAdapter = {};

@@ -1,0 +1,3 @@
+import type { SharingAdapter } from "../sharing";
+
+export const expoSharingAdapter: SharingAdapter = {};

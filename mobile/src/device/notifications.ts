@@ -1,0 +1,3 @@
+export interface NotificationAdapter {
+  cancelAllReminders(): Promise<void>;
+}

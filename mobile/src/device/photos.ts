@@ -1,0 +1,3 @@
+export interface PhotoAdapter {
+  deleteAccountPhotos(userId: string): Promise<void>;
+}

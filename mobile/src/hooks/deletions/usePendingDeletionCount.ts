@@ -1,0 +1,3 @@
+export function usePendingDeletionCount(): number {
+  return 0;
+}

@@ -1,0 +1,1 @@
+export function usePrefetchOpportunityDetails(_opportunityIds: string[]): void {}

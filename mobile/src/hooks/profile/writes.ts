@@ -1,0 +1,3 @@
+import type { WriteDefinition } from "../../offline/writeDefinition";
+
+export const profileWrites: WriteDefinition<unknown>[] = [];

@@ -1,0 +1,3 @@
+import type { WriteDefinition } from "../../offline/writeDefinition";
+
+export const requestWrites: WriteDefinition<unknown>[] = [];

@@ -1,0 +1,4 @@
+import { getCurrentUser } from "../../api/user";
+import { createCachedQuery } from "../../offline/cachedQuery";
+
+export const currentUserQuery = createCachedQuery(["currentUser"], getCurrentUser);

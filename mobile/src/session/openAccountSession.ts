@@ -1,0 +1,73 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { z } from "zod";
+import type { TokenProvider } from "../api/client";
+import { showToast } from "../design-system";
+import type { DeviceAdapters } from "../device/deviceAdapters";
+import { getWriteDefinition } from "../hooks/writeDefinitions";
+import { i18n } from "../i18n";
+import { openEncryptedStorage } from "../offline/accountStorage";
+import { createMemoryStorage } from "../offline/memoryStorage";
+import { MutationQueue } from "../offline/mutationQueue";
+import { createQueryClient } from "../offline/queryClient";
+import { QueryPersister } from "../offline/queryPersister";
+import { queuedWriteSchema } from "../offline/queuedWrite";
+import type { WriteContext } from "../offline/writeDefinition";
+import type { AccountSession } from "../store/authStore";
+import type { Credentials } from "../store/credentials";
+import { loadDraftStore } from "../store/draftStore";
+
+const QUEUE_ENTRY_NAME = "queue";
+
+async function loadMutationQueue(context: Omit<WriteContext, "signal">): Promise<MutationQueue> {
+  const storedWrites = await context.storage.readEntry(QUEUE_ENTRY_NAME);
+  return new MutationQueue({
+    initialWrites: z.array(queuedWriteSchema).default([]).parse(storedWrites),
+    saveWrites: (writes) => context.storage.writeEntry(QUEUE_ENTRY_NAME, writes),
+    sendWrite: (write, signal) =>
+      getWriteDefinition(write.type).sendWrite(write, { ...context, signal }),
+    isOnline: () => onlineManager.isOnline(),
+    onRefusal: (errorCode) => showToast({ kind: "error", message: i18n.t(`errors.${errorCode}`) }),
+  });
+}
+
+/** Loads the account's cache, queue and drafts. Makes no network request. */
+export async function openAccountSession(
+  { user, role }: Credentials,
+  tokenProvider: TokenProvider,
+  adapters: DeviceAdapters,
+): Promise<AccountSession> {
+  const storage =
+    role === "beneficiary"
+      ? await openEncryptedStorage(user.id, adapters.secureStorage)
+      : createMemoryStorage();
+  const queryClient = createQueryClient();
+  const persister = new QueryPersister(queryClient, storage);
+  await persister.restoreQueries();
+  const draftStore = await loadDraftStore(storage);
+  const queue = await loadMutationQueue({ userId: user.id, queryClient, storage, adapters });
+
+  const unsubscribeFunctions = [
+    persister.startPersisting(),
+    onlineManager.subscribe(() => queue.resumeSending()),
+    focusManager.subscribe(() => queue.resumeSending()),
+  ];
+
+  async function close(): Promise<void> {
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    queue.stopSending();
+    await queryClient.cancelQueries();
+    await storage.close();
+  }
+
+  return {
+    userId: user.id,
+    role,
+    initialUser: user,
+    tokenProvider,
+    storage,
+    queryClient,
+    queue,
+    draftStore,
+    close,
+  };
+}
