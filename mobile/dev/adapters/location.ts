@@ -1,0 +1,3 @@
+import type { LocationAdapter } from "../../src/device/location";
+
+export const previewLocationAdapter: LocationAdapter = {};

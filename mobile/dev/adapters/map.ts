@@ -1,0 +1,3 @@
+import type { MapAdapter } from "../../src/device/map";
+
+export const previewMapAdapter: MapAdapter = {};

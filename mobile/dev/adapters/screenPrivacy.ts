@@ -1,0 +1,3 @@
+import type { ScreenPrivacyAdapter } from "../../src/device/screenPrivacy";
+
+export const previewScreenPrivacyAdapter: ScreenPrivacyAdapter = {};

@@ -1,0 +1,3 @@
+import type { SharingAdapter } from "../../src/device/sharing";
+
+export const previewSharingAdapter: SharingAdapter = {};

@@ -1,0 +1,17 @@
+import { registerRootComponent } from "expo";
+import type { ReactElement } from "react";
+import { enableScreens } from "react-native-screens";
+import { App } from "../src/App";
+import { previewAdapters } from "./adapters";
+
+/** Under Metro the API is on its own port; an exported preview is served by the API. */
+const apiUrl = __DEV__ ? `http://${location.hostname}:3000` : location.origin;
+
+// Hides inactive tabs from the page, as on a phone.
+enableScreens();
+
+function Preview(): ReactElement {
+  return <App adapters={previewAdapters} apiUrl={apiUrl} />;
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../design-system";
+import { useIsOnline } from "../hooks/useIsOnline";
+import { useIsReadOnly } from "../hooks/user/useCurrentUser";
+import { useFormatters } from "../i18n/useFormatters";
+
+interface StatusNoticesProps {
+  /** The `dataUpdatedAt` of the screen's main query. */
+  updatedAt?: number;
+}
+
+/** The offline and read-only notices. Every signed-in screen renders it in its header. */
+export function StatusNotices({ updatedAt }: StatusNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const isReadOnly = useIsReadOnly();
+  const offlineMessage = updatedAt
+    ? t("common.offline.noticeWithTime", { time: formatDayAndTime(updatedAt) })
+    : t("common.offline.notice");
+  return (
+    <>
+      {!isOnline && <Notice icon="cloud-offline-outline" tone="accent" message={offlineMessage} />}
+      {isReadOnly && (
+        <Notice icon="lock-closed-outline" tone="danger" message={t("common.readOnlyNotice")} />
+      )}
+    </>
+  );
+}

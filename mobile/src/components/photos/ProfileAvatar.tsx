@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function ProfileAvatar(_props: { name: string; size: number }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from "react";
+
+export function QuestionnaireList(): ReactElement | null {
+  return null;
+}

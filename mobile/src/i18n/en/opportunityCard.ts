@@ -1,0 +1,20 @@
+export const opportunityCard = {
+  typeFilter: "Type of opportunity",
+  score: "Match score: {{score}} out of 100",
+  closed: "Closed",
+  noDeadline: "No deadline",
+  lastDay: "Last day",
+  daysLeft_one: "{{count}} day left",
+  daysLeft_other: "{{count}} days left",
+  until: "Until {{date}}",
+  ended: "Ended {{date}}",
+  reasons: {
+    skills_one: "{{shared}} of {{count}} skill",
+    skills_other: "{{shared}} of {{count}} skills",
+    homeRegion: "Your region",
+    preferredRegion: "Preferred region",
+    sector: "Your sector",
+    type: "What you look for",
+    education: "Your level",
+  },
+};

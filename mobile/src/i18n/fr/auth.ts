@@ -1,0 +1,61 @@
+import type { auth as english } from "../en/auth";
+
+export const auth: typeof english = {
+  welcome: {
+    titleStart: "Votre avenir commence",
+    titleEnd: "ici.",
+    message:
+      "Des emplois, des formations et un conseiller à l’écoute, dans les dix régions du Cameroun.",
+    language: "Langue",
+    start: "Commencer",
+    assurance: "Gratuit. Vos données restent au Cameroun.",
+  },
+  signIn: {
+    title: "Connexion ou inscription",
+    message: "Pas de mot de passe. Nous vous envoyons un code à six chiffres.",
+    consent:
+      "J’ai lu l’avis de confidentialité et j’accepte l’usage de mes données qui y est décrit.",
+    consentRequired: "Cochez cette case pour continuer.",
+    assurance: "Nous ne vendons jamais vos données et ne demandons jamais d’argent.",
+    readNotice: "Lire l’avis de confidentialité",
+    sendCode: "Recevoir mon code",
+  },
+  sessionEnd: {
+    expired: "Reconnectez-vous avec le même numéro ou e-mail pour reprendre où vous en étiez.",
+    erased: "Votre compte a été supprimé et ses données ont été retirées de ce téléphone.",
+  },
+  channelLabel: "Téléphone ou e-mail",
+  channel: { phone: "Téléphone", email: "E-mail" },
+  phoneNumber: "Numéro de téléphone",
+  emailAddress: "Adresse e-mail",
+  emailPlaceholder: "nom@exemple.com",
+  invalidPhone: "Vérifiez le numéro : il a neuf chiffres et commence par 6.",
+  invalidForeignPhone: "Vérifiez le numéro et l’indicatif du pays.",
+  invalidEmail: "Vérifiez l’adresse. Elle ressemble à nom@exemple.com.",
+  country: "Indicatif du pays",
+  otherCountryHint: "Tapez l’indicatif avant votre numéro",
+  countries: {
+    cameroon: "Cameroun",
+    france: "France",
+    germany: "Allemagne",
+    belgium: "Belgique",
+    northAmerica: "États-Unis, Canada",
+    unitedKingdom: "Royaume-Uni",
+    italy: "Italie",
+    nigeria: "Nigéria",
+    gabon: "Gabon",
+    chad: "Tchad",
+    centralAfricanRepublic: "République centrafricaine",
+    other: "Un autre pays",
+  },
+  code: {
+    title: "Entrez votre code",
+    message: "Code envoyé : {{identifier}}. Il est valable 10 minutes.",
+    label: "Code à six chiffres",
+    submit: "Me connecter",
+    resend: "Recevoir un nouveau code",
+    resendIn: "Nouveau code possible dans {{seconds}} s",
+    resent: "Un nouveau code est en route.",
+    warning: "Gardez ce code pour vous. Notre équipe ne vous le demandera jamais.",
+  },
+};

@@ -1,0 +1,3 @@
+import type { deletions as english } from "../en/deletions";
+
+export const deletions: typeof english = {};

@@ -1,0 +1,56 @@
+import type { enums as english } from "../en/enums";
+
+export const enums: typeof english = {
+  language: { fr: "Français", en: "English" },
+  role: { beneficiary: "Bénéficiaire", advisor: "Conseiller", coordinator: "Coordinateur" },
+  region: {
+    adamawa: "Adamaoua",
+    centre: "Centre",
+    east: "Est",
+    far_north: "Extrême-Nord",
+    littoral: "Littoral",
+    north: "Nord",
+    north_west: "Nord-Ouest",
+    south: "Sud",
+    south_west: "Sud-Ouest",
+    west: "Ouest",
+  },
+  category: {
+    returnee: "De retour au pays",
+    idp: "Personne déplacée",
+    diaspora: "Membre de la diaspora",
+    expatriate: "Personne expatriée",
+  },
+  gender: { female: "Femme", male: "Homme", other: "Autre" },
+  educationLevel: {
+    none: "Sans diplôme",
+    primary: "Primaire",
+    secondary: "Secondaire",
+    vocational: "Formation professionnelle",
+    bachelor: "Licence",
+    master_plus: "Master ou plus",
+  },
+  opportunityType: {
+    job: "Emploi",
+    internship: "Stage",
+    training: "Formation",
+    entrepreneurship: "Entrepreneuriat",
+  },
+  opportunityTypePlural: {
+    job: "Emplois",
+    internship: "Stages",
+    training: "Formations",
+    entrepreneurship: "Entrepreneuriat",
+  },
+  theme: { wellbeing: "Bien-être", stability: "Stabilité", soft_skills: "Savoir-être" },
+  scoreBand: { low: "Faible", medium: "Moyen", high: "Élevé" },
+  contactChannel: { in_app: "Dans l’appli", phone: "Appel", sms: "SMS" },
+  requestState: {
+    submitted: "Envoyée",
+    assigned: "Attribuée",
+    in_progress: "En cours",
+    resolved: "Résolue",
+    closed: "Clôturée",
+    cancelled: "Annulée",
+  },
+};

@@ -1,0 +1,3 @@
+import type { newRequest as english } from "../en/newRequest";
+
+export const newRequest: typeof english = {};

@@ -1,0 +1,3 @@
+import type { questionnaires as english } from "../en/questionnaires";
+
+export const questionnaires: typeof english = {};

@@ -1,0 +1,3 @@
+import type { tracker as english } from "../en/tracker";
+
+export const tracker: typeof english = {};

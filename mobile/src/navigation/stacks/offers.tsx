@@ -1,0 +1,3 @@
+export type OffersParamList = { OfferForm: undefined };
+
+export const offersScreens = <></>;

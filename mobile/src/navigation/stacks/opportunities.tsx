@@ -1,0 +1,3 @@
+export type OpportunitiesParamList = { OpportunityDetail: { opportunityId: string } };
+
+export const opportunitiesScreens = <></>;

@@ -1,0 +1,3 @@
+export type ProfileParamList = { ProfileSetup: { step?: 1 | 2 | 3 } | undefined };
+
+export const profileScreens = <></>;

@@ -1,0 +1,3 @@
+export type SettingsParamList = { DeleteAccount: undefined };
+
+export const settingsScreens = <></>;

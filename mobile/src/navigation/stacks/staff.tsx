@@ -1,0 +1,3 @@
+export type StaffParamList = { StaffList: undefined };
+
+export const staffScreens = <></>;

@@ -1,0 +1,3 @@
+export type SupportParamList = { RequestDetail: { requestId: string } };
+
+export const supportScreens = <></>;

@@ -1,0 +1,3 @@
+export type TrackerParamList = { ApplicationDetail: { opportunityId: string } };
+
+export const trackerScreens = <></>;

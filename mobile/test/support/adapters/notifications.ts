@@ -1,0 +1,3 @@
+export function createFakeNotificationAdapter() {
+  return { cancelAllReminders: async () => undefined };
+}

@@ -1,0 +1,3 @@
+export function createFakePhotoAdapter() {
+  return { deleteAccountPhotos: async () => undefined };
+}

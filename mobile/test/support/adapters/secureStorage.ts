@@ -1,0 +1,14 @@
+export function createFakeSecureStorage() {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    async setItem(key, value) {
+      if (!/^[\w.-]+$/.test(key)) throw new Error(`SecureStore rejects the key "${key}".`);
+      items.set(key, value);
+    },
+    async removeItem(key) {
+      items.delete(key);
+    },
+  };
+}
