@@ -1,0 +1,43 @@
+import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
+import { AxeBuilder } from "@axe-core/playwright";
+import { createInstance } from "i18next";
+import { expect, test as appTest } from "./fixtures.ts";
+
+// Node loads the app's files as CommonJS.
+const require = createRequire(import.meta.url);
+const { en } = require("../../mobile/src/i18n/en");
+const { fr } = require("../../mobile/src/i18n/fr");
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL("../../screenshots", import.meta.url));
+
+export const test = appTest.extend({
+  /** Translates a key of the app into the project's language. */
+  async t({ locale }, provideFixture) {
+    const resources = { en: { translation: en }, fr: { translation: fr } };
+    await provideFixture(
+      await createInstance().init({
+        lng: locale.slice(0, 2),
+        resources,
+        interpolation: { escapeValue: false },
+      }),
+    );
+  },
+
+  /** `captureScreen(name)` saves a screenshot, and fails the test on a serious or critical axe finding. */
+  async captureScreen({ page }, provideFixture, testInfo) {
+    await provideFixture(async (name) => {
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
+        animations: "disabled",
+      });
+      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+      const findings = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+      expect.soft(findings, `axe findings on ${name}`).toEqual([]);
+    });
+  },
+});
+
+export { expect };
