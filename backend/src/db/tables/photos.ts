@@ -17,3 +17,5 @@ export const photos = mysqlTable("photos", {
   byteCount: int().notNull(),
   createdAt: instant().notNull(),
 });
+
+export type PhotoRow = typeof photos.$inferSelect;

@@ -1,0 +1,72 @@
+import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import type { Executor, Transaction } from "../../db/connection.ts";
+import { photos, type PhotoRow } from "../../db/tables/photos.ts";
+
+function selectPhotos(executor: Executor, condition: SQL | undefined): Promise<PhotoRow[]> {
+  return executor.select().from(photos).where(condition).orderBy(photos.createdAt, photos.id);
+}
+
+function matchProfilePhoto(ownerId: string): SQL | undefined {
+  return and(eq(photos.ownerId, ownerId), isNull(photos.requestId));
+}
+
+export async function findPhotoById(
+  executor: Executor,
+  photoId: string,
+): Promise<PhotoRow | undefined> {
+  const [photo] = await selectPhotos(executor, eq(photos.id, photoId));
+  return photo;
+}
+
+export async function findProfilePhotoId(
+  executor: Executor,
+  ownerId: string,
+): Promise<string | null> {
+  const [photo] = await selectPhotos(executor, matchProfilePhoto(ownerId));
+  return photo?.id ?? null;
+}
+
+/** Oldest first. */
+export function listRequestPhotos(executor: Executor, requestId: string): Promise<PhotoRow[]> {
+  return selectPhotos(executor, eq(photos.requestId, requestId));
+}
+
+export async function insertPhoto(executor: Executor, photo: PhotoRow): Promise<void> {
+  await executor.insert(photos).values(photo);
+}
+
+// Each deletion needs the owner's `lockUser` lock, and returns the storage keys for `deletePhotoFiles`.
+
+async function deletePhotos(
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const rows = await selectPhotos(transaction, condition);
+  const photoIds = rows.map(({ id }) => id);
+  if (photoIds.length > 0) await transaction.delete(photos).where(inArray(photos.id, photoIds));
+  return rows.map(({ storageKey }) => storageKey);
+}
+
+export function deleteOwnerPhotos(transaction: Transaction, ownerId: string): Promise<string[]> {
+  return deletePhotos(transaction, eq(photos.ownerId, ownerId));
+}
+
+export function deleteProfilePhoto(transaction: Transaction, ownerId: string): Promise<string[]> {
+  return deletePhotos(transaction, matchProfilePhoto(ownerId));
+}
+
+export function deletePhotoById(transaction: Transaction, photoId: string): Promise<string[]> {
+  return deletePhotos(transaction, eq(photos.id, photoId));
+}
+
+/** Returns those of `storageKeys` that a row refers to. */
+export async function findReferencedStorageKeys(
+  executor: Executor,
+  storageKeys: string[],
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ storageKey: photos.storageKey })
+    .from(photos)
+    .where(inArray(photos.storageKey, storageKeys));
+  return new Set(rows.map(({ storageKey }) => storageKey));
+}
