@@ -18,3 +18,5 @@ export const questionnaireResults = mysqlTable(
   },
   (table) => [index("questionnaire_results_user_kind").on(table.userId, table.kind, table.takenAt)],
 );
+
+export type QuestionnaireResultRow = typeof questionnaireResults.$inferSelect;

@@ -1,0 +1,72 @@
+import type { AppContext } from "../../context.ts";
+import { runTransaction, type Transaction } from "../../db/connection.ts";
+import { getDoualaDate } from "../../domain/calendar.ts";
+import { THEMES, type Theme } from "../../domain/enums.ts";
+import { ApiError } from "../../http/errors.ts";
+import { resolveWriteTime } from "../../http/schemas.ts";
+import { lockUser } from "../users/repository.ts";
+import { findUserResult, insertResultIfAbsent, listResultsOfKind } from "./repository.ts";
+import { getNextRetakeDate, scoreQuestionnaire } from "./rules.ts";
+import {
+  presentResult,
+  type QuestionnaireResult,
+  type SubmitQuestionnaireBody,
+} from "./schemas.ts";
+
+/** Returns the latest `countPerKind` results of each questionnaire, newest first. */
+export async function listRecentResults(
+  { database }: AppContext,
+  userId: string,
+  countPerKind: number,
+): Promise<QuestionnaireResult[]> {
+  const rowsByKind = await Promise.all(
+    THEMES.map((kind) => listResultsOfKind(database, userId, kind, countPerKind)),
+  );
+  return rowsByKind
+    .flat()
+    .sort((first, second) => second.takenAt.getTime() - first.takenAt.getTime())
+    .map(presentResult);
+}
+
+async function assertRetakeAllowed(
+  transaction: Transaction,
+  userId: string,
+  kind: Theme,
+  takenAt: Date,
+): Promise<void> {
+  const [latestResult] = await listResultsOfKind(transaction, userId, kind, 1);
+  if (!latestResult) return;
+  const nextRetakeDate = getNextRetakeDate(latestResult.takenAt);
+  if (getDoualaDate(takenAt) < nextRetakeDate) {
+    throw new ApiError(
+      "retake_cooldown",
+      `Questionnaire ${kind} can be retaken from ${nextRetakeDate}.`,
+    );
+  }
+}
+
+export async function submitQuestionnaire(
+  { database, clock }: AppContext,
+  userId: string,
+  { id, kind, answers, healthDataConsent, occurredAt }: SubmitQuestionnaireBody,
+): Promise<{ result: QuestionnaireResult; isReplay: boolean }> {
+  if (!healthDataConsent) throw new ApiError("consent_required", "healthDataConsent must be true.");
+
+  return runTransaction(database, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (!user) throw new ApiError("account_erased", `User ${userId} no longer exists.`);
+
+    const existingResult = await findUserResult(transaction, userId, id);
+    if (existingResult) return { result: presentResult(existingResult), isReplay: true };
+
+    const takenAt = resolveWriteTime(clock, occurredAt);
+    await assertRetakeAllowed(transaction, userId, kind, takenAt);
+    const { score, band } = scoreQuestionnaire(answers);
+    await insertResultIfAbsent(transaction, { id, userId, kind, answers, score, band, takenAt });
+
+    // The insert has no effect when another user's result has this id.
+    const result = await findUserResult(transaction, userId, id);
+    if (!result) throw new ApiError("not_found", `No questionnaire result has id ${id}.`);
+    return { result: presentResult(result), isReplay: false };
+  });
+}
