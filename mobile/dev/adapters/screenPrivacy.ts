@@ -1,3 +1,7 @@
 import type { ScreenPrivacyAdapter } from "../../src/device/screenPrivacy";
 
-export const previewScreenPrivacyAdapter: ScreenPrivacyAdapter = {};
+/** A browser has no app switcher and cannot block screenshots. */
+export const previewScreenPrivacyAdapter: ScreenPrivacyAdapter = {
+  enableProtection: async () => undefined,
+  disableProtection: async () => undefined,
+};

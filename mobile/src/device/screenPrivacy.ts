@@ -1,1 +1,5 @@
-export type ScreenPrivacyAdapter = object;
+export interface ScreenPrivacyAdapter {
+  /** Hides the app's content in the app switcher and in screenshots. */
+  enableProtection(): Promise<void>;
+  disableProtection(): Promise<void>;
+}

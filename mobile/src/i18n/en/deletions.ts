@@ -1,1 +1,58 @@
-export const deletions = {};
+export const deletions = {
+  request: {
+    title: "Delete my account",
+    heading: "Before you decide",
+    message:
+      "We erase your account within {{dayCount}} days, by {{day}} at the latest. Until then you can read and export your data, or change your mind.",
+    erasedTitle: "What is erased",
+    erased: {
+      profile: "Your profile and your number or e-mail",
+      applications: "Your favourites and applications",
+      questionnaires: "Your questionnaire answers and results",
+      requests: "Your photos, your messages and the text of your requests",
+      accessLog: "The list of who has seen your file",
+    },
+    keptTitle: "What stays",
+    kept: "The theme, state and dates of your requests, without your name. Open requests are closed.",
+    exportFirst: "Keep a copy of my data",
+    action: "Ask for deletion",
+    confirmTitle: "Delete your account?",
+    confirmMessage:
+      "From now on you cannot change or send anything. Once erased, your data cannot be brought back.",
+    confirm: "Yes, delete my account",
+  },
+  pending: {
+    title: "Deletion requested",
+    hint: "See or withdraw the request",
+    heading: "We have your request",
+    message:
+      "Your account will be erased by {{day}} at the latest. Until then you can read and export your data, or keep your account.",
+    withdraw: "Keep my account",
+    withdrawn: "Your request is withdrawn. Your account stays.",
+  },
+  list: {
+    title: "Deletions",
+    subtitle_one: "{{count}} account to erase",
+    subtitle_other: "{{count}} accounts to erase",
+    emptyTitle: "No account to erase",
+    emptyMessage: "When someone asks for deletion, you have {{dayCount}} days to confirm it here.",
+    refresh: "Refresh",
+    noProfile: "Account with no profile",
+    remainingDays_one: "{{count}} day left",
+    remainingDays_other: "{{count}} days left",
+    dueToday: "Last day",
+    overdueDays_one: "{{count}} day overdue",
+    overdueDays_other: "{{count}} days overdue",
+    requestedOn: "Asked on {{day}}",
+    dueOn: "Due {{day}}",
+    openRequests_one: "{{count}} open request",
+    openRequests_other: "{{count}} open requests",
+    erase: "Erase this account",
+    confirmTitle: "Erase this account for good?",
+    confirmMessage:
+      "The profile, photos, applications, questionnaires and messages of {{name}} are erased. Their requests are closed and keep no name. This cannot be undone.",
+    confirm: "Yes, erase everything",
+    erased: "The account is erased.",
+    noLongerPending: "This request was withdrawn, or the account is already erased.",
+  },
+};

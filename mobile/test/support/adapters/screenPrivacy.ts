@@ -1,3 +1,11 @@
 export function createFakeScreenPrivacyAdapter() {
-  return {};
+  return {
+    isProtected: false,
+    async enableProtection() {
+      this.isProtected = true;
+    },
+    async disableProtection() {
+      this.isProtected = false;
+    },
+  };
 }

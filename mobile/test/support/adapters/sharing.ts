@@ -1,3 +1,10 @@
 export function createFakeSharingAdapter() {
-  return {};
+  const sharedFiles = [];
+  return {
+    sharedFiles,
+    async shareJsonFile(file) {
+      sharedFiles.push(file);
+    },
+    deleteTemporaryFiles: jest.fn(),
+  };
 }
