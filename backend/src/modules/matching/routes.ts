@@ -1,8 +1,31 @@
 import { z } from "zod";
-import { opportunityTypeSchema } from "../../domain/enums.ts";
+import {
+  educationLevelSchema,
+  OPPORTUNITY_TYPES,
+  opportunityTypeSchema,
+  REGIONS,
+  regionSchema,
+} from "../../domain/enums.ts";
+import { LIMITS } from "../../domain/limits.ts";
+import { createTextSchema } from "../../domain/text.ts";
+import { createQueryArraySchema } from "../../http/queryArraySchema.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { opportunityCardSchema } from "../opportunities/cards.ts";
-import { listRecommendations } from "./service.ts";
+import { countStrongMatches, listRecommendations } from "./service.ts";
+
+const MAX_SECTOR_COUNT = 50;
+const catalogValueSchema = createTextSchema(LIMITS.customSkill);
+
+const profileFieldsQuerySchema = z.object({
+  region: regionSchema,
+  educationLevel: educationLevelSchema.optional(),
+  sectors: createQueryArraySchema(catalogValueSchema, MAX_SECTOR_COUNT).default([]),
+  skills: createQueryArraySchema(catalogValueSchema, LIMITS.maxSkills).default([]),
+  preferredTypes: createQueryArraySchema(opportunityTypeSchema, OPPORTUNITY_TYPES.length).default(
+    [],
+  ),
+  preferredRegions: createQueryArraySchema(regionSchema, REGIONS.length).default([]),
+});
 
 export const matchingRoutes: Route[] = [
   defineRoute({
@@ -18,5 +41,20 @@ export const matchingRoutes: Route[] = [
     handler: async ({ context, user, query }) => ({
       body: await listRecommendations(context, user, query.type),
     }),
+  }),
+  defineRoute({
+    method: "get",
+    path: "/me/strong-match-count",
+    operationId: "countStrongMatches",
+    summary: "Count the strong matches for unsaved profile fields",
+    roles: ["beneficiary"],
+    query: profileFieldsQuerySchema,
+    response: z
+      .object({ count: z.int().nullable().describe("Null when personalisation is off.") })
+      .meta({ id: "StrongMatchCount" }),
+    async handler({ context, user, query }) {
+      const profileFields = { ...query, educationLevel: query.educationLevel ?? null };
+      return { body: { count: await countStrongMatches(context, user, profileFields) } };
+    },
   }),
 ];

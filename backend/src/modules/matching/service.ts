@@ -1,7 +1,11 @@
 import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import type { OpportunityType } from "../../domain/enums.ts";
-import { createCardPresenter, type OpportunityCard } from "../opportunities/cards.ts";
+import { LIMITS } from "../../domain/limits.ts";
+import { presentOpenCard, type OpportunityCard } from "../opportunities/cards.ts";
+import { loadScoringProfile } from "./loadScoringProfile.ts";
+import { computeMatchScore, createScoringProfile, type MatchProfile } from "./matchScore.ts";
+import { rankOpportunities } from "./ranking.ts";
 
 const RECOMMENDATION_COUNT = 20;
 
@@ -10,12 +14,31 @@ export async function listRecommendations(
   user: UserRow,
   type: OpportunityType | undefined,
 ): Promise<{ isPersonalised: boolean; items: OpportunityCard[] }> {
-  const presentCard = await createCardPresenter(context, user);
-  const opportunities = await context.opportunityIndex.getOpenOpportunities();
-  const items = opportunities
-    .filter((opportunity) => type === undefined || opportunity.type === type)
-    .map(presentCard)
-    .sort((first, second) => (second.match?.score ?? 0) - (first.match?.score ?? 0))
-    .slice(0, RECOMMENDATION_COUNT);
-  return { isPersonalised: items.some((card) => card.match !== null), items };
+  const [profile, openOpportunities] = await Promise.all([
+    loadScoringProfile(context, user),
+    context.opportunityIndex.getOpenOpportunities(),
+  ]);
+  const candidates = type
+    ? openOpportunities.filter((opportunity) => opportunity.type === type)
+    : openOpportunities;
+  return {
+    isPersonalised: profile !== null,
+    items: rankOpportunities(profile, candidates, RECOMMENDATION_COUNT).map((opportunity) =>
+      presentOpenCard(profile, opportunity),
+    ),
+  };
+}
+
+/** Returns null when `user` has switched personalisation off, because no score may be computed. */
+export async function countStrongMatches(
+  context: AppContext,
+  user: UserRow,
+  profileFields: MatchProfile,
+): Promise<number | null> {
+  if (!user.personalisationEnabled) return null;
+  const profile = createScoringProfile(profileFields);
+  const openOpportunities = await context.opportunityIndex.getOpenOpportunities();
+  return openOpportunities.filter(
+    ({ scoring }) => computeMatchScore(profile, scoring) >= LIMITS.strongMatchScore,
+  ).length;
 }

@@ -1,12 +1,54 @@
 import type { Dependencies } from "../../context.ts";
-import type { OpportunityRow } from "../../db/tables/opportunities.ts";
 import { getToday } from "../../domain/calendar.ts";
-import { listOpenOpportunities } from "./repository.ts";
+import { createIndexedOpportunity, type IndexedOpportunity } from "./indexedOpportunity.ts";
+import { groupTrainingsBySkillKey } from "./missingSkills.ts";
+import { getOpportunitySetVersion, listOpenOpportunities } from "./repository.ts";
 
 export interface OpportunityIndex {
-  getOpenOpportunities(): Promise<OpportunityRow[]>;
+  /** Newest first. All requests share the array until an opportunity or the date changes. */
+  getOpenOpportunities(): Promise<readonly IndexedOpportunity[]>;
+  getTrainingsBySkillKey(): Promise<ReadonlyMap<string, IndexedOpportunity[]>>;
 }
 
+interface IndexContent {
+  opportunities: IndexedOpportunity[];
+  trainingsBySkillKey: Map<string, IndexedOpportunity[]>;
+}
+
+interface Snapshot {
+  version: number;
+  today: string;
+  /** A promise, so that concurrent requests wait for one load. */
+  content: Promise<IndexContent>;
+}
+
+/** Every call reads the version row, so a write by another server process is visible at once. */
 export function createOpportunityIndex({ database, clock }: Dependencies): OpportunityIndex {
-  return { getOpenOpportunities: () => listOpenOpportunities(database, getToday(clock)) };
+  let snapshot: Snapshot | null = null;
+
+  async function loadContent(today: string): Promise<IndexContent> {
+    try {
+      const rows = await listOpenOpportunities(database, today);
+      const opportunities = rows.map(createIndexedOpportunity);
+      return { opportunities, trainingsBySkillKey: groupTrainingsBySkillKey(opportunities) };
+    } catch (error) {
+      // Otherwise the rejected promise would be served until the version changes.
+      snapshot = null;
+      throw error;
+    }
+  }
+
+  async function getCurrentContent(): Promise<IndexContent> {
+    // Read before the rows, so that the rows are never older than the recorded version.
+    const version = await getOpportunitySetVersion(database);
+    const today = getToday(clock);
+    if (snapshot?.version !== version || snapshot.today !== today)
+      snapshot = { version, today, content: loadContent(today) };
+    return snapshot.content;
+  }
+
+  return {
+    getOpenOpportunities: async () => (await getCurrentContent()).opportunities,
+    getTrainingsBySkillKey: async () => (await getCurrentContent()).trainingsBySkillKey,
+  };
 }

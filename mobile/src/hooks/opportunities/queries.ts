@@ -1,0 +1,24 @@
+import { getOpportunityDetail, getRecommendations } from "../../api/opportunities";
+import type { Schemas } from "../../api/types";
+import { createCachedQuery, type CachedQuery } from "../../offline/cachedQuery";
+import { SCORED_QUERY_KEY } from "../matchQueries";
+
+export const DETAIL_QUERY_KEY_PREFIX = [SCORED_QUERY_KEY, "opportunityDetail"];
+
+export function createRecommendationsQuery(
+  type: Schemas["OpportunityType"] | undefined,
+): CachedQuery<Schemas["Recommendations"]> {
+  return createCachedQuery([SCORED_QUERY_KEY, "recommendations", type ?? "all"], (etag) =>
+    getRecommendations(type, etag),
+  );
+}
+
+export function createOpportunityDetailQuery(
+  id: string,
+): CachedQuery<Schemas["OpportunityDetail"]> {
+  return createCachedQuery(
+    [...DETAIL_QUERY_KEY_PREFIX, id],
+    (etag) => getOpportunityDetail(id, etag),
+    "evictable",
+  );
+}
