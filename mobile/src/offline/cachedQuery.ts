@@ -2,6 +2,7 @@ import {
   replaceEqualDeep,
   queryOptions,
   type DataTag,
+  type QueryClient,
   type QueryKey,
   type UnusedSkipTokenOptions,
 } from "@tanstack/react-query";
@@ -45,10 +46,29 @@ export function createCachedQuery<Body extends object>(
       const cachedData = client.getQueryData<Body>(queryKey);
       const response = await fetchIfModified(cachedData && etagsByData.get(cachedData));
       if (response?.etag) etagsByData.set(response.body, response.etag);
-      const data = response?.body ?? cachedData;
+      // Read again after a 304, so that an edit made during the request is not reverted.
+      const data = response?.body ?? client.getQueryData<Body>(queryKey);
       if (!data)
         throw new Error(`Query ${JSON.stringify(queryKey)} got status 304 without cached data.`);
       return data;
     },
   });
+}
+
+/**
+ * Applies a confirmed write to the cached data. A fetch in flight may predate the write,
+ * so it is cancelled and started again.
+ */
+export async function updateCachedQuery<Body extends object>(
+  queryClient: QueryClient,
+  query: CachedQuery<Body>,
+  updateData: (data: Body) => Body,
+): Promise<void> {
+  const queryKey: QueryKey = query.queryKey;
+  const filters = { queryKey, exact: true };
+  const wasFetching = queryClient.isFetching(filters) > 0;
+  await queryClient.cancelQueries(filters);
+  const data = queryClient.getQueryData<Body>(queryKey);
+  if (data) queryClient.setQueryData(queryKey, updateData(data));
+  if (wasFetching || !data) void queryClient.invalidateQueries(filters);
 }

@@ -3,8 +3,8 @@ import { getErrorCode, type ErrorCode } from "../api/errors";
 import {
   CHANNELS,
   classifyFailure,
-  dependsOnCreation,
   findNextWrite,
+  listIdsWithDependents,
   type Channel,
   type QueuedWrite,
 } from "./queuedWrite";
@@ -52,7 +52,7 @@ export class MutationQueue {
     try {
       await this.options.saveWrites(this.getWrites());
     } catch (error) {
-      await this.removeWrite(write.id);
+      await this.removeWrites([write.id]);
       throw error;
     } finally {
       this.unsavedWriteIds.delete(write.id);
@@ -60,9 +60,11 @@ export class MutationQueue {
     }
   }
 
-  /** Makes a failed or refused write pending again. Repeated calls have no further effect. */
+  /** Makes a failed or refused write pending again, with the writes that depend on it. Has no effect on a pending write. */
   async retryWrite(writeId: string): Promise<void> {
-    await this.updateWrites([writeId], {
+    const write = this.getWrites().find(({ id }) => id === writeId);
+    if (!write || write.status === "pending") return;
+    await this.updateWrites(listIdsWithDependents(this.getWrites(), write), {
       status: "pending",
       serverErrorCount: 0,
       errorCode: undefined,
@@ -70,24 +72,32 @@ export class MutationQueue {
     this.resumeSending();
   }
 
-  /** Aborts the request if it is in flight; the server may already have committed it. */
+  /** Also discards the later writes that need the record which this write creates. */
   async discardWrite(writeId: string): Promise<void> {
+    const write = this.getWrites().find(({ id }) => id === writeId);
+    if (write) await this.discardWrites(listIdsWithDependents(this.getWrites(), write));
+  }
+
+  /** Discards exactly `writeIds`. A request in flight is aborted; the server may already have committed it. */
+  async discardWrites(writeIds: string[]): Promise<void> {
+    if (writeIds.length === 0) return;
     for (const { activeRequest } of Object.values(this.channels)) {
-      if (activeRequest?.writeId === writeId) activeRequest.controller.abort();
+      if (activeRequest && writeIds.includes(activeRequest.writeId))
+        activeRequest.controller.abort();
     }
-    await this.removeWrite(writeId);
+    await this.removeWrites(writeIds);
     this.sendNextWrites();
   }
 
   /** Cancels any backoff delay and sends now. */
   resumeSending(): void {
-    this.clearBackoffTimers();
+    this.resetBackoff();
     this.sendNextWrites();
   }
 
   stopSending(): void {
     this.isStopped = true;
-    this.clearBackoffTimers();
+    this.resetBackoff();
     for (const { activeRequest } of Object.values(this.channels)) activeRequest?.controller.abort();
   }
 
@@ -107,7 +117,7 @@ export class MutationQueue {
     try {
       await this.options.sendWrite(write, controller.signal);
       state.failureCount = 0;
-      await this.removeWrite(write.id);
+      await this.removeWrites([write.id]);
     } catch (error) {
       if (!controller.signal.aborted) await this.handleFailure(write, state, error);
     }
@@ -136,13 +146,11 @@ export class MutationQueue {
 
   /** Also refuses the later writes that need the record which `write` would have created. */
   private async refuseWrite(write: QueuedWrite, errorCode: ErrorCode): Promise<void> {
-    const writes = this.getWrites();
-    const laterWrites = writes.slice(writes.findIndex(({ id }) => id === write.id) + 1);
-    const dependentIds = laterWrites
-      .filter((laterWrite) => dependsOnCreation(laterWrite, write))
-      .map(({ id }) => id);
-    await this.updateWrites([write.id, ...dependentIds], { status: "refused", errorCode });
-    this.options.onRefusal(errorCode);
+    await this.updateWrites(listIdsWithDependents(this.getWrites(), write), {
+      status: "refused",
+      errorCode,
+    });
+    if (!this.isStopped) this.options.onRefusal(errorCode);
   }
 
   private startBackoff(state: ChannelState): void {
@@ -154,9 +162,10 @@ export class MutationQueue {
     }, delayMs);
   }
 
-  private clearBackoffTimers(): void {
+  private resetBackoff(): void {
     for (const state of Object.values(this.channels)) {
       clearTimeout(state.backoffTimer);
+      state.failureCount = 0;
       state.backoffTimer = undefined;
     }
   }
@@ -169,8 +178,8 @@ export class MutationQueue {
     );
   }
 
-  private removeWrite(writeId: string): Promise<void> {
-    return this.replaceWrites(this.getWrites().filter((write) => write.id !== writeId));
+  private removeWrites(writeIds: string[]): Promise<void> {
+    return this.replaceWrites(this.getWrites().filter(({ id }) => !writeIds.includes(id)));
   }
 
   /** A failed save is only logged: the stored queue is then older, and replaying it is idempotent. */

@@ -26,10 +26,31 @@ export type QueuedWrite<Payload = unknown> = z.infer<typeof queuedWriteSchema> &
 };
 
 /** True when `write` needs the record that `earlierWrite` creates. */
-export function dependsOnCreation(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
+function dependsOnCreation(write: QueuedWrite, earlierWrite: QueuedWrite): boolean {
   return (
     earlierWrite.createsRecord &&
     [write.recordKey, write.parentKey].includes(earlierWrite.recordKey)
+  );
+}
+
+/** Returns the id of `write`, then those of the later `writes` that need the record which it creates. */
+export function listIdsWithDependents(writes: QueuedWrite[], write: QueuedWrite): string[] {
+  const laterWrites = writes.slice(writes.findIndex(({ id }) => id === write.id) + 1);
+  const writeIds = [write.id];
+  for (const laterWrite of laterWrites) {
+    // A second creation of the record replaces `write` for everything after it.
+    if (laterWrite.createsRecord && laterWrite.recordKey === write.recordKey) break;
+    if (dependsOnCreation(laterWrite, write)) writeIds.push(laterWrite.id);
+  }
+  return writeIds;
+}
+
+/** Returns the failed and refused writes, except those that depend on an earlier one of them. */
+export function listUnsentWrites(writes: QueuedWrite[]): QueuedWrite[] {
+  const unsentWrites = writes.filter(({ status }) => status !== "pending");
+  return unsentWrites.filter(
+    (write, index) =>
+      !unsentWrites.slice(0, index).some((earlierWrite) => dependsOnCreation(write, earlierWrite)),
   );
 }
 
@@ -52,5 +73,6 @@ const TRANSIENT_STATUSES = [401, 408, 429];
 export function classifyFailure(error: unknown): "transient" | "server_error" | "refusal" {
   if (!(error instanceof ApiError)) return "server_error";
   if (error.status === null || TRANSIENT_STATUSES.includes(error.status)) return "transient";
-  return error.status >= 500 ? "server_error" : "refusal";
+  // A 4xx without an API error code comes from a proxy, and has the code `service_unavailable`.
+  return error.status >= 500 || error.code === "service_unavailable" ? "server_error" : "refusal";
 }

@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   int,
   mysqlEnum,
@@ -40,6 +41,7 @@ export const applications = mysqlTable(
     note: varchar({ length: 500 }),
     interviewAt: instant(),
     interviewLocation: varchar({ length: 200 }),
+    reminderEnabled: boolean().notNull().default(true),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
@@ -58,3 +60,7 @@ export const applicationHistory = mysqlTable(
   },
   (table) => [index("application_history_application").on(table.applicationId)],
 );
+
+export type FavouriteRow = typeof favourites.$inferSelect;
+export type ApplicationRow = typeof applications.$inferSelect;
+export type ApplicationHistoryRow = typeof applicationHistory.$inferSelect;

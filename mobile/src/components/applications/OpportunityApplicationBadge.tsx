@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
+import { useApplication } from "../../hooks/applications/useApplications";
+import { ApplicationBadges } from "./ApplicationBadges";
 
-export function OpportunityApplicationBadge(_props: {
+export function OpportunityApplicationBadge({
+  opportunityId,
+}: {
   opportunityId: string;
 }): ReactElement | null {
-  return null;
+  const application = useApplication(opportunityId);
+  return application ? <ApplicationBadges application={application} /> : null;
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `applications` ADD `reminder_enabled` boolean DEFAULT true NOT NULL;
