@@ -1,6 +1,5 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { Executor } from "../../db/connection.ts";
-import { photos } from "../../db/tables/photos.ts";
 import { profiles, type ProfileRow } from "../../db/tables/profiles.ts";
 
 export async function findProfile(
@@ -9,17 +8,6 @@ export async function findProfile(
 ): Promise<ProfileRow | undefined> {
   const [profile] = await executor.select().from(profiles).where(eq(profiles.userId, userId));
   return profile;
-}
-
-export async function findProfilePhotoId(
-  executor: Executor,
-  userId: string,
-): Promise<string | null> {
-  const [photo] = await executor
-    .select({ id: photos.id })
-    .from(photos)
-    .where(and(eq(photos.ownerId, userId), isNull(photos.requestId)));
-  return photo?.id ?? null;
 }
 
 export async function upsertProfile(executor: Executor, profile: ProfileRow): Promise<void> {

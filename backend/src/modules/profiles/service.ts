@@ -3,9 +3,10 @@ import { runTransaction } from "../../db/connection.ts";
 import type { ProfileRow } from "../../db/tables/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { parseInput } from "../../http/validation.ts";
+import { findProfilePhotoId } from "../photos/repository.ts";
 import { lockUser } from "../users/repository.ts";
 import { assertAgeRules } from "./ageRules.ts";
-import { findProfile, findProfilePhotoId, upsertProfile } from "./repository.ts";
+import { findProfile, upsertProfile } from "./repository.ts";
 import {
   presentProfile,
   requiredFieldsSchema,

@@ -1,1 +1,16 @@
-export const catalog = {};
+export const catalog = {
+  loadFailed: "The list did not load. You can fill in the rest.",
+  searchLabel: "Search skills",
+  searchPlaceholder: "Search, e.g. tailoring",
+  clearSearch: "Clear the search",
+  addCustomSkill: "Add “{{skill}}”",
+  skillTooLong: "Use a shorter name, up to {{max}} characters.",
+  skillCounter: "{{selectedCount}} of {{max}}",
+  noSkills: "None yet. Search or choose below.",
+  suggestions: "Suggestions",
+  limitReached: "{{max}} skills is already a good list. Remove one to add another.",
+  browse: "See all skills",
+  chooseSector: "Which kind of work?",
+  otherSectors: "Other kinds of work",
+  done: "Done",
+};
