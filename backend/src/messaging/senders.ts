@@ -1,3 +1,6 @@
+/** Shorter than the app's request timeout, so that the user gets `delivery_failed`. */
+export const DELIVERY_TIMEOUT_MS = 8000;
+
 export interface SmsMessage {
   /** An E.164 phone number. */
   to: string;

@@ -1,0 +1,162 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it, vi } from "vitest";
+import { createUser } from "../../dev/factories.ts";
+import { signInCodes } from "../../src/db/tables/auth.ts";
+import { MINUTE_MS } from "../../src/domain/calendar.ts";
+import { storeCode } from "../../src/modules/auth/codeService.ts";
+import { findUserById } from "../../src/modules/users/repository.ts";
+import { createAnonymousClient, getLastCode, setUpTestServer } from "../support/testServer.ts";
+
+const server = setUpTestServer();
+const CODE = "012345";
+const WRONG_CODE = "999999";
+
+function createIdentifier() {
+  return `${randomUUID()}@sanaga.example`;
+}
+
+function requestCode(identifier, language = "fr") {
+  return createAnonymousClient(server).post("/auth/request-code").send({ identifier, language });
+}
+
+function verifyCode(identifier, code, overrides = {}) {
+  return createAnonymousClient(server).post("/auth/verify").send({ identifier, code, language: "fr", privacyConsent: true, ...overrides });
+}
+
+async function createIdentifierWithCode() {
+  const identifier = createIdentifier();
+  await storeCode(server.context, identifier, CODE);
+  return identifier;
+}
+
+async function signIn(identifier) {
+  await requestCode(identifier);
+  return (await verifyCode(identifier, getLastCode(server, server.sentMessages.at(-1).to))).body.user;
+}
+
+describe("identifiers", () => {
+  it("maps every way of writing a number to one account", async () => {
+    const users = [await signIn("650635999"), await signIn("+237 6 50 63 59 99"), await signIn("00237650635999"), await signIn("237-650.63.59.99")];
+    expect(users).toMatchObject(Array(4).fill({ id: users[0].id, identifier: "+237650635999" }));
+  });
+
+  it("accepts a foreign number with its national prefix", async () => {
+    expect((await signIn("+33 06 12 34 56 78")).identifier).toBe("+33612345678");
+  });
+
+  it("trims and lower-cases an e-mail address", async () => {
+    expect((await signIn("  Aicha@Sanaga.Example ")).identifier).toBe("aicha@sanaga.example");
+  });
+
+  it("keeps addresses that differ by an accent apart", async () => {
+    expect((await signIn("rené@sanaga.example")).id).not.toBe((await signIn("rene@sanaga.example")).id);
+  });
+
+  it.each(["50635999", "0650635999", "aicha@", "a@sanaga.example, b@sanaga.example", "a@sanaga.example\r\nBcc: b@sanaga.example"])("rejects %j", async (identifier) => {
+    const response = await requestCode(identifier);
+    expect(response.body).toMatchObject({ code: "validation_failed", fields: { identifier: expect.any(String) } });
+  });
+});
+
+describe("POST /auth/request-code", () => {
+  it("answers the same for a known and an unknown identifier", async () => {
+    const user = await createUser(server.context);
+    const responses = [await requestCode(user.authId), await requestCode(createIdentifier())];
+    expect(responses.map(({ status, text }) => [status, text])).toEqual([[202, ""], [202, ""]]);
+  });
+
+  it("writes the message in the requested language", async () => {
+    await requestCode(createIdentifier(), "en");
+    expect(server.sentMessages.at(-1).text).toMatch(/^\d{6} is your Sanaga code/);
+  });
+
+  it("stores a hash in place of the code", async () => {
+    const identifier = await createIdentifierWithCode();
+    const rows = await server.context.database.select().from(signInCodes);
+    expect(rows.find((row) => row.identifier === identifier).codeHash).toMatch(/^[0-9a-f]{64}$/);
+  });
+
+  it("rejects the sixth request in an hour", async () => {
+    const identifier = createIdentifier();
+    const responses = await Promise.all(Array.from({ length: 6 }, () => requestCode(identifier)));
+    expect(responses.map(({ status }) => status).sort()).toEqual([202, 202, 202, 202, 202, 429]);
+  });
+
+  it("answers delivery_failed when the sender fails", async () => {
+    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error("Connection refused"));
+    const response = await requestCode(createIdentifier());
+    expect([response.status, response.body.code]).toEqual([503, "delivery_failed"]);
+  });
+
+  it("does not log the address that a sender's error quotes", async () => {
+    const identifier = createIdentifier();
+    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error(`Unknown user ${identifier}`));
+    await requestCode(identifier);
+    expect(server.logLines.join()).toContain("delivery_failed");
+    expect(server.logLines.join()).not.toContain(identifier);
+  });
+});
+
+describe("POST /auth/verify", () => {
+  it("creates a beneficiary from a code that starts with 0", async () => {
+    const response = await verifyCode(await createIdentifierWithCode(), "012345", { role: "coordinator" });
+    expect([response.status, response.body.user.role]).toEqual([200, "beneficiary"]);
+  });
+
+  it("stores the consent with its time and the notice's version", async () => {
+    const response = await verifyCode(await createIdentifierWithCode(), CODE);
+    expect(await findUserById(server.context.database, response.body.user.id)).toMatchObject({ consentAt: expect.any(Date), consentVersion: "1" });
+  });
+
+  it("requires consent", async () => {
+    const response = await verifyCode(await createIdentifierWithCode(), CODE, { privacyConsent: false });
+    expect([response.status, response.body.code]).toEqual([422, "consent_required"]);
+  });
+
+  it("accepts a code once", async () => {
+    const identifier = await createIdentifierWithCode();
+    const responses = await Promise.all([verifyCode(identifier, CODE), verifyCode(identifier, CODE)]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+  });
+
+  it("rejects a code that a newer one replaced", async () => {
+    const identifier = await createIdentifierWithCode();
+    await storeCode(server.context, identifier, "543210");
+    expect((await verifyCode(identifier, CODE)).body.code).toBe("invalid_code");
+  });
+
+  it("rejects a code after ten minutes", async () => {
+    const identifier = await createIdentifierWithCode();
+    server.clock.advanceTime(10 * MINUTE_MS);
+    expect((await verifyCode(identifier, CODE)).body.code).toBe("expired_code");
+  });
+
+  it("counts concurrent wrong attempts up to five", async () => {
+    const identifier = await createIdentifierWithCode();
+    const responses = await Promise.all(Array.from({ length: 7 }, () => verifyCode(identifier, WRONG_CODE)));
+    expect(responses.map(({ status }) => status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429]);
+  });
+
+  it("rejects the correct code after five wrong attempts", async () => {
+    const identifier = await createIdentifierWithCode();
+    await Promise.all(Array.from({ length: 5 }, () => verifyCode(identifier, WRONG_CODE)));
+    expect((await verifyCode(identifier, CODE)).body.code).toBe("too_many_attempts");
+  });
+
+  it("rejects a deactivated account", async () => {
+    const identifier = await createIdentifierWithCode();
+    await createUser(server.context, { authId: identifier, role: "advisor", isActive: false });
+    expect((await verifyCode(identifier, CODE)).status).toBe(403);
+  });
+});
+
+describe("with an SMS daily limit of 1", () => {
+  const limitedServer = setUpTestServer({ settings: { smsDailyLimit: 1 } });
+
+  it("answers delivery_failed to the second SMS", async () => {
+    const client = createAnonymousClient(limitedServer);
+    await client.post("/auth/request-code").send({ identifier: "670000011", language: "fr" });
+    const response = await client.post("/auth/request-code").send({ identifier: "670000012", language: "fr" });
+    expect([response.body.code, limitedServer.sentMessages.length]).toEqual(["delivery_failed", 1]);
+  });
+});
