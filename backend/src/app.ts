@@ -15,6 +15,8 @@ import { createSocketServer, registerSocketHandlers } from "./realtime/socketSer
 import { routes } from "./routes.ts";
 
 const MAX_JSON_BODY_SIZE = "100kb";
+/** Long enough for a 1 MB photo on a 2G connection. */
+const REQUEST_TIMEOUT_MS = 600_000;
 
 export interface App {
   context: AppContext;
@@ -57,7 +59,10 @@ export function createApp(dependencies: Dependencies): App {
     socketServer: createSocketServer(dependencies),
     opportunityIndex: createOpportunityIndex(dependencies),
   };
-  const httpServer = createServer(createExpressApp(context));
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    createExpressApp(context),
+  );
   context.socketServer.attach(httpServer);
   registerSocketHandlers(context);
 

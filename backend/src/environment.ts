@@ -8,7 +8,11 @@ const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 8;
 
 function createUrlSchema(...protocols: string[]): z.ZodURL {
-  return z.url({ protocol: new RegExp(`^(${protocols.join("|")})$`), error: `must be a URL that starts with ${protocols.join(":// or ")}://`, abort: true });
+  return z.url({
+    protocol: new RegExp(`^(${protocols.join("|")})$`),
+    error: `must be a URL that starts with ${protocols.join(":// or ")}://`,
+    abort: true,
+  });
 }
 
 const dialStringSchema = z.string().regex(/^\+?\d+$/, "must contain only digits");
@@ -17,20 +21,28 @@ const proxyTrustSchema = z.string().transform((value, context) => {
   try {
     return parseProxyTrust(value);
   } catch {
-    context.addIssue({ code: "custom", message: "must be true, false, a hop count or a list of subnets" });
+    context.addIssue({
+      code: "custom",
+      message: "must be true, false, a hop count or a list of subnets",
+    });
     return z.NEVER;
   }
 });
 
 export const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: createUrlSchema("mysql").refine((url) => new URL(url).pathname.length > 1, "must end with a database name"),
+  DATABASE_URL: createUrlSchema("mysql").refine(
+    (url) => new URL(url).pathname.length > 1,
+    "must end with a database name",
+  ),
 });
 
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   JWT_SECRET: z
     .string()
     .refine(
-      (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+      (secret) =>
+        secret.length >= MIN_SECRET_LENGTH &&
+        new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
       `must have at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
     ),
   SMTP_URL: createUrlSchema("smtp", "smtps"),
@@ -51,9 +63,14 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
 });
 
 /** An empty variable counts as unset. The error names each invalid variable and never its value. */
-export function parseEnvironment<Environment>(schema: z.ZodType<Environment>, variables: NodeJS.ProcessEnv): Environment {
+export function parseEnvironment<Environment>(
+  schema: z.ZodType<Environment>,
+  variables: NodeJS.ProcessEnv,
+): Environment {
   const setVariables = Object.entries(variables).filter(([, value]) => value?.trim());
-  const result = schema.safeParse(Object.fromEntries(setVariables), { error: (issue) => (issue.input === undefined ? "is required" : undefined) });
+  const result = schema.safeParse(Object.fromEntries(setVariables), {
+    error: (issue) => (issue.input === undefined ? "is required" : undefined),
+  });
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => `  ${issue.path.join(".")}: ${issue.message}`);
   throw new Error(`Invalid environment variables:\n${lines.join("\n")}`);

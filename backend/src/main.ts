@@ -15,8 +15,9 @@ import { connectRedisAdapter } from "./redisAdapter.ts";
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const environment = loadEnvironment(serverEnvironmentSchema);
-await mkdir(environment.STORAGE_DIRECTORY, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) =>
-  exitWithError(`STORAGE_DIRECTORY cannot be created (${error.code}).`),
+await mkdir(environment.STORAGE_DIRECTORY, { recursive: true, mode: 0o700 }).catch(
+  (error: NodeJS.ErrnoException) =>
+    exitWithError(`STORAGE_DIRECTORY cannot be created (${error.code}).`),
 );
 
 const logger = createLogger();
@@ -27,7 +28,12 @@ const app = createApp({
     jwtSecret: environment.JWT_SECRET,
     agencyName: environment.AGENCY_NAME,
     privacyContact: environment.PRIVACY_CONTACT,
-    emergencyNumbers: { police: environment.POLICE_NUMBER, gendarmerie: environment.GENDARMERIE_NUMBER, fire: environment.FIRE_NUMBER, helpline: environment.HELPLINE_NUMBER },
+    emergencyNumbers: {
+      police: environment.POLICE_NUMBER,
+      gendarmerie: environment.GENDARMERIE_NUMBER,
+      fire: environment.FIRE_NUMBER,
+      helpline: environment.HELPLINE_NUMBER,
+    },
     smsDailyLimit: environment.SMS_DAILY_LIMIT,
     requiresTls: true,
     isTrustedProxy: environment.TRUST_PROXY,
@@ -40,13 +46,18 @@ const app = createApp({
   logger,
 });
 
-const disconnectRedis = environment.REDIS_URL ? connectRedisAdapter(app.context, environment.REDIS_URL) : undefined;
+const disconnectRedis = environment.REDIS_URL
+  ? connectRedisAdapter(app.context, environment.REDIS_URL)
+  : undefined;
 const port = await app.listen(environment.PORT, environment.HOST).catch(exitWithError);
 const stopJobs = scheduleJobs(app.context, jobs);
 
 async function stopServer(signal: NodeJS.Signals): Promise<void> {
   logger.info({ signal }, "Server stopping");
-  setTimeout(() => exitWithError(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms.`), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(
+    () => exitWithError(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms.`),
+    SHUTDOWN_TIMEOUT_MS,
+  ).unref();
   stopJobs();
   await app.close();
   disconnectRedis?.();

@@ -3,7 +3,10 @@ import { Redis } from "ioredis";
 import type { AppContext } from "./context.ts";
 
 /** Relays Socket.IO events between server processes. Returns the function that disconnects. */
-export function connectRedisAdapter({ socketServer, logger }: AppContext, redisUrl: string): () => void {
+export function connectRedisAdapter(
+  { socketServer, logger }: AppContext,
+  redisUrl: string,
+): () => void {
   // The adapter does not catch a rejected command, so commands wait for a reconnection and never reject.
   const publisher = new Redis(redisUrl, { maxRetriesPerRequest: null });
   const clients = [publisher, publisher.duplicate()] as const;

@@ -19,7 +19,10 @@ describe("KannelSmsSender", () => {
 
   async function createSender(handleRequest, timeoutMs?) {
     const host = await listenOnLoopback(createHttpServer(handleRequest));
-    return new KannelSmsSender(`http://${host}/cgi-bin/sendsms?username=sanaga&password=secret&from=Sanaga`, timeoutMs);
+    return new KannelSmsSender(
+      `http://${host}/cgi-bin/sendsms?username=sanaga&password=secret&from=Sanaga`,
+      timeoutMs,
+    );
   }
 
   it("sends the credentials, recipient and UCS-2 text as query parameters", async () => {
@@ -29,7 +32,14 @@ describe("KannelSmsSender", () => {
       response.writeHead(202).end();
     });
     await sender.sendSms(sms);
-    expect(query).toEqual({ username: "sanaga", password: "secret", from: "Sanaga", coding: "2", charset: "UTF-8", ...sms });
+    expect(query).toEqual({
+      username: "sanaga",
+      password: "secret",
+      from: "Sanaga",
+      coding: "2",
+      charset: "UTF-8",
+      ...sms,
+    });
   });
 
   it.each([400, 403, 503])("rejects on status %i", async (status) => {
@@ -48,32 +58,56 @@ describe("KannelSmsSender", () => {
 });
 
 describe("SmtpEmailSender", () => {
-  const email = { to: "aicha@sanaga.example", subject: "Your Sanaga code", text: "012345 is your code" };
+  const email = {
+    to: "aicha@sanaga.example",
+    subject: "Your Sanaga code",
+    text: "012345 is your code",
+  };
 
   async function createSender(handlers) {
-    const smtpServer = new SMTPServer({ authOptional: true, disabledCommands: ["STARTTLS"], disableReverseLookup: true, ...handlers });
-    return new SmtpEmailSender(`smtp://${await listenOnLoopback(smtpServer.server)}`, "Sanaga <no-reply@sanaga.example>");
+    const smtpServer = new SMTPServer({
+      authOptional: true,
+      disabledCommands: ["STARTTLS"],
+      disableReverseLookup: true,
+      ...handlers,
+    });
+    return new SmtpEmailSender(
+      `smtp://${await listenOnLoopback(smtpServer.server)}`,
+      "Sanaga <no-reply@sanaga.example>",
+    );
   }
 
   it("delivers the message to the one recipient", async () => {
     let delivery;
     const sender = await createSender({
       async onData(stream, session, callback) {
-        delivery = { recipients: session.envelope.rcptTo.map(({ address }) => address), content: await readText(stream) };
+        delivery = {
+          recipients: session.envelope.rcptTo.map(({ address }) => address),
+          content: await readText(stream),
+        };
         callback();
       },
     });
     await sender.sendEmail(email);
-    expect(delivery).toEqual({ recipients: [email.to], content: expect.stringContaining(email.text) });
+    expect(delivery).toEqual({
+      recipients: [email.to],
+      content: expect.stringContaining(email.text),
+    });
   });
 
   it("rejects when the server refuses the recipient", async () => {
-    const sender = await createSender({ onRcptTo: (_address, _session, callback) => callback(new Error("Unknown user")) });
+    const sender = await createSender({
+      onRcptTo: (_address, _session, callback) => callback(new Error("Unknown user")),
+    });
     await expect(sender.sendEmail(email)).rejects.toMatchObject({ code: "EENVELOPE" });
   });
 
   it("rejects when the server sends no greeting", async () => {
-    const sender = new SmtpEmailSender(`smtp://${await listenOnLoopback(createTcpServer())}`, "no-reply@sanaga.example", 100);
+    const sender = new SmtpEmailSender(
+      `smtp://${await listenOnLoopback(createTcpServer())}`,
+      "no-reply@sanaga.example",
+      100,
+    );
     await expect(sender.sendEmail(email)).rejects.toMatchObject({ code: "ETIMEDOUT" });
   });
 });

@@ -34,6 +34,8 @@ function useStartup({ adapters, apiUrl }: AppProps): boolean {
 
   useEffect(() => {
     configureApiClient(apiUrl, checkConnectivity);
+    // Android may have killed the app while the share sheet held a data export.
+    adapters.sharing.deleteTemporaryFiles();
     Promise.all([loadFonts(), restoreLanguage(), restoreSession(adapters)])
       .then(() => setStartup({ isComplete: true }))
       .catch((cause: unknown) =>

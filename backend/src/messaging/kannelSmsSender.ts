@@ -19,11 +19,16 @@ export class KannelSmsSender implements SmsSender {
     url.searchParams.set("coding", UCS2_CODING);
     url.searchParams.set("charset", "UTF-8");
 
-    const response = await fetch(url, { redirect: "error", signal: AbortSignal.timeout(this.timeoutMs) });
+    const response = await fetch(url, {
+      redirect: "error",
+      signal: AbortSignal.timeout(this.timeoutMs),
+    });
     await response.body?.cancel();
     if (response.status !== ACCEPTED_STATUS) {
       // The logger keeps `code` and drops the message.
-      throw Object.assign(new Error(`Kannel answered with status ${response.status}.`), { code: `KANNEL_${response.status}` });
+      throw Object.assign(new Error(`Kannel answered with status ${response.status}.`), {
+        code: `KANNEL_${response.status}`,
+      });
     }
   }
 }

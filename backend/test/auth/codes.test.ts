@@ -20,7 +20,9 @@ function requestCode(identifier, language = "fr") {
 }
 
 function verifyCode(identifier, code, overrides = {}) {
-  return createAnonymousClient(server).post("/auth/verify").send({ identifier, code, language: "fr", privacyConsent: true, ...overrides });
+  return createAnonymousClient(server)
+    .post("/auth/verify")
+    .send({ identifier, code, language: "fr", privacyConsent: true, ...overrides });
 }
 
 async function createIdentifierWithCode() {
@@ -31,12 +33,18 @@ async function createIdentifierWithCode() {
 
 async function signIn(identifier) {
   await requestCode(identifier);
-  return (await verifyCode(identifier, getLastCode(server, server.sentMessages.at(-1).to))).body.user;
+  return (await verifyCode(identifier, getLastCode(server, server.sentMessages.at(-1).to))).body
+    .user;
 }
 
 describe("identifiers", () => {
   it("maps every way of writing a number to one account", async () => {
-    const users = [await signIn("650635999"), await signIn("+237 6 50 63 59 99"), await signIn("00237650635999"), await signIn("237-650.63.59.99")];
+    const users = [
+      await signIn("650635999"),
+      await signIn("+237 6 50 63 59 99"),
+      await signIn("00237650635999"),
+      await signIn("237-650.63.59.99"),
+    ];
     expect(users).toMatchObject(Array(4).fill({ id: users[0].id, identifier: "+237650635999" }));
   });
 
@@ -49,12 +57,23 @@ describe("identifiers", () => {
   });
 
   it("keeps addresses that differ by an accent apart", async () => {
-    expect((await signIn("rené@sanaga.example")).id).not.toBe((await signIn("rene@sanaga.example")).id);
+    expect((await signIn("rené@sanaga.example")).id).not.toBe(
+      (await signIn("rene@sanaga.example")).id,
+    );
   });
 
-  it.each(["50635999", "0650635999", "aicha@", "a@sanaga.example, b@sanaga.example", "a@sanaga.example\r\nBcc: b@sanaga.example"])("rejects %j", async (identifier) => {
+  it.each([
+    "50635999",
+    "0650635999",
+    "aicha@",
+    "a@sanaga.example, b@sanaga.example",
+    "a@sanaga.example\r\nBcc: b@sanaga.example",
+  ])("rejects %j", async (identifier) => {
     const response = await requestCode(identifier);
-    expect(response.body).toMatchObject({ code: "validation_failed", fields: { identifier: expect.any(String) } });
+    expect(response.body).toMatchObject({
+      code: "validation_failed",
+      fields: { identifier: expect.any(String) },
+    });
   });
 });
 
@@ -62,7 +81,10 @@ describe("POST /auth/request-code", () => {
   it("answers the same for a known and an unknown identifier", async () => {
     const user = await createUser(server.context);
     const responses = [await requestCode(user.authId), await requestCode(createIdentifier())];
-    expect(responses.map(({ status, text }) => [status, text])).toEqual([[202, ""], [202, ""]]);
+    expect(responses.map(({ status, text }) => [status, text])).toEqual([
+      [202, ""],
+      [202, ""],
+    ]);
   });
 
   it("writes the message in the requested language", async () => {
@@ -83,14 +105,18 @@ describe("POST /auth/request-code", () => {
   });
 
   it("answers delivery_failed when the sender fails", async () => {
-    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error("Connection refused"));
+    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(
+      new Error("Connection refused"),
+    );
     const response = await requestCode(createIdentifier());
     expect([response.status, response.body.code]).toEqual([503, "delivery_failed"]);
   });
 
   it("does not log the address that a sender's error quotes", async () => {
     const identifier = createIdentifier();
-    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error(`Unknown user ${identifier}`));
+    vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(
+      new Error(`Unknown user ${identifier}`),
+    );
     await requestCode(identifier);
     expect(server.logLines.join()).toContain("delivery_failed");
     expect(server.logLines.join()).not.toContain(identifier);
@@ -99,23 +125,33 @@ describe("POST /auth/request-code", () => {
 
 describe("POST /auth/verify", () => {
   it("creates a beneficiary from a code that starts with 0", async () => {
-    const response = await verifyCode(await createIdentifierWithCode(), "012345", { role: "coordinator" });
+    const response = await verifyCode(await createIdentifierWithCode(), "012345", {
+      role: "coordinator",
+    });
     expect([response.status, response.body.user.role]).toEqual([200, "beneficiary"]);
   });
 
   it("stores the consent with its time and the notice's version", async () => {
     const response = await verifyCode(await createIdentifierWithCode(), CODE);
-    expect(await findUserById(server.context.database, response.body.user.id)).toMatchObject({ consentAt: expect.any(Date), consentVersion: "1" });
+    expect(await findUserById(server.context.database, response.body.user.id)).toMatchObject({
+      consentAt: expect.any(Date),
+      consentVersion: "1",
+    });
   });
 
   it("requires consent", async () => {
-    const response = await verifyCode(await createIdentifierWithCode(), CODE, { privacyConsent: false });
+    const response = await verifyCode(await createIdentifierWithCode(), CODE, {
+      privacyConsent: false,
+    });
     expect([response.status, response.body.code]).toEqual([422, "consent_required"]);
   });
 
   it("accepts a code once", async () => {
     const identifier = await createIdentifierWithCode();
-    const responses = await Promise.all([verifyCode(identifier, CODE), verifyCode(identifier, CODE)]);
+    const responses = await Promise.all([
+      verifyCode(identifier, CODE),
+      verifyCode(identifier, CODE),
+    ]);
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
   });
 
@@ -133,8 +169,12 @@ describe("POST /auth/verify", () => {
 
   it("counts concurrent wrong attempts up to five", async () => {
     const identifier = await createIdentifierWithCode();
-    const responses = await Promise.all(Array.from({ length: 7 }, () => verifyCode(identifier, WRONG_CODE)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([401, 401, 401, 401, 401, 429, 429]);
+    const responses = await Promise.all(
+      Array.from({ length: 7 }, () => verifyCode(identifier, WRONG_CODE)),
+    );
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      401, 401, 401, 401, 401, 429, 429,
+    ]);
   });
 
   it("rejects the correct code after five wrong attempts", async () => {
@@ -156,7 +196,9 @@ describe("with an SMS daily limit of 1", () => {
   it("answers delivery_failed to the second SMS", async () => {
     const client = createAnonymousClient(limitedServer);
     await client.post("/auth/request-code").send({ identifier: "670000011", language: "fr" });
-    const response = await client.post("/auth/request-code").send({ identifier: "670000012", language: "fr" });
+    const response = await client
+      .post("/auth/request-code")
+      .send({ identifier: "670000012", language: "fr" });
     expect([response.body.code, limitedServer.sentMessages.length]).toEqual(["delivery_failed", 1]);
   });
 });

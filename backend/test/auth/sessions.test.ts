@@ -47,11 +47,14 @@ it.each([
   ["beneficiary", 90, 401],
   ["advisor", 6, 200],
   ["advisor", 7, 401],
-])("answers the refresh of a %s after %i idle days with %i", async (role, idleDayCount, expectedStatus) => {
-  const session = await startSession(role);
-  server.clock.advanceTime(idleDayCount * DAY_MS);
-  expect((await refreshSession(session)).status).toBe(expectedStatus);
-});
+])(
+  "answers the refresh of a %s after %i idle days with %i",
+  async (role, idleDayCount, expectedStatus) => {
+    const session = await startSession(role);
+    server.clock.advanceTime(idleDayCount * DAY_MS);
+    expect((await refreshSession(session)).status).toBe(expectedStatus);
+  },
+);
 
 it("restarts the idle period at each refresh", async () => {
   const session = await startSession("advisor");
@@ -63,7 +66,9 @@ it("restarts the idle period at each refresh", async () => {
 
 it("revokes the refresh token at sign-out", async () => {
   const session = await startSession();
-  await createAnonymousClient(server).post("/auth/sign-out").send({ refreshToken: session.refreshToken });
+  await createAnonymousClient(server)
+    .post("/auth/sign-out")
+    .send({ refreshToken: session.refreshToken });
   expect((await refreshSession(session)).status).toBe(401);
 });
 

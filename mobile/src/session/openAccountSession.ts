@@ -56,6 +56,7 @@ export async function openAccountSession(
     for (const unsubscribe of unsubscribeFunctions) unsubscribe();
     queue.stopSending();
     await queryClient.cancelQueries();
+    queryClient.clear();
     await storage.close();
   }
 

@@ -41,3 +41,9 @@ jest.mock("react-native/Libraries/Modal/Modal", () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+// @react-navigation/stack reads the deprecated InteractionManager, which would warn in every test file.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  __esModule: true,
+  default: (key, message) => key === "interaction-manager-deprecated" || console.warn(message),
+}));

@@ -2,12 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { onlineManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
+import { configureApiClient } from "../../src/api/client";
 import { closeSession } from "../../src/session/sessionLifecycle";
+import { API_URL } from "./api/http";
 import { apiServer, serverState } from "./api/server";
 
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeAll(() => {
+  configureApiClient(API_URL, () => undefined);
   apiServer.listen({ onUnhandledRequest: "error" });
 });
 

@@ -10,7 +10,7 @@ function getNativeMode(mode: DatePickerProps["mode"]): "date" | "time" {
 }
 
 /** Uses the imperative API, because the component reopens its dialog when its props change. */
-function AndroidDatePicker({
+export function AndroidDatePicker({
   mode,
   initialValue,
   minimumDate,
@@ -41,7 +41,7 @@ function AndroidDatePicker({
   return null;
 }
 
-function IosDatePicker({
+export function IosDatePicker({
   title,
   mode,
   initialValue,

@@ -29,7 +29,7 @@ export const auth: typeof english = {
   phoneNumber: "Numéro de téléphone",
   emailAddress: "Adresse e-mail",
   emailPlaceholder: "nom@exemple.com",
-  invalidPhone: "Vérifiez le numéro : il a neuf chiffres et commence par 6.",
+  invalidPhone: "Vérifiez le numéro : il a neuf chiffres et commence par 6.",
   invalidForeignPhone: "Vérifiez le numéro et l’indicatif du pays.",
   invalidEmail: "Vérifiez l’adresse. Elle ressemble à nom@exemple.com.",
   country: "Indicatif du pays",
@@ -50,7 +50,7 @@ export const auth: typeof english = {
   },
   code: {
     title: "Entrez votre code",
-    message: "Code envoyé : {{identifier}}. Il est valable 10 minutes.",
+    message: "Code envoyé : {{identifier}}. Il est valable 10 minutes.",
     label: "Code à six chiffres",
     submit: "Me connecter",
     resend: "Recevoir un nouveau code",

@@ -35,7 +35,7 @@ export const common: typeof english = {
     message: "Ce que vous avez enregistré est toujours là. Réessayez.",
   },
   discard: {
-    title: "Quitter sans enregistrer ?",
+    title: "Quitter sans enregistrer ?",
     message: "Vos modifications seront perdues.",
     confirm: "Ne pas enregistrer",
     cancel: "Continuer à modifier",

@@ -14,7 +14,7 @@ export const errors: typeof english = {
   request_limit:
     "Vous avez déjà 3 demandes ouvertes. Attendez qu’une soit résolue, ou annulez-en une.",
   photo_limit: "Une demande peut contenir 3 photos. Retirez-en une pour en ajouter une autre.",
-  opportunity_closed: "Cette offre est clôturée : la candidature ne peut pas être enregistrée.",
+  opportunity_closed: "Cette offre est clôturée : la candidature ne peut pas être enregistrée.",
   retake_cooldown: "Vous pouvez répondre à ce questionnaire une fois tous les 7 jours.",
   invalid_transition:
     "La situation a changé entre-temps. Rouvrez la page pour voir où elle en est.",

@@ -2,7 +2,7 @@ import type { opportunityCard as english } from "../en/opportunityCard";
 
 export const opportunityCard: typeof english = {
   typeFilter: "Type d’offre",
-  score: "Score de correspondance : {{score}} sur 100",
+  score: "Score de correspondance : {{score}} sur 100",
   closed: "Clôturée",
   noDeadline: "Sans date limite",
   lastDay: "Dernier jour",

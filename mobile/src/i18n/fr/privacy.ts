@@ -14,7 +14,7 @@ export const privacy: typeof english = {
   },
   categories: {
     title: "Ce que nous gardons",
-    text: "Votre numéro ou votre e-mail, votre profil, vos favoris, vos candidatures, ainsi que les demandes, messages et photos que vous envoyez. Les réponses aux questionnaires peuvent concerner votre santé : nous demandons votre accord à chaque fois. Nous ne demandons jamais votre origine ethnique, votre religion ou vos opinions politiques.",
+    text: "Votre numéro ou votre e-mail, votre profil, vos favoris, vos candidatures, ainsi que les demandes, messages et photos que vous envoyez. Les réponses aux questionnaires peuvent concerner votre santé : nous demandons votre accord à chaque fois. Nous ne demandons jamais votre origine ethnique, votre religion ou vos opinions politiques.",
   },
   recipients: {
     title: "Qui peut les voir",
@@ -22,7 +22,7 @@ export const privacy: typeof english = {
   },
   scoring: {
     title: "Comment le score est calculé",
-    text: "Chaque offre reçoit jusqu’à 100 points : 30 pour le type que vous cherchez, 25 pour votre région ou une région choisie, jusqu’à 30 pour vos compétences, 10 pour votre secteur et 5 si vous avez le niveau d’études demandé. Le score sert seulement à trier votre liste ; il ne décide rien à votre sujet. Vous pouvez le désactiver dans Profil.",
+    text: "Chaque offre reçoit jusqu’à 100 points : 30 pour le type que vous cherchez, 25 pour votre région ou une région choisie, jusqu’à 30 pour vos compétences, 10 pour votre secteur et 5 si vous avez le niveau d’études demandé. Le score sert seulement à trier votre liste ; il ne décide rien à votre sujet. Vous pouvez le désactiver dans Profil.",
   },
   storage: {
     title: "Où elles sont gardées",
