@@ -1,0 +1,176 @@
+import { randomUUID } from "node:crypto";
+import { beforeEach, describe, expect, it } from "vitest";
+import { createOpportunity, createProfile } from "../../dev/factories.ts";
+import { createActor, setUpTestServer } from "../support/testServer.ts";
+
+const server = setUpTestServer();
+const BASE_PATH = "/coordinator/opportunities";
+const MINIMAL_DRAFT = { type: "training", titleFr: "Formation en pâtisserie" };
+let client;
+
+beforeEach(async () => {
+  ({ client } = await createActor(server, { role: "coordinator" }));
+});
+
+function createDraft(fields = {}) {
+  return client.post(BASE_PATH).send({ ...MINIMAL_DRAFT, ...fields });
+}
+
+function editOpportunity(opportunity, changes) {
+  return client.put(`${BASE_PATH}/${opportunity.id}`).send({ ...opportunity, ...changes });
+}
+
+describe("create", () => {
+  it("creates a draft from a type and one title", async () => {
+    const response = await createDraft();
+    expect([response.status, response.body.status]).toEqual([201, "draft"]);
+  });
+
+  it("answers a replay with the same draft", async () => {
+    const id = randomUUID();
+    const firstResponse = await createDraft({ id });
+    const replayResponse = await createDraft({ id });
+    expect([replayResponse.status, replayResponse.body]).toEqual([200, firstResponse.body]);
+  });
+
+  it("normalises skills and contact details", async () => {
+    const response = await createDraft({
+      skills: ["Soudure"],
+      contactPhone: "6 71 23 45 67",
+      contactEmail: " RH@Wouri.example",
+    });
+    expect(response.body).toMatchObject({
+      skills: ["welding"],
+      contactPhone: "+237671234567",
+      contactEmail: "rh@wouri.example",
+    });
+  });
+
+  it.each([
+    ["titleFr", { titleFr: " " }],
+    ["lat", { lat: 48.85, lng: 2.35 }],
+    ["contactUrl", { contactUrl: "ftp://wouri.example" }],
+    ["deadline", { deadline: "2027-02-30" }],
+  ])("rejects an invalid %s", async (fieldName, fields) => {
+    const response = await createDraft(fields);
+    expect(Object.keys(response.body.fields)).toEqual([fieldName]);
+  });
+});
+
+describe("edit", () => {
+  it("rejects the second of two concurrent edits with edit_conflict", async () => {
+    const opportunity = await createOpportunity(server.context);
+    const responses = await Promise.all(
+      ["A", "B"].map((titleFr) => editOpportunity(opportunity, { titleFr })),
+    );
+    expect(responses.map(({ body }) => body.code ?? "saved").sort()).toEqual([
+      "edit_conflict",
+      "saved",
+    ]);
+  });
+
+  it("accepts the retry of an edit that was already stored", async () => {
+    const opportunity = await createOpportunity(server.context);
+    await editOpportunity(opportunity, { titleFr: "Soudeur" });
+    expect((await editOpportunity(opportunity, { titleFr: "Soudeur" })).body).toMatchObject({
+      titleFr: "Soudeur",
+      version: 2,
+    });
+  });
+
+  it.each(["open", "closed"])(
+    "keeps a required field of an opportunity that is %s",
+    async (status) => {
+      const opportunity = await createOpportunity(server.context, { status });
+      expect((await editOpportunity(opportunity, { region: null })).body.fields).toEqual({
+        region: "is required",
+      });
+    },
+  );
+
+  it("keeps an expired opportunity closed when its deadline is removed", async () => {
+    const opportunity = await createOpportunity(server.context, { deadline: "2020-01-01" });
+    await editOpportunity(opportunity, { deadline: null });
+    expect((await client.get(`${BASE_PATH}/${opportunity.id}`)).body).toMatchObject({
+      deadline: null,
+      status: "closed",
+    });
+  });
+});
+
+describe("publish", () => {
+  it("names every missing field", async () => {
+    const { body: draft } = await createDraft();
+    const response = await client.post(`${BASE_PATH}/${draft.id}/publish`);
+    expect(Object.keys(response.body.fields).sort()).toEqual([
+      "descriptionFr",
+      "howToApplyFr",
+      "lat",
+      "lng",
+      "organiser",
+      "region",
+      "town",
+    ]);
+  });
+
+  it("rejects a past deadline", async () => {
+    const draft = await createOpportunity(server.context, {
+      status: "draft",
+      deadline: "2020-01-01",
+    });
+    expect((await client.post(`${BASE_PATH}/${draft.id}/publish`)).body.fields).toHaveProperty(
+      "deadline",
+    );
+  });
+
+  it("reopens a closed opportunity", async () => {
+    const opportunity = await createOpportunity(server.context, { status: "closed" });
+    expect((await client.post(`${BASE_PATH}/${opportunity.id}/publish`)).body.status).toBe("open");
+  });
+
+  it("ranks the opportunity at the next request", async () => {
+    const beneficiary = await createActor(server);
+    await createProfile(server.context, beneficiary.user, {
+      preferredTypes: ["job"],
+      skills: ["welding"],
+    });
+    const draft = await createOpportunity(server.context, { status: "draft", skills: ["welding"] });
+    await beneficiary.client.get("/me/recommendations");
+
+    await client.post(`${BASE_PATH}/${draft.id}/publish`);
+
+    const { body } = await beneficiary.client.get("/me/recommendations");
+    expect(body.items[0]).toMatchObject({ id: draft.id, match: { score: 85 } });
+  });
+});
+
+describe("close", () => {
+  it("hides the opportunity from beneficiaries", async () => {
+    const opportunity = await createOpportunity(server.context);
+    const beneficiary = await createActor(server);
+    await client.post(`${BASE_PATH}/${opportunity.id}/close`);
+    expect((await beneficiary.client.get(`/opportunities/${opportunity.id}`)).status).toBe(404);
+  });
+
+  it("rejects a draft", async () => {
+    const { body: draft } = await createDraft();
+    expect((await client.post(`${BASE_PATH}/${draft.id}/close`)).body.code).toBe(
+      "invalid_transition",
+    );
+  });
+});
+
+describe("delete", () => {
+  it("deletes a draft", async () => {
+    const { body: draft } = await createDraft();
+    await client.delete(`${BASE_PATH}/${draft.id}`);
+    expect((await client.get(`${BASE_PATH}/${draft.id}`)).status).toBe(404);
+  });
+
+  it("rejects a published opportunity", async () => {
+    const opportunity = await createOpportunity(server.context);
+    expect((await client.delete(`${BASE_PATH}/${opportunity.id}`)).body.code).toBe(
+      "invalid_transition",
+    );
+  });
+});
