@@ -19,7 +19,9 @@ import trainings from "./opportunityData/trainings.json" with { type: "json" };
 
 // The adverts in opportunityData/ are model-written, and every organiser is fictional.
 
-type Advert = (typeof jobs | typeof internships | typeof trainings | typeof entrepreneurship)[number];
+type Advert = (
+  typeof jobs | typeof internships | typeof trainings | typeof entrepreneurship
+)[number];
 
 const ADVERTS_BY_TYPE: Record<OpportunityType, Advert[]> = {
   job: jobs,
@@ -30,20 +32,26 @@ const ADVERTS_BY_TYPE: Record<OpportunityType, Advert[]> = {
 
 const HOW_TO_APPLY_BY_TYPE = {
   job: {
-    howToApplyFr: "Appelez pour prendre rendez-vous, ou déposez votre CV et une copie de votre pièce d’identité sur place, du lundi au vendredi.",
-    howToApplyEn: "Call for an appointment, or hand in your CV and a copy of your ID in person, Monday to Friday.",
+    howToApplyFr:
+      "Appelez pour prendre rendez-vous, ou déposez votre CV et une copie de votre pièce d’identité sur place, du lundi au vendredi.",
+    howToApplyEn:
+      "Call for an appointment, or hand in your CV and a copy of your ID in person, Monday to Friday.",
   },
   internship: {
-    howToApplyFr: "Envoyez par e-mail votre CV et quelques lignes sur ce que vous voulez apprendre.",
+    howToApplyFr:
+      "Envoyez par e-mail votre CV et quelques lignes sur ce que vous voulez apprendre.",
     howToApplyEn: "E-mail your CV and a few lines about what you want to learn.",
   },
   training: {
-    howToApplyFr: "Inscrivez-vous par téléphone ou à l’accueil du centre. L’inscription est gratuite.",
+    howToApplyFr:
+      "Inscrivez-vous par téléphone ou à l’accueil du centre. L’inscription est gratuite.",
     howToApplyEn: "Enrol by phone or at the centre’s front desk. Enrolment is free.",
   },
   entrepreneurship: {
-    howToApplyFr: "Décrivez votre projet en une page, sur le site ou sur papier. Un conseiller peut vous aider à l’écrire.",
-    howToApplyEn: "Describe your project in one page, on the website or on paper. An advisor can help you write it.",
+    howToApplyFr:
+      "Décrivez votre projet en une page, sur le site ou sur papier. Un conseiller peut vous aider à l’écrire.",
+    howToApplyEn:
+      "Describe your project in one page, on the website or on paper. An advisor can help you write it.",
   },
 };
 
@@ -60,7 +68,8 @@ function buildSeedOpportunity(now: Date, type: OpportunityType, advert: Advert):
     type,
     status: opportunityStatusSchema.parse(status),
     minEducation: minEducation === null ? null : educationLevelSchema.parse(minEducation),
-    deadline: deadlineInDays === null ? null : getDoualaDate(addMilliseconds(now, deadlineInDays * DAY_MS)),
+    deadline:
+      deadlineInDays === null ? null : getDoualaDate(addMilliseconds(now, deadlineInDays * DAY_MS)),
     contactPhone: type === "internship" ? null : "+237670000099",
     contactEmail: `contact@${domain}`,
     contactUrl: type === "entrepreneurship" ? `https://${domain}` : null,
@@ -79,6 +88,8 @@ export async function seedOpportunities(
   { coordinator }: SeedAccounts,
 ): Promise<void> {
   const rows = buildSeedOpportunities(clock.now());
-  await database.insert(opportunities).values(rows.map((row) => ({ ...row, createdBy: coordinator.id })));
+  await database
+    .insert(opportunities)
+    .values(rows.map((row) => ({ ...row, createdBy: coordinator.id })));
   await incrementOpportunitySetVersion(database);
 }

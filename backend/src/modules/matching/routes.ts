@@ -6,25 +6,21 @@ import {
   REGIONS,
   regionSchema,
 } from "../../domain/enums.ts";
-import { LIMITS } from "../../domain/limits.ts";
-import { createTextSchema } from "../../domain/text.ts";
 import { createQueryArraySchema } from "../../http/queryArraySchema.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
+import { sectorListSchema, skillListSchema } from "../catalog/schemas.ts";
 import { opportunityCardSchema } from "../opportunities/cards.ts";
 import { countStrongMatches, listRecommendations } from "./service.ts";
-
-const MAX_SECTOR_COUNT = 50;
-const catalogValueSchema = createTextSchema(LIMITS.customSkill);
 
 const profileFieldsQuerySchema = z.object({
   region: regionSchema,
   educationLevel: educationLevelSchema.optional(),
-  sectors: createQueryArraySchema(catalogValueSchema, MAX_SECTOR_COUNT).default([]),
-  skills: createQueryArraySchema(catalogValueSchema, LIMITS.maxSkills).default([]),
-  preferredTypes: createQueryArraySchema(opportunityTypeSchema, OPPORTUNITY_TYPES.length).default(
-    [],
-  ),
-  preferredRegions: createQueryArraySchema(regionSchema, REGIONS.length).default([]),
+  sectors: createQueryArraySchema(sectorListSchema).default([]),
+  skills: createQueryArraySchema(skillListSchema).default([]),
+  preferredTypes: createQueryArraySchema(
+    z.array(opportunityTypeSchema).max(OPPORTUNITY_TYPES.length),
+  ).default([]),
+  preferredRegions: createQueryArraySchema(z.array(regionSchema).max(REGIONS.length)).default([]),
 });
 
 export const matchingRoutes: Route[] = [

@@ -10,7 +10,7 @@ import { opportunityCardSchema } from "./cards.ts";
 /** Keeps the request line near 4 KB, half of a reverse proxy's usual limit. */
 const MAX_ID_COUNT = 100;
 
-export const opportunityIdsSchema = createQueryArraySchema(uuidSchema, MAX_ID_COUNT);
+export const opportunityIdsSchema = createQueryArraySchema(z.array(uuidSchema).max(MAX_ID_COUNT));
 
 export const searchQuerySchema = pageQuerySchema.extend({
   query: createTextSchema(LIMITS.searchQuery).default(""),

@@ -1,4 +1,5 @@
 import { normaliseSearchText } from "../../domain/text.ts";
+import { CATALOG } from "../catalog/catalog.ts";
 
 const WORD_JOINER_PATTERN = /[\p{Pd}'’ʼ]/gu;
 
@@ -12,8 +13,16 @@ export function createSearchText(texts: string[]): string {
   return ["", ...new Set(words)].join(" ");
 }
 
+const searchTextsBySkillId = new Map(
+  CATALOG.skills.map(({ id, labelFr, labelEn, aliases }) => [
+    id,
+    createSearchText([labelFr, labelEn, ...aliases]),
+  ]),
+);
+
+/** `skill` is a catalog id, found by its labels and aliases, or the text of a custom skill. */
 export function getSkillSearchText(skill: string): string {
-  return createSearchText([skill]);
+  return searchTextsBySkillId.get(skill) ?? createSearchText([skill]);
 }
 
 /** The predicate is true when each word of `query` is the prefix of a word in one of `searchTexts`. */

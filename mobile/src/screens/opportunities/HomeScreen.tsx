@@ -1,13 +1,82 @@
-import type { ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LIMITS } from "../../api/constants";
+import type { Schemas } from "../../api/types";
+import { OpportunityCard } from "../../components/opportunities/OpportunityCard";
+import { TypeFilter } from "../../components/opportunities/TypeFilter";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
-import { ScrollScreen, TabHeader } from "../../design-system";
+import { Button, List, Screen, SectionTitle, StateMessage } from "../../design-system";
+import { useCatalog } from "../../hooks/catalog/useCatalog";
+import { useRecommendations } from "../../hooks/opportunities/useRecommendations";
+import { useCurrentUser } from "../../hooks/user/useCurrentUser";
+import type { TabScreenProps } from "../../navigation/types";
+import { HomeHeader } from "./components/HomeHeader";
+import { ProfilePrompt } from "./components/ProfilePrompt";
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
+  const [type, setType] = useState<Schemas["OpportunityType"]>();
+  const { query, cards, isPersonalised, updatedAt } = useRecommendations(type);
+  // The setting can be switched off offline, while the cached list still holds scores.
+  const hasScores = useCurrentUser().personalisationEnabled && isPersonalised === true;
+  // Caches the skill and sector labels that a prefetched detail needs offline.
+  useCatalog();
+
+  const renderCard = useCallback(
+    (card: Schemas["OpportunityCard"], index: number) => (
+      <OpportunityCard
+        opportunity={card}
+        matchDetail={hasScores ? "reasons" : "none"}
+        isHighlighted={
+          hasScores && index === 0 && (card.match?.score ?? 0) >= LIMITS.strongMatchScore
+        }
+      />
+    ),
+    [hasScores],
+  );
+
+  const emptyKey = type ? "emptyType" : "empty";
+  const emptyState = (
+    <StateMessage
+      shape="cards"
+      icon={type ? "funnel" : "time"}
+      title={t(`opportunities.home.${emptyKey}.title`)}
+      message={t(`opportunities.home.${emptyKey}.message`)}
+      action={{
+        label: t(`opportunities.home.${emptyKey}.action`),
+        onPress: () => (type ? setType(undefined) : void query.refetch()),
+      }}
+    />
+  );
+
   return (
-    <ScrollScreen header={<StatusNotices />}>
-      <TabHeader title={t("common.tabs.Home")} />
-    </ScrollScreen>
+    <Screen header={<StatusNotices updatedAt={updatedAt} />}>
+      <List
+        items={cards}
+        getKey={(card) => card.id}
+        renderItem={renderCard}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <HomeHeader hasScores={hasScores} />
+            <ProfilePrompt isPersonalised={isPersonalised} />
+            {isPersonalised === false && <SectionTitle title={t("opportunities.home.newest")} />}
+            <TypeFilter value={type} onChange={setType} />
+          </>
+        }
+        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
+        footer={
+          cards.length > 0 ? (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t("opportunities.home.browseAll")}
+              onPress={() => navigation.navigate("Search", { type })}
+            />
+          ) : null
+        }
+      />
+    </Screen>
   );
 }

@@ -1,0 +1,116 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { Schemas } from "../../api/types";
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  radii,
+  Row,
+  spacing,
+  Text,
+  type IconName,
+  type Tone,
+} from "../../design-system";
+import { isOpportunityClosed } from "../../domain/deadline";
+import { useFormatters } from "../../i18n/useFormatters";
+import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
+import { useDeadlineLabel } from "./useDeadlineLabel";
+
+/** Multiplied by the font scale, so that the two tiles stack under large text. */
+const MIN_TILE_WIDTH = 135;
+
+export type OpportunitySummary = Pick<
+  Schemas["OpportunityCard"],
+  "type" | "titleFr" | "titleEn" | "organiser" | "town" | "deadline" | "status"
+> & { region: Schemas["Region"] | null };
+
+interface FactTileProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  labelTone?: Tone;
+}
+
+function FactTile({ icon, label, value, labelTone = "secondary" }: FactTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Card style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+      <Icon name={icon} tone="accent" />
+      <Column fill accessible>
+        <Text variant="caption" tone={labelTone}>
+          {label}
+        </Text>
+        <Text variant="bodyMedium">{value}</Text>
+      </Column>
+    </Card>
+  );
+}
+
+/** The top of the detail. It needs only the fields of a card. */
+export function OpportunityHero({
+  opportunity,
+}: {
+  opportunity: OpportunitySummary;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { pickText, formatDay } = useFormatters();
+  const { type, region, town, deadline } = opportunity;
+  const { tone, icon } = OPPORTUNITY_TYPE_APPEARANCES[type];
+  const deadlineLabel = useDeadlineLabel(opportunity);
+  const isUrgent = deadlineLabel?.tone === "warning";
+
+  return (
+    <Column gap="lg">
+      <View style={styles.watermark}>
+        <Icon name={icon} size={140} />
+      </View>
+      <Column gap="sm">
+        <Row wrap gap="sm">
+          <Badge icon={icon} tone={tone} label={t(`enums.opportunityType.${type}`)} />
+          {isOpportunityClosed(opportunity) && (
+            <Badge icon="lock-closed" tone="danger" label={t("opportunityCard.closed")} />
+          )}
+        </Row>
+        <Text variant="title" role="heading" style={styles.title}>
+          {pickText(opportunity.titleFr, opportunity.titleEn)}
+        </Text>
+        <Text tone="secondary">{opportunity.organiser}</Text>
+      </Column>
+      <Row wrap gap="sm" align="stretch">
+        {region && (
+          <FactTile icon="location-outline" label={t(`enums.region.${region}`)} value={town} />
+        )}
+        <FactTile
+          icon="time-outline"
+          label={isUrgent ? deadlineLabel.label : t("opportunities.detail.deadline")}
+          labelTone={deadlineLabel?.tone}
+          value={deadline ? formatDay(deadline, "long") : t("opportunities.detail.noDeadline")}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  watermark: {
+    position: "absolute",
+    top: 0,
+    right: -spacing.xxl,
+    opacity: 0.07,
+    transform: [{ rotate: "-12deg" }],
+    pointerEvents: "none",
+  },
+  title: { fontSize: 25, lineHeight: 31 },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.input,
+  },
+});

@@ -1,0 +1,27 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { Schemas } from "../../api/types";
+import { isOpportunityClosed } from "../../domain/deadline";
+import { createRecommendationsQuery } from "./queries";
+import { usePrefetchOpportunityDetails } from "./usePrefetchOpportunityDetails";
+
+interface RecommendationsState {
+  query: UseQueryResult<Schemas["Recommendations"]>;
+  cards: Schemas["OpportunityCard"][];
+  /** Undefined until a first response is cached. */
+  isPersonalised: boolean | undefined;
+  updatedAt: number;
+}
+
+/** Until the list of `type` has loaded, as when offline, `cards` is that part of the unfiltered list. */
+export function useRecommendations(
+  type: Schemas["OpportunityType"] | undefined,
+): RecommendationsState {
+  const unfilteredQuery = useQuery(createRecommendationsQuery(undefined));
+  const query = useQuery(createRecommendationsQuery(type));
+  const { data, dataUpdatedAt } = query.data ? query : unfilteredQuery;
+  const cards = (data?.items ?? []).filter(
+    (card) => (!type || card.type === type) && !isOpportunityClosed(card),
+  );
+  usePrefetchOpportunityDetails(cards.map((card) => card.id));
+  return { query, cards, isPersonalised: data?.isPersonalised, updatedAt: dataUpdatedAt };
+}

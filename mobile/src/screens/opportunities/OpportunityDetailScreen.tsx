@@ -1,0 +1,117 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ApplyAction } from "../../components/applications/ApplyAction";
+import { FavouriteButton } from "../../components/favourites/FavouriteButton";
+import { OpportunityHero } from "../../components/opportunities/OpportunityHero";
+import { OpportunitySections } from "../../components/opportunities/OpportunitySections";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { StatusNotices } from "../../components/StatusNotices";
+import {
+  getTint,
+  IconButton,
+  Row,
+  ScrollScreen,
+  StackHeader,
+  StateMessage,
+} from "../../design-system";
+import { isOpportunityClosed } from "../../domain/deadline";
+import { useOpportunityDetail } from "../../hooks/opportunities/useOpportunityDetail";
+import type { ScreenProps } from "../../navigation/types";
+import { DetailSkeleton } from "./components/DetailSkeleton";
+import { MatchBreakdown } from "./components/MatchBreakdown";
+import { MissingSkills } from "./components/MissingSkills";
+import { ShareButton } from "./components/ShareButton";
+import { getSharedSkills } from "./components/useMatchReasons";
+
+const BACKDROP_COLORS = [getTint("info", 0.26), getTint("info", 0)] as const;
+
+export function OpportunityDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"OpportunityDetail">): ReactElement {
+  const { t } = useTranslation();
+  const { opportunityId } = route.params;
+  const { query, card, isUnavailable } = useOpportunityDetail(opportunityId);
+  const [contactOpenedAt, setContactOpenedAt] = useState<number | null>(null);
+
+  if (isUnavailable) {
+    return (
+      <ScrollScreen header={<StackHeader />}>
+        <StateMessage
+          shape="document"
+          icon="lock-closed"
+          title={t("opportunities.detail.unavailable.title")}
+          message={t("opportunities.detail.unavailable.message")}
+          action={{
+            label: t("opportunities.detail.unavailable.action"),
+            onPress: () => navigation.popTo("Tabs", { screen: "Home" }),
+          }}
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const detail = query.data;
+  const isOpen = card !== undefined && !isOpportunityClosed(card);
+  const match = isOpen ? card.match : null;
+
+  function showOnMap(): void {
+    navigation.popTo("Tabs", { screen: "Map", params: { focusedOpportunityId: opportunityId } });
+  }
+
+  const header = (
+    <>
+      <StatusNotices updatedAt={query.dataUpdatedAt} />
+      <StackHeader
+        trailing={
+          <Row gap="sm">
+            {detail && <ShareButton detail={detail} />}
+            {card && <FavouriteButton opportunity={card} variant="circle" />}
+          </Row>
+        }
+      />
+    </>
+  );
+  const footer = card && (
+    <Row gap="sm" align="flex-end">
+      {/* The map has pins for open opportunities only. */}
+      {isOpen && (
+        <IconButton
+          variant="square"
+          icon="map-outline"
+          label={t("opportunities.detail.showOnMap")}
+          onPress={showOnMap}
+        />
+      )}
+      <ApplyAction opportunity={card} contactOpenedAt={contactOpenedAt} />
+    </Row>
+  );
+
+  return (
+    <ScrollScreen
+      backdrop={<LinearGradient colors={BACKDROP_COLORS} style={styles.backdrop} />}
+      header={header}
+      footer={footer}
+      onRefresh={query.refetch}
+    >
+      {card && <OpportunityHero opportunity={card} />}
+      {card && match && <MatchBreakdown type={card.type} match={match} detail={detail} />}
+      {detail ? (
+        <OpportunitySections
+          opportunity={detail}
+          sharedSkills={getSharedSkills(detail)}
+          skillActions={match && <MissingSkills detail={detail} />}
+          onOpenContact={() => setContactOpenedAt(Date.now())}
+        />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<DetailSkeleton includesHero={!card} />} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: "absolute", top: 0, left: 0, right: 0, height: 220 },
+});

@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Notice,
+  Row,
+  SectionTitle,
+  StepProgress,
+} from "../../../design-system";
+import { useProfile } from "../../../hooks/profile/useProfile";
+import { updateProfileWrite } from "../../../hooks/profile/writes";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
+import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
+
+function EmptyProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card isHighlighted>
+      <Row gap="md" align="flex-start">
+        <IconTile name="sparkles" />
+        <Column fill>
+          <SectionTitle
+            title={t("opportunities.prompt.title")}
+            subtitle={t("opportunities.prompt.message")}
+          />
+        </Column>
+      </Row>
+      <StepProgress step={1} stepCount={3} hasCounter={false} />
+      <Button
+        isCompact
+        label={t("opportunities.prompt.action")}
+        onPress={() => navigation.navigate("ProfileSetup")}
+      />
+    </Card>
+  );
+}
+
+/** Says why Home has no scores or incomplete ones, and what to do about it. */
+export function ProfilePrompt({
+  isPersonalised,
+}: {
+  isPersonalised: boolean | undefined;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { personalisationEnabled } = useCurrentUser();
+  const { profile } = useProfile();
+  const isReadOnly = useIsReadOnly();
+  const isOnline = useIsOnline();
+  const pendingWrites = useQueuedWrites(updateProfileWrite, (write) => write.status === "pending");
+
+  if (isReadOnly) return null;
+  if (!personalisationEnabled) {
+    return (
+      <Notice
+        icon="eye-off-outline"
+        tone="info"
+        message={t("opportunities.home.personalisationOff")}
+        action={{
+          label: t("opportunities.home.changePersonalisation"),
+          onPress: () => navigation.navigate("Tabs", { screen: "Profile" }),
+        }}
+      />
+    );
+  }
+  if (!isOnline && pendingWrites.length > 0)
+    return (
+      <Notice
+        icon="cloud-upload-outline"
+        tone="info"
+        message={t("opportunities.home.profilePending")}
+      />
+    );
+  if (isPersonalised === false) return <EmptyProfileCard />;
+  if (isPersonalised && profile?.skills.length === 0) {
+    return (
+      <Notice
+        icon="sparkles-outline"
+        tone="accent"
+        message={t("opportunities.prompt.addSkills")}
+        action={{
+          label: t("opportunities.prompt.addSkillsAction"),
+          onPress: () => navigation.navigate("ProfileSetup", { step: 3 }),
+        }}
+      />
+    );
+  }
+  return null;
+}

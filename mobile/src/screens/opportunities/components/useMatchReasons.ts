@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
+
+export type MatchFactor = keyof Schemas["MatchPoints"];
+
+export interface MatchDescription {
+  type: Schemas["OpportunityType"];
+  match: Schemas["Match"];
+  /** Undefined while only the card is cached; the reasons are then less specific. */
+  detail: Schemas["OpportunityDetail"] | undefined;
+}
+
+export function getSharedSkills({
+  match,
+  skills,
+  missingSkills,
+}: Schemas["OpportunityDetail"]): string[] {
+  if (!match) return [];
+  return skills.filter((skill) => !missingSkills.some((missing) => missing.skill === skill));
+}
+
+/** Returns a sentence for each factor that says why it earned its points, or none. */
+export function useMatchReasons({
+  type,
+  match,
+  detail,
+}: MatchDescription): Record<MatchFactor, string> {
+  const { t } = useTranslation();
+  const { getSkillLabel } = useCatalogLabels();
+  const { points, sharedSkillCount, skillCount } = match;
+
+  function describeRegion(): string {
+    if (match.isHomeRegion) return t("opportunities.match.homeRegion");
+    return t(`opportunities.match.${points.region > 0 ? "preferredRegion" : "otherRegion"}`);
+  }
+
+  function describeSkills(): string {
+    if (skillCount === 0) return t("opportunities.match.noSkills");
+    if (sharedSkillCount === 0) return t("opportunities.match.noSharedSkills");
+    const sharedSkills = detail ? getSharedSkills(detail) : [];
+    return sharedSkills.length === sharedSkillCount
+      ? t("opportunities.match.sharedSkills", {
+          skills: sharedSkills.map(getSkillLabel).join(", "),
+        })
+      : t("opportunityCard.reasons.skills", { shared: sharedSkillCount, count: skillCount });
+  }
+
+  function describeSector(): string {
+    if (points.sector > 0) return t("opportunities.match.sharedSector");
+    return t(`opportunities.match.${detail?.sectors.length === 0 ? "noSector" : "otherSector"}`);
+  }
+
+  function describeEducation(): string {
+    if (points.education > 0) return t("opportunities.match.educationMet");
+    if (!detail) return t("opportunities.match.education");
+    if (!detail.minEducation) return t("opportunities.match.noMinEducation");
+    const level = t(`enums.educationLevel.${detail.minEducation}`);
+    return t("opportunities.match.educationUnmet", { level });
+  }
+
+  return {
+    type:
+      points.type > 0
+        ? t(`opportunities.match.preferredType.${type}`)
+        : t("opportunities.match.otherType"),
+    region: describeRegion(),
+    skills: describeSkills(),
+    sector: describeSector(),
+    education: describeEducation(),
+  };
+}
