@@ -1,0 +1,58 @@
+import type { AppContext } from "../../context.ts";
+import type { UserRow } from "../../db/tables/users.ts";
+import { ApiError } from "../../http/errors.ts";
+import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
+import { uuidSchema } from "../../http/schemas.ts";
+import { getReadableRequest } from "./access.ts";
+import { recordStaffRead } from "./detailService.ts";
+import { advanceReadMarker, findMessages, findMessageSequence } from "./messageRepository.ts";
+import type { PageQuery, RequestMessage } from "./schemas.ts";
+
+export function createMessageNotFoundError(): ApiError {
+  return new ApiError("not_found", "No message with this id is available to the caller.");
+}
+
+async function getMessageSequence(
+  { database }: AppContext,
+  reader: UserRow,
+  requestId: string,
+  messageId: string,
+): Promise<number> {
+  const sequence = await findMessageSequence(database, { requestId, reader }, messageId);
+  if (sequence === undefined) throw createMessageNotFoundError();
+  return sequence;
+}
+
+/** The cursor holds a message id, since gaps between sequence numbers would reveal internal notes. */
+export async function listMessages(
+  context: AppContext,
+  reader: UserRow,
+  requestId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<RequestMessage>> {
+  const request = await getReadableRequest(context.database, reader, requestId);
+  const cursorMessageId = decodeCursor(cursor, uuidSchema);
+  const beforeSequence = cursorMessageId
+    ? await getMessageSequence(context, reader, requestId, cursorMessageId)
+    : undefined;
+  const messages = await findMessages(
+    context.database,
+    { requestId, reader },
+    { beforeSequence, rowCount: limit + 1 },
+  );
+  await recordStaffRead(context, reader, request, ["request"]);
+  return createPage(messages, limit, (message) => message.id);
+}
+
+export async function markThreadRead(
+  context: AppContext,
+  reader: UserRow,
+  requestId: string,
+  messageId: string | undefined,
+): Promise<void> {
+  await getReadableRequest(context.database, reader, requestId);
+  const lastReadSequence = messageId
+    ? await getMessageSequence(context, reader, requestId, messageId)
+    : 0;
+  await advanceReadMarker(context.database, { requestId, userId: reader.id, lastReadSequence });
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+import { and, asc, count, desc, eq, inArray } from "drizzle-orm";
+import type { Executor, Transaction } from "../../db/connection.ts";
+import { supportRequests } from "../../db/tables/requests.ts";
+import { users, type UserRow } from "../../db/tables/users.ts";
+import { OPEN_STATES } from "../requests/stateMachine.ts";
+import { findUserByIdentifier } from "../users/repository.ts";
+import { STAFF_ROLES } from "./schemas.ts";
+
+const isActiveCoordinator = and(eq(users.role, "coordinator"), eq(users.isActive, true));
+
+/** Active members first, then by name. */
+export function findStaff(executor: Executor): Promise<UserRow[]> {
+  return executor
+    .select()
+    .from(users)
+    .where(inArray(users.role, STAFF_ROLES))
+    .orderBy(desc(users.isActive), asc(users.staffName), asc(users.id));
+}
+
+export function findActiveCoordinators(executor: Executor): Promise<UserRow[]> {
+  return executor.select().from(users).where(isActiveCoordinator);
+}
+
+export function lockActiveCoordinators(transaction: Transaction): Promise<UserRow[]> {
+  return transaction
+    .select()
+    .from(users)
+    .where(isActiveCoordinator)
+    .orderBy(asc(users.id))
+    .for("update");
+}
+
+/** Returns the locked account of `identifier`; a missing one is created as an empty beneficiary. */
+export async function lockOrCreateAccount(
+  transaction: Transaction,
+  identifier: string,
+  now: Date,
+): Promise<UserRow> {
+  await transaction
+    .insert(users)
+    .values({
+      id: randomUUID(),
+      authId: identifier,
+      role: "beneficiary",
+      language: "fr",
+      staffThemes: [],
+      createdAt: now,
+    })
+    .onDuplicateKeyUpdate({ set: { authId: identifier } });
+  const user = await findUserByIdentifier(transaction, identifier);
+  if (!user) throw new Error("The users row is missing after its upsert.");
+  return user;
+}
+
+export async function countOpenRequestsByAdvisor(
+  executor: Executor,
+  advisorIds: string[],
+): Promise<Map<string | null, number>> {
+  const rows = await executor
+    .select({ advisorId: supportRequests.advisorId, requestCount: count() })
+    .from(supportRequests)
+    .where(
+      and(
+        inArray(supportRequests.advisorId, advisorIds),
+        inArray(supportRequests.state, OPEN_STATES),
+      ),
+    )
+    .groupBy(supportRequests.advisorId);
+  return new Map(rows.map((row) => [row.advisorId, row.requestCount]));
+}
