@@ -1,1 +1,10 @@
-export type LocationAdapter = object;
+import type { Coordinates } from "../domain/geometry";
+
+/** `denied`: the app has no permission. `disabled`: location is off for the whole phone. */
+export type PositionResult =
+  { status: "found"; position: Coordinates } | { status: "denied" | "disabled" | "unavailable" };
+
+export interface LocationAdapter {
+  /** Asks for permission if needed. Never rejects: a timeout or an error gives `unavailable`. */
+  requestPosition(): Promise<PositionResult>;
+}

@@ -50,8 +50,8 @@ function rankMatches(matches: NameMatch[]): NameMatch[] {
 export function geocodeAddress(address: string): GeocodeResult {
   const matches = findNameMatches(address);
   const completions = matches.some((match) => match.isExact) ? [] : findCompletions(address);
-  const localities = [...completions, ...rankMatches(matches)].map(({ locality }) => locality);
-  const items = [...new Set(localities)].slice(0, MAX_RESULT_COUNT);
+  const candidates = completions.length > 0 ? completions : rankMatches(matches);
+  const items = [...new Set(candidates.map(({ locality }) => locality))].slice(0, MAX_RESULT_COUNT);
   // Several towns use the same neighbourhood names, so a neighbourhood alone needs confirmation.
   const hasExactTown = matches.some(
     (match) => match.isExact && isTownMatch(match) && match.locality.town === items[0]?.town,

@@ -8,9 +8,11 @@ function roundCoordinate(degrees: number): number {
 
 export async function listMarkers(context: AppContext): Promise<OpportunityMarker[]> {
   const opportunities = await context.opportunityIndex.getOpenOpportunities();
-  return opportunities.flatMap(({ id, type, region, lat, lng }) =>
-    region === null || lat === null || lng === null
-      ? []
-      : { id, type, region, lat: roundCoordinate(lat), lng: roundCoordinate(lng) },
-  );
+  return opportunities.map(({ id, type, region, lat, lng }) => ({
+    id,
+    type,
+    region,
+    lat: roundCoordinate(lat),
+    lng: roundCoordinate(lng),
+  }));
 }

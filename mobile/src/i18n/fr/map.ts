@@ -1,3 +1,66 @@
 import type { map as english } from "../en/map";
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  region: "Région",
+  allRegions: "Tout le pays",
+  openCount_one: "{{count}} offre",
+  openCount_other: "{{count}} offres",
+  showList: "Afficher la liste",
+  showMap: "Afficher la carte",
+  zoomIn: "Zoom avant",
+  zoomOut: "Zoom arrière",
+  pinLabel: "Repère : {{type}}, {{region}}",
+  clusterLabel: "Groupe de {{count}} offres",
+  selectionTitle: "{{count}} offres ici",
+  notOnMap: "Cette offre n’est plus sur la carte.",
+  unavailable: {
+    offline: "Carte indisponible hors ligne",
+    unsupported: "La carte n’est pas disponible dans cette version de l’application.",
+    failed: "La carte ne s’est pas chargée.",
+  },
+  empty: {
+    title: "Aucune offre ouverte",
+    message: "Les nouvelles offres apparaîtront ici dès leur publication.",
+    action: "Actualiser",
+  },
+  noResult: {
+    title: "Rien ici pour le moment",
+    message: "Essayez une autre région ou un autre type d’offre.",
+    action: "Voir toutes les offres",
+  },
+  nearMe: {
+    label: "Près de moi",
+    locating: "Recherche…",
+    defaultOrder: "Offres ouvertes",
+    nearestFirst: "Les plus proches",
+    privacy: "Distances à vol d’oiseau. Votre position reste sur votre téléphone.",
+    distance: "À {{distance}} km",
+    shortDistance: "À moins de {{distance}} km",
+    denied:
+      "Pour trier par distance, autorisez Sanaga à utiliser votre position. Elle reste sur votre téléphone.",
+    disabled: "La localisation est désactivée. Activez-la dans les réglages du téléphone.",
+    unavailable: "Votre téléphone n’a pas trouvé votre position. Cela marche mieux dehors.",
+    abroad: "Vous semblez être hors du Cameroun. Choisissez plutôt une région.",
+  },
+  location: {
+    address: "Adresse",
+    addressPlaceholder: "Lieu-dit, quartier, ville",
+    town: "Ville",
+    suggestions: "Suggestions",
+    lat: "Latitude",
+    lng: "Longitude",
+    pin: "Repère de l’offre",
+    placePin: "Touchez la carte pour placer le repère",
+    movePin: "Touchez la carte, ou maintenez le repère pour le déplacer",
+    choose: "De quel lieu s’agit-il ?",
+    approximate: "Position approximative. Vérifiez le repère.",
+    notFound:
+      "Adresse inconnue. Ajoutez le nom de la ville, ou indiquez vous-même la position ci-dessous.",
+    searchFailed: "La recherche d’adresse a échoué. Vous pouvez indiquer la position ci-dessous.",
+    invalidCoordinate: "Entrez un nombre, comme {{example}}.",
+    outsideCameroon: "Ce repère est hors du Cameroun. Déplacez-le ou corrigez les coordonnées.",
+    outsideRegion: "Le repère est hors de la région choisie.",
+    noRegion: "Nous avons trouvé la région de ce repère.",
+    selectRegion: "Choisir la région : {{region}}",
+  },
+};

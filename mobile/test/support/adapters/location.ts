@@ -1,3 +1,3 @@
 export function createFakeLocationAdapter() {
-  return {};
+  return { requestPosition: jest.fn().mockResolvedValue({ status: "denied" }) };
 }

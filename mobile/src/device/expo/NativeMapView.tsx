@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import MapView, { Marker, type LatLng, type Region } from "react-native-maps";
+import { darkMapStyle } from "../../design-system/mapStyle";
+import type { Bounds, Coordinates } from "../../domain/geometry";
+import type { MapMarker, MapViewProps } from "../map";
+
+const TILE_TIMEOUT_MS = 30_000;
+const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
+
+function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+function convertToRegion({ centre, latSpan, lngSpan }: Bounds): Region {
+  return { ...convertToLatLng(centre), latitudeDelta: latSpan, longitudeDelta: lngSpan };
+}
+
+/** The library has no tile error event, and only Google Maps reports loaded tiles. Returns the `onMapLoaded` handler. */
+function useTileTimeout(onTimeout: () => void): () => void {
+  const [isWaiting, setIsWaiting] = useState(Platform.OS === "android");
+  const reportTimeout = useEffectEvent(onTimeout);
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const timer = setTimeout(() => reportTimeout(), TILE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting]);
+  return () => setIsWaiting(false);
+}
+
+function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
+  return (
+    <Marker
+      coordinate={convertToLatLng(marker.position)}
+      anchor={CENTRE_ANCHOR}
+      draggable={marker.onDragEnd !== undefined}
+      onPress={() => marker.onPress?.()}
+      onDragEnd={({ nativeEvent }) =>
+        marker.onDragEnd?.(convertToCoordinates(nativeEvent.coordinate))
+      }
+    >
+      {/* Android sizes the bitmap from the first native child, so this view must not be flattened. */}
+      <View
+        collapsable={false}
+        accessible
+        role={marker.onPress ? "button" : "img"}
+        aria-label={marker.label}
+      >
+        {marker.content}
+      </View>
+    </Marker>
+  );
+}
+
+export function NativeMapView({
+  targetBounds,
+  markers,
+  onVisibleBoundsChange,
+  onPress,
+  onLoadError,
+}: MapViewProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const [initialBounds] = useState(targetBounds);
+  const [isReady, setIsReady] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
+  const handleMapLoaded = useTileTimeout(onLoadError);
+
+  useEffect(() => {
+    // Android ignores a camera move before the map is ready, and throws on one before layout.
+    if (isReady && hasSize && targetBounds !== initialBounds)
+      mapRef.current?.animateToRegion(convertToRegion(targetBounds));
+  }, [hasSize, initialBounds, isReady, targetBounds]);
+
+  function reportRegion(region: Region): void {
+    const { latitudeDelta: latSpan, longitudeDelta: lngSpan } = region;
+    // No zoom level can be derived from the empty region of a map that has no size yet.
+    if (latSpan > 0 && lngSpan > 0)
+      onVisibleBoundsChange({ centre: convertToCoordinates(region), latSpan, lngSpan });
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={convertToRegion(initialBounds)}
+      customMapStyle={darkMapStyle}
+      userInterfaceStyle="dark"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
+      onMapReady={() => setIsReady(true)}
+      onMapLoaded={handleMapLoaded}
+      onRegionChangeComplete={reportRegion}
+      onPress={({ nativeEvent }) => {
+        // A marker's press event bubbles up to the map.
+        if (nativeEvent.action !== "marker-press")
+          onPress(convertToCoordinates(nativeEvent.coordinate));
+      }}
+      // Google Maps sends a tap on a landmark's label here, and not to `onPress`.
+      onPoiClick={({ nativeEvent }) => onPress(convertToCoordinates(nativeEvent.coordinate))}
+    >
+      {markers.map((marker) => (
+        <NativeMarker key={marker.key} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
