@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, type SQL } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
 import { photos, type PhotoRow } from "../../db/tables/photos.ts";
+import { supportRequests } from "../../db/tables/requests.ts";
 
 function selectPhotos(executor: Executor, condition: SQL | undefined): Promise<PhotoRow[]> {
   return executor.select().from(photos).where(condition).orderBy(photos.createdAt, photos.id);
@@ -31,8 +32,34 @@ export function listRequestPhotos(executor: Executor, requestId: string): Promis
   return selectPhotos(executor, eq(photos.requestId, requestId));
 }
 
-export async function insertPhoto(executor: Executor, photo: PhotoRow): Promise<void> {
-  await executor.insert(photos).values(photo);
+/**
+ * Finds the request that shows `photo`: its own, or the owner's newest for a profile photo.
+ * With `advisorId`, only a request assigned to that advisor counts.
+ */
+export async function findRequestIdForPhoto(
+  executor: Executor,
+  photo: PhotoRow,
+  advisorId: string | undefined,
+): Promise<string | undefined> {
+  const [request] = await executor
+    .select({ id: supportRequests.id })
+    .from(supportRequests)
+    .where(
+      and(
+        eq(supportRequests.userId, photo.ownerId),
+        photo.requestId ? eq(supportRequests.id, photo.requestId) : undefined,
+        advisorId ? eq(supportRequests.advisorId, advisorId) : undefined,
+      ),
+    )
+    .orderBy(desc(supportRequests.createdAt))
+    .limit(1);
+  return request?.id;
+}
+
+/** Returns false when `photo.id` already exists. */
+export async function insertPhoto(executor: Executor, photo: PhotoRow): Promise<boolean> {
+  const [result] = await executor.insert(photos).ignore().values(photo);
+  return result.affectedRows === 1;
 }
 
 // Each deletion needs the owner's `lockUser` lock, and returns the storage keys for `deletePhotoFiles`.

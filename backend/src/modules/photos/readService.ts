@@ -1,0 +1,34 @@
+import type { AppContext } from "../../context.ts";
+import type { UserRow } from "../../db/tables/users.ts";
+import { insertAccessLogEntries } from "../accessLog/repository.ts";
+import { createPhotoNotFoundError } from "./errors.ts";
+import { readPhotoFile } from "./photoFiles.ts";
+import { findPhotoById, findRequestIdForPhoto } from "./repository.ts";
+import type { PhotoSize } from "./schemas.ts";
+
+/** Staff read a photo only through a request that they can read, and each read is logged before it is served. */
+export async function readPhoto(
+  context: AppContext,
+  user: UserRow,
+  photoId: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  const { database, clock } = context;
+  const photo = await findPhotoById(database, photoId);
+  if (photo?.ownerId === user.id) return readPhotoFile(context, photo.storageKey, size);
+  if (!photo || user.role === "beneficiary") throw createPhotoNotFoundError();
+
+  const requiredAdvisorId = user.role === "coordinator" ? undefined : user.id;
+  const requestId = await findRequestIdForPhoto(database, photo, requiredAdvisorId);
+  if (!requestId) throw createPhotoNotFoundError();
+  await insertAccessLogEntries(database, [
+    {
+      beneficiaryId: photo.ownerId,
+      staffId: user.id,
+      resource: "photo",
+      requestId,
+      at: clock.now(),
+    },
+  ]);
+  return readPhotoFile(context, photo.storageKey, size);
+}

@@ -1,0 +1,122 @@
+import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { readdir, rename, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { deleteOrphanPhotoFiles } from "../../src/modules/photos/jobs.ts";
+import { setUpTestServer } from "../support/testServer.ts";
+import { createRequestOwner, expectFilesToMatchRows, getRefusal, SAMPLE_JPEG } from "./support.ts";
+
+const HOUR_MS = 3_600_000;
+
+const server = setUpTestServer();
+
+/** Moves the directory away, because permission bits do not stop root. */
+async function runWithoutStorage(action) {
+  const movedDirectory = `${server.storageDirectory}-moved`;
+  await rename(server.storageDirectory, movedDirectory);
+  try {
+    return await action();
+  } finally {
+    await rename(movedDirectory, server.storageDirectory);
+  }
+}
+
+async function writeStrayFile(fileName = `${randomUUID()}.full.jpg`) {
+  const path = join(server.storageDirectory, fileName);
+  await writeFile(path, "");
+  onTestFinished(() => rm(path, { force: true }));
+  return path;
+}
+
+describe("photo storage", () => {
+  it("names no file after the client's photo id", async () => {
+    const { body: photo } = await (await createRequestOwner(server)).uploadPhoto().expect(201);
+    expect((await readdir(server.storageDirectory)).join()).not.toContain(photo.id);
+  });
+
+  it("answers 503 and stores no row when the directory is unwritable", async () => {
+    const { uploadPhoto, listPhotos } = await createRequestOwner(server);
+    expect(getRefusal(await runWithoutStorage(uploadPhoto))).toEqual([503, "service_unavailable"]);
+    expect(await listPhotos()).toEqual([]);
+  });
+
+  it("accepts the retry once the directory is writable again", async () => {
+    const { uploadPhoto } = await createRequestOwner(server);
+    const photoId = randomUUID();
+    await runWithoutStorage(() => uploadPhoto(SAMPLE_JPEG, photoId));
+    expect((await uploadPhoto(SAMPLE_JPEG, photoId)).status).toBe(201);
+  });
+
+  it("answers a read with 503 when the directory is unavailable", async () => {
+    const { client, uploadPhoto } = await createRequestOwner(server);
+    const { body: photo } = await uploadPhoto();
+    const response = await runWithoutStorage(() => client.get(`/photos/${photo.id}`));
+    expect(getRefusal(response)).toEqual([503, "service_unavailable"]);
+  });
+
+  it("deletes the image when its thumbnail cannot be written", async () => {
+    const { photoStorage } = server.context;
+    const writeToDisk = photoStorage.writeFile;
+    vi.spyOn(photoStorage, "writeFile")
+      .mockImplementationOnce(writeToDisk)
+      .mockRejectedValueOnce(new Error("ENOSPC"));
+    await (await createRequestOwner(server)).uploadPhoto().expect(503);
+    await expectFilesToMatchRows(server);
+  });
+
+  it("writes both files before the row is visible", async () => {
+    const { uploadPhoto, listPhotos } = await createRequestOwner(server);
+    const { photoStorage } = server.context;
+    const writeToDisk = photoStorage.writeFile;
+    const rowCounts = [];
+    vi.spyOn(photoStorage, "writeFile").mockImplementation(async (fileName, content) => {
+      await writeToDisk(fileName, content);
+      rowCounts.push((await listPhotos()).length);
+    });
+    await uploadPhoto().expect(201);
+    expect(rowCounts).toEqual([0, 0]);
+  });
+});
+
+describe("deleteOrphanPhotoFiles", () => {
+  it("deletes more than one batch of old orphans and keeps the files that have a row", async () => {
+    await (await createRequestOwner(server)).uploadPhoto();
+    await Promise.all(Array.from({ length: 510 }, () => writeStrayFile()));
+    server.clock.advanceTime(HOUR_MS);
+    await deleteOrphanPhotoFiles(server.context);
+    await expectFilesToMatchRows(server);
+  });
+
+  it("completes a deletion that stopped before the files", async () => {
+    const { client, uploadPhoto, getPhotoPath } = await createRequestOwner(server);
+    const { body: photo } = await uploadPhoto();
+    await runWithoutStorage(() => client.delete(getPhotoPath(photo.id)).expect(204));
+    server.clock.advanceTime(HOUR_MS);
+    await deleteOrphanPhotoFiles(server.context);
+    await expectFilesToMatchRows(server);
+  });
+
+  it("succeeds when two processes run it at once", async () => {
+    const path = await writeStrayFile();
+    server.clock.advanceTime(HOUR_MS);
+    await Promise.all([
+      deleteOrphanPhotoFiles(server.context),
+      deleteOrphanPhotoFiles(server.context),
+    ]);
+    expect(existsSync(path)).toBe(false);
+  });
+
+  it("keeps the file of an upload that has not committed yet", async () => {
+    const path = await writeStrayFile();
+    await deleteOrphanPhotoFiles(server.context);
+    expect(existsSync(path)).toBe(true);
+  });
+
+  it("keeps a file that the server did not write", async () => {
+    const path = await writeStrayFile("backup.log");
+    server.clock.advanceTime(HOUR_MS);
+    await deleteOrphanPhotoFiles(server.context);
+    expect(existsSync(path)).toBe(true);
+  });
+});
