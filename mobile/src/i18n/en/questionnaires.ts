@@ -1,1 +1,135 @@
-export const questionnaires = {};
+// The server stores answers by item index: keep the order of `items`, in both languages.
+export const questionnaires = {
+  list: {
+    title: "Questionnaires",
+    subtitle: "Ten questions each, about two minutes.",
+    notTaken: "Not taken yet",
+    takenOn: "{{day}} · you can take it again",
+    cooldown: "{{day}} · again on {{retakeDay}}",
+    resume: "Continue at question {{number}}",
+  },
+  introduction: {
+    duration: "Ten questions, about two minutes. You can stop and continue later.",
+    readers: "Only you can see your result. If you ask for support, your advisor can see it too.",
+    noDiagnosis: "There are no wrong answers. The result is not a diagnosis.",
+    consent: "I agree that the agency keeps my answers, which may be about my health.",
+    start: "Start",
+  },
+  item: { next: "Next", finish: "See my result" },
+  answers: { 1: "Never", 2: "Rarely", 3: "Sometimes", 4: "Often", 5: "Always" },
+  erase: {
+    action: "Erase my answers",
+    title: "Erase your answers?",
+    message: "They have not been sent. They will be removed from this phone.",
+    confirm: "Erase",
+  },
+  unscored: {
+    pending: "Result pending",
+    pendingMessage:
+      "Your answers are safe on this phone. Your result will appear as soon as they are sent.",
+    failed: "Answers not sent",
+    refused: "Answers not accepted",
+  },
+  result: {
+    score: "Score: {{score}} out of 100",
+    supportSuggestion: "An advisor can listen and help you find a next step.",
+    helpline: "Need to talk to someone now?",
+    callHelpline: "Call the helpline on {{number}}",
+    trendTitle: "Over time",
+    trendPoint: "{{day}}: {{score}}",
+    firstResult: "This is your first result. Next time, you will see how things have changed.",
+    cooldown: "You can take it again on {{day}}.",
+    retake: "Take it again",
+    noDiagnosis: "This is not a medical diagnosis.",
+    requestSupport: "Request support",
+  },
+  kinds: {
+    wellbeing: {
+      title: "How are you feeling?",
+      topics: "Your mood, your energy, your sleep and the people around you.",
+      period: "In the last two weeks…",
+      items: [
+        "Something in my day made me smile.",
+        "I could put my worries aside for a while.",
+        "I had enough strength for my daily tasks.",
+        "I wanted to go out and do things.",
+        "I slept through the night.",
+        "I believed that better days are coming for me.",
+        "I had a plan that kept me going.",
+        "I could talk to someone I trust.",
+        "Someone asked how I was doing.",
+        "I felt welcome where I live.",
+      ],
+      low: {
+        title: "Things seem hard right now",
+        message: "You do not have to face this alone.",
+      },
+      medium: {
+        title: "Some days are better than others",
+        message: "That is common in a time of change. Rest, and stay close to people you trust.",
+      },
+      high: {
+        title: "You seem to be doing well",
+        message: "Keep doing what helps you. We are here if things change.",
+      },
+    },
+    stability: {
+      title: "How is daily life going?",
+      topics: "Money, food, housing, safety, papers and health care.",
+      period: "In the last month…",
+      items: [
+        "I had enough money for my basic needs.",
+        "I knew where my next money would come from.",
+        "Everyone in my home had enough to eat.",
+        "I managed without borrowing money.",
+        "I was free from pressure to repay a debt.",
+        "I had a decent place to sleep.",
+        "I knew that I could stay in my home.",
+        "I felt safe at home and in my area.",
+        "I had the official papers that I needed.",
+        "I could afford care if I fell ill.",
+      ],
+      low: {
+        title: "Daily life seems difficult",
+        message: "Money, housing or papers may be weighing on you. It is not your fault.",
+      },
+      medium: {
+        title: "Some things are in place",
+        message: "Others are still fragile. Start with the one that worries you most.",
+      },
+      high: {
+        title: "Your situation seems steady",
+        message: "This is a good base for your plans. We are here if things change.",
+      },
+    },
+    soft_skills: {
+      title: "How do you work with others?",
+      topics: "Speaking, listening, teamwork, solving problems and confidence.",
+      period: "At work or in daily life…",
+      items: [
+        "People understand me when I explain something.",
+        "I let people finish before I answer.",
+        "In a group, I do my share of the work.",
+        "I work well with people who are different from me.",
+        "When my plan fails, I try another way.",
+        "I ask for advice when I am stuck.",
+        "I stay polite when someone annoys me.",
+        "I can hear criticism without getting angry.",
+        "I can tell an employer what I am good at.",
+        "I dare to try a task that is new to me.",
+      ],
+      low: {
+        title: "These skills can be learned",
+        message: "Everyone improves with practice. Choose one small thing to try this week.",
+      },
+      medium: {
+        title: "You have a good base",
+        message: "A little practice will help you in interviews and at work.",
+      },
+      high: {
+        title: "These are real strengths",
+        message: "Mention them when you apply, with an example from your own life.",
+      },
+    },
+  },
+};

@@ -1,0 +1,7 @@
+import { listQuestionnaireResults } from "../../api/questionnaires";
+import { createCachedQuery } from "../../offline/cachedQuery";
+
+export const questionnaireResultsQuery = createCachedQuery(
+  ["questionnaireResults"],
+  listQuestionnaireResults,
+);
