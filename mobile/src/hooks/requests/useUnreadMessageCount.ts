@@ -1,3 +1,5 @@
+import { useOwnRequests } from "./useOwnRequests";
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useOwnRequests().requests.reduce((sum, request) => sum + request.unreadCount, 0);
 }

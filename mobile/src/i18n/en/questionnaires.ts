@@ -16,7 +16,13 @@ export const questionnaires = {
     start: "Start",
   },
   item: { next: "Next", finish: "See my result" },
-  answers: { 1: "Never", 2: "Rarely", 3: "Sometimes", 4: "Often", 5: "Always" },
+  answers: {
+    never: "Never",
+    rarely: "Rarely",
+    sometimes: "Sometimes",
+    often: "Often",
+    always: "Always",
+  },
   erase: {
     action: "Erase my answers",
     title: "Erase your answers?",

@@ -64,13 +64,15 @@ export const support = {
     resolve: {
       label: "Mark as resolved",
       title: "Mark as resolved?",
-      message: "The person can confirm, or reopen it by writing. It closes by itself after 14 days.",
+      message:
+        "The person can confirm, or reopen it by writing. It closes by itself after 14 days.",
       confirm: "Yes, it is resolved",
     },
     record_call: {
       label: "I called",
       title: "Record your call?",
-      message: "A short message about the call is added in the person’s language. It counts as a reply.",
+      message:
+        "A short message about the call is added in the person’s language. It counts as a reply.",
       confirm: "Record the call",
     },
   },

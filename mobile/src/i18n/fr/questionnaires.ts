@@ -18,7 +18,13 @@ export const questionnaires: typeof english = {
     start: "Commencer",
   },
   item: { next: "Suivant", finish: "Voir le résultat" },
-  answers: { 1: "Jamais", 2: "Rarement", 3: "Parfois", 4: "Souvent", 5: "Toujours" },
+  answers: {
+    never: "Jamais",
+    rarely: "Rarement",
+    sometimes: "Parfois",
+    often: "Souvent",
+    always: "Toujours",
+  },
   erase: {
     action: "Effacer mes réponses",
     title: "Effacer vos réponses ?",

@@ -20,7 +20,8 @@ export const support: typeof english = {
     question: "En danger en ce moment ?",
     open: "Voir les numéros d’urgence",
     title: "Numéros d’urgence",
-    message: "Les conseillers ne répondent pas à toute heure. En cas de danger, appelez tout de suite.",
+    message:
+      "Les conseillers ne répondent pas à toute heure. En cas de danger, appelez tout de suite.",
     police: "Police",
     gendarmerie: "Gendarmerie",
     fire: "Pompiers",
@@ -33,7 +34,8 @@ export const support: typeof english = {
     options: "Options de la demande",
     timeline: "Avancement de la demande",
     awaitingAdvisor: "Nous avons reçu votre demande. Un conseiller vous répondra ici.",
-    resolvedQuestion: "Votre problème est-il réglé ? Sinon, écrivez ci-dessous et le suivi reprendra.",
+    resolvedQuestion:
+      "Votre problème est-il réglé ? Sinon, écrivez ci-dessous et le suivi reprendra.",
     closed: "Cette demande est clôturée.",
     cancelled: "Cette demande a été annulée.",
     unavailableTitle: "Demande indisponible",
@@ -66,13 +68,15 @@ export const support: typeof english = {
     resolve: {
       label: "Marquer comme résolue",
       title: "Marquer comme résolue ?",
-      message: "La personne peut confirmer, ou rouvrir la demande en écrivant. Sans réponse, elle sera clôturée après 14 jours.",
+      message:
+        "La personne peut confirmer, ou rouvrir la demande en écrivant. Sans réponse, elle sera clôturée après 14 jours.",
       confirm: "Oui, elle est résolue",
     },
     record_call: {
       label: "J’ai appelé",
       title: "Noter votre appel ?",
-      message: "Un court message sur l’appel sera ajouté dans la langue de la personne. Il compte comme une réponse.",
+      message:
+        "Un court message sur l’appel sera ajouté dans la langue de la personne. Il compte comme une réponse.",
       confirm: "Noter l’appel",
     },
   },
@@ -100,7 +104,8 @@ export const support: typeof english = {
   },
   staff: {
     erased: "Compte supprimé",
-    erasedMessage: "Les données de cette personne ont été effacées. Seuls le thème, l’état et les dates restent.",
+    erasedMessage:
+      "Les données de cette personne ont été effacées. Seuls le thème, l’état et les dates restent.",
     unnamed: "Nom non renseigné",
     born: "Naissance : {{year}}",
     language: { fr: "Lit le français", en: "Lit l’anglais" },

@@ -3,14 +3,20 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, Column, OptionTile, radii, Row } from "../../../design-system";
 
-const ANSWERS = [1, 2, 3, 4, 5] as const;
+const SCALE = [
+  { answer: 1, name: "never" },
+  { answer: 2, name: "rarely" },
+  { answer: 3, name: "sometimes" },
+  { answer: 4, name: "often" },
+  { answer: 5, name: "always" },
+] as const;
 
 /** Shows the strength of `answer` to users who read with difficulty. */
 function LevelBars({ answer, isSelected }: { answer: number; isSelected: boolean }): ReactElement {
   const filledStyle = isSelected ? styles.selectedBar : styles.filledBar;
   return (
     <Row aria-hidden align="flex-end" style={styles.bars}>
-      {ANSWERS.map((level) => (
+      {SCALE.map(({ answer: level }) => (
         <View
           key={level}
           style={[styles.bar, { height: 4 + level * 4 }, level <= answer && filledStyle]}
@@ -30,11 +36,11 @@ export function AnswerOptions({ label, value, onChange }: AnswerOptionsProps): R
   const { t } = useTranslation();
   return (
     <Column gap="sm" role="radiogroup" aria-label={label}>
-      {ANSWERS.map((answer) => (
+      {SCALE.map(({ answer, name }) => (
         <OptionTile
           key={answer}
           hasIndicator
-          label={t(`questionnaires.answers.${answer}`)}
+          label={t(`questionnaires.answers.${name}`)}
           leading={<LevelBars answer={answer} isSelected={answer === value} />}
           isSelected={answer === value}
           onPress={() => onChange(answer)}

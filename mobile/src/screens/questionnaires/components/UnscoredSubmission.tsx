@@ -30,7 +30,10 @@ export function UnscoredSubmission({ write }: { write: QueuedWrite }): ReactElem
   const action =
     write.status === "failed"
       ? { label: t("common.retry"), onPress: () => void queue.retryWrite(write.id) }
-      : { label: t("questionnaires.erase.action"), onPress: () => void queue.discardWrite(write.id) };
+      : {
+          label: t("questionnaires.erase.action"),
+          onPress: () => void queue.discardWrite(write.id),
+        };
   return (
     <StateMessage
       shape="document"
