@@ -1,13 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from "expo-crypto";
+import { AESEncryptionKey } from "expo-crypto";
 import type { SecureStorage } from "../device/secureStorage";
+import { decryptJson, encryptJson } from "./encryption";
 
 /** Part of every entry's key. A release that changes a stored format increments it and migrates the entries. */
 const FORMAT_VERSION = 1;
+/** Android writes an AsyncStorage value above 2 MB, but cannot read it back. */
+const MAX_VALUE_LENGTH = 2_000_000;
 
 /** One account's JSON values. Operations run in the order of the calls. */
 export interface AccountStorage {
-  /** Resolves to undefined for a missing entry. The caller validates the value. */
+  /** Resolves to undefined for a missing or corrupt entry. The caller validates the value. */
   readEntry(name: string): Promise<unknown>;
   writeEntry(name: string, value: unknown): Promise<void>;
   removeEntry(name: string): Promise<void>;
@@ -51,25 +54,30 @@ async function loadEncryptionKey(
   return key;
 }
 
-async function encryptJson(value: unknown, key: AESEncryptionKey): Promise<string> {
-  const sealedData = await aesEncryptAsync(new TextEncoder().encode(JSON.stringify(value)), key);
-  return sealedData.combined("base64");
+/** Maps each entry name to its AsyncStorage key, which is `keyPrefix` followed by the encrypted name. */
+async function loadKeysByName(keyPrefix: string, encryptionKey: AESEncryptionKey): Promise<Map<string, string>> {
+  const keysByName = new Map<string, string>();
+  const keys = await listKeys(keyPrefix);
+  await Promise.all(
+    keys.map(async (key) => {
+      const name = await decryptJson(key.slice(keyPrefix.length), encryptionKey);
+      if (typeof name === "string") keysByName.set(name, key);
+    }),
+  );
+  return keysByName;
 }
 
-async function decryptJson(base64: string, key: AESEncryptionKey): Promise<unknown> {
-  // On Android, fromCombined accepts bytes but not base64.
-  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-  const plaintext = await aesDecryptAsync(AESSealedData.fromCombined(bytes), key);
-  return JSON.parse(new TextDecoder().decode(plaintext));
-}
-
-/** Entries are in AsyncStorage, encrypted with AES-256-GCM under a per-account key in `secureStorage`. */
+/**
+ * Entries are in AsyncStorage, encrypted with AES-256-GCM under a per-account key in `secureStorage`.
+ * Names are encrypted too, because they contain record ids and search text.
+ */
 export async function openEncryptedStorage(
   userId: string,
   secureStorage: SecureStorage,
 ): Promise<AccountStorage> {
   const encryptionKey = await loadEncryptionKey(userId, secureStorage);
   const keyPrefix = getKeyPrefix(userId);
+  const keysByName = await loadKeysByName(keyPrefix, encryptionKey);
   let lastOperation: Promise<unknown> = Promise.resolve();
   let isClosed = false;
 
@@ -83,18 +91,25 @@ export async function openEncryptedStorage(
   return {
     readEntry: (name) =>
       runInOrder(async () => {
-        const base64 = await AsyncStorage.getItem(keyPrefix + name);
-        return base64 === null ? undefined : decryptJson(base64, encryptionKey);
+        const key = keysByName.get(name);
+        const base64 = key && (await AsyncStorage.getItem(key));
+        return base64 ? decryptJson(base64, encryptionKey) : undefined;
       }),
     writeEntry: (name, value) =>
-      runInOrder(async () =>
-        AsyncStorage.setItem(keyPrefix + name, await encryptJson(value, encryptionKey)),
-      ),
-    removeEntry: (name) => runInOrder(() => AsyncStorage.removeItem(keyPrefix + name)),
-    listEntryNames: (namePrefix) =>
-      runInOrder(async () =>
-        (await listKeys(keyPrefix + namePrefix)).map((key) => key.slice(keyPrefix.length)),
-      ),
+      runInOrder(async () => {
+        const base64 = await encryptJson(value, encryptionKey);
+        if (base64.length > MAX_VALUE_LENGTH) throw new Error(`The encrypted value has length ${base64.length}; the maximum is ${MAX_VALUE_LENGTH}.`);
+        const key = keysByName.get(name) ?? keyPrefix + (await encryptJson(name, encryptionKey));
+        await AsyncStorage.setItem(key, base64);
+        keysByName.set(name, key);
+      }),
+    removeEntry: (name) =>
+      runInOrder(async () => {
+        const key = keysByName.get(name);
+        if (key) await AsyncStorage.removeItem(key);
+        keysByName.delete(name);
+      }),
+    listEntryNames: (namePrefix) => runInOrder(async () => [...keysByName.keys()].filter((name) => name.startsWith(namePrefix))),
     async close() {
       isClosed = true;
       await lastOperation;

@@ -21,9 +21,11 @@ export function monitorConnectivity(apiUrl: string): () => void {
     // The value is null while a reachability request is in flight.
     if (typeof isInternetReachable === "boolean") onlineManager.setOnline(isInternetReachable);
   });
-  const appStateSubscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    // iOS delivers no network event in the background.
+    if (state === "active") checkConnectivity();
+    focusManager.setFocused(state === "active");
+  });
   return () => {
     removeNetworkListener();
     appStateSubscription.remove();

@@ -2,9 +2,10 @@ import { hashKey, type Query, type QueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 import type { AccountStorage } from "./accountStorage";
 import { etagsByData, type Persistence } from "./cachedQuery";
+import { encodeJson } from "./encryption";
 
 const ENTRY_PREFIX = "query:";
-/** JSON characters. With base64 this is under half of AsyncStorage's 6 MB on Android, which leaves room for the queue. */
+/** Bytes of JSON. With base64 this is under half of AsyncStorage's 6 MB on Android, which leaves room for the queue. */
 const MAX_CACHE_SIZE = 2_000_000;
 /** Android cannot read an AsyncStorage entry above 2 MB. */
 const MAX_ENTRY_SIZE = 1_000_000;
@@ -66,7 +67,7 @@ export class QueryPersister {
     if (etag) etagsByData.set(data, etag);
     this.queryClient.setQueryData(queryKey, data, { updatedAt });
     this.queryClient.getQueryCache().get(hashKey(queryKey))?.invalidate();
-    this.summaries.set(name, { name, size: JSON.stringify(entry).length, updatedAt, persistence });
+    this.summaries.set(name, { name, size: encodeJson(entry).length, updatedAt, persistence });
   }
 
   private async saveQuery(name: string, query: Query): Promise<void> {
@@ -81,22 +82,26 @@ export class QueryPersister {
       updatedAt,
       persistence,
     };
-    const size = JSON.stringify(entry).length;
+    const size = encodeJson(entry).length;
     if (size > MAX_ENTRY_SIZE) return this.removeEntry(name);
 
     this.summaries.set(name, { name, size, updatedAt, persistence });
-    await this.storage.writeEntry(name, entry);
-    await this.evictExcessEntries();
+    // Storage operations run in call order, so the removals free their space before the write.
+    const operations = this.selectExcessEntryNames().map((excessName) => this.removeEntry(excessName));
+    if (this.summaries.has(name)) operations.push(this.storage.writeEntry(name, entry));
+    await Promise.all(operations);
   }
 
-  private async evictExcessEntries(): Promise<void> {
+  private selectExcessEntryNames(): string[] {
     const summaries = [...this.summaries.values()].sort(compareEvictionOrder);
     let totalSize = summaries.reduce((sum, summary) => sum + summary.size, 0);
+    const names: string[] = [];
     for (const summary of summaries) {
-      if (totalSize <= MAX_CACHE_SIZE) return;
+      if (totalSize <= MAX_CACHE_SIZE) break;
       totalSize -= summary.size;
-      await this.removeEntry(summary.name);
+      names.push(summary.name);
     }
+    return names;
   }
 
   private removeEntry(name: string): Promise<void> {
