@@ -3,19 +3,22 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../design-system";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { useIsReadOnly } from "../hooks/user/useCurrentUser";
+import { useUnsentWrites } from "../hooks/useUnsentWrites";
 import { useFormatters } from "../i18n/useFormatters";
+import { UnsentWritesNotice } from "./sync/UnsentWritesNotice";
 
 interface StatusNoticesProps {
   /** The `dataUpdatedAt` of the screen's main query. */
   updatedAt?: number;
 }
 
-/** The offline and read-only notices. Every signed-in screen renders it in its header. */
+/** The offline, read-only and unsent-writes notices. Every signed-in screen renders it in its header. */
 export function StatusNotices({ updatedAt }: StatusNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const isOnline = useIsOnline();
   const isReadOnly = useIsReadOnly();
+  const unsentWrites = useUnsentWrites();
   const offlineMessage = updatedAt
     ? t("common.offline.noticeWithTime", { time: formatDayAndTime(updatedAt) })
     : t("common.offline.notice");
@@ -25,6 +28,7 @@ export function StatusNotices({ updatedAt }: StatusNoticesProps): ReactElement {
       {isReadOnly && (
         <Notice icon="lock-closed-outline" tone="danger" message={t("common.readOnlyNotice")} />
       )}
+      {unsentWrites.length > 0 && <UnsentWritesNotice writes={unsentWrites} />}
     </>
   );
 }

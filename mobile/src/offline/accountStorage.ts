@@ -8,7 +8,7 @@ const FORMAT_VERSION = 1;
 /** Android writes an AsyncStorage value above 2 MB, but cannot read it back. */
 const MAX_VALUE_LENGTH = 2_000_000;
 
-/** One account's JSON values. Operations run in the order of the calls. */
+/** One account's JSON values. Changes run in the order of the calls, and a read sees every earlier change. */
 export interface AccountStorage {
   /** Resolves to undefined for a missing or corrupt entry. The caller validates the value. */
   readEntry(name: string): Promise<unknown>;
@@ -55,7 +55,10 @@ async function loadEncryptionKey(
 }
 
 /** Maps each entry name to its AsyncStorage key, which is `keyPrefix` followed by the encrypted name. */
-async function loadKeysByName(keyPrefix: string, encryptionKey: AESEncryptionKey): Promise<Map<string, string>> {
+async function loadKeysByName(
+  keyPrefix: string,
+  encryptionKey: AESEncryptionKey,
+): Promise<Map<string, string>> {
   const keysByName = new Map<string, string>();
   const keys = await listKeys(keyPrefix);
   await Promise.all(
@@ -89,16 +92,19 @@ export async function openEncryptedStorage(
   }
 
   return {
-    readEntry: (name) =>
-      runInOrder(async () => {
-        const key = keysByName.get(name);
-        const base64 = key && (await AsyncStorage.getItem(key));
-        return base64 ? decryptJson(base64, encryptionKey) : undefined;
-      }),
+    async readEntry(name) {
+      // Only the lookup is ordered, so that the hundreds of reads at startup run concurrently.
+      const key = await runInOrder(async () => keysByName.get(name));
+      const base64 = key && (await AsyncStorage.getItem(key));
+      return base64 ? decryptJson(base64, encryptionKey) : undefined;
+    },
     writeEntry: (name, value) =>
       runInOrder(async () => {
         const base64 = await encryptJson(value, encryptionKey);
-        if (base64.length > MAX_VALUE_LENGTH) throw new Error(`The encrypted value has length ${base64.length}; the maximum is ${MAX_VALUE_LENGTH}.`);
+        if (base64.length > MAX_VALUE_LENGTH)
+          throw new Error(
+            `The encrypted value has length ${base64.length}; the maximum is ${MAX_VALUE_LENGTH}.`,
+          );
         const key = keysByName.get(name) ?? keyPrefix + (await encryptJson(name, encryptionKey));
         await AsyncStorage.setItem(key, base64);
         keysByName.set(name, key);
@@ -109,7 +115,8 @@ export async function openEncryptedStorage(
         if (key) await AsyncStorage.removeItem(key);
         keysByName.delete(name);
       }),
-    listEntryNames: (namePrefix) => runInOrder(async () => [...keysByName.keys()].filter((name) => name.startsWith(namePrefix))),
+    listEntryNames: (namePrefix) =>
+      runInOrder(async () => [...keysByName.keys()].filter((name) => name.startsWith(namePrefix))),
     async close() {
       isClosed = true;
       await lastOperation;

@@ -1,4 +1,9 @@
-import { aesDecryptAsync, aesEncryptAsync, AESSealedData, type AESEncryptionKey } from "expo-crypto";
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESSealedData,
+  type AESEncryptionKey,
+} from "expo-crypto";
 
 /** Returns the JSON of `value` as UTF-8. */
 export function encodeJson(value: unknown): Uint8Array {

@@ -87,7 +87,9 @@ export class QueryPersister {
 
     this.summaries.set(name, { name, size, updatedAt, persistence });
     // Storage operations run in call order, so the removals free their space before the write.
-    const operations = this.selectExcessEntryNames().map((excessName) => this.removeEntry(excessName));
+    const operations = this.selectExcessEntryNames().map((excessName) =>
+      this.removeEntry(excessName),
+    );
     if (this.summaries.has(name)) operations.push(this.storage.writeEntry(name, entry));
     await Promise.all(operations);
   }

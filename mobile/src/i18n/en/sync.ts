@@ -1,1 +1,23 @@
-export const sync = {};
+export const sync = {
+  notice_one: "{{count}} change was not sent.",
+  notice_other: "{{count}} changes were not sent.",
+  review: "See why",
+  title: "Changes not sent",
+  message: "They are still on this phone. Try again, or discard the ones you no longer need.",
+  discard: "Discard",
+  discardQuestion: "Discard this change? You cannot get it back.",
+  discardConfirm: "Yes, discard",
+  keep: "Keep it",
+  categories: {
+    user: "Your settings",
+    profile: "Your profile",
+    profilePhoto: "Your profile photo",
+    favourite: "A favourite",
+    application: "An application",
+    request: "A support request",
+    message: "A message",
+    photo: "A photo",
+    questionnaire: "Your questionnaire answers",
+    other: "A change",
+  },
+};

@@ -81,7 +81,7 @@ export const tracker = {
     date: "Date",
     time: "Time",
     location: "Place",
-    locationPlaceholder: "Address, landmark or “by phone”",
+    locationPlaceholder: "Address or landmark",
     locationTooLong: "Use {{max}} characters at most.",
     clearDate: "Clear the date",
     add: "Add the date and place",
@@ -96,7 +96,7 @@ export const tracker = {
   },
   reminder: {
     label: "Remind me the day before",
-    hint: "The reminder shows no name or detail.",
+    hint: "With a date, we can remind you the evening before. The reminder shows no name or detail.",
     denied:
       "Notifications are off on this phone, so we cannot remind you. Your interview is saved.",
     failed: "The reminder could not be set on this phone. Make a note of the date.",

@@ -100,7 +100,7 @@ export const tracker: typeof english = {
   },
   reminder: {
     label: "Me le rappeler la veille",
-    hint: "Le rappel n’affiche ni nom ni détail.",
+    hint: "Avec une date, nous pouvons vous prévenir la veille au soir. Le rappel n’affiche ni nom ni détail.",
     denied:
       "Les notifications sont désactivées sur ce téléphone : vous n’aurez pas de rappel. Votre entretien est bien enregistré.",
     failed: "Le rappel n’a pas pu être programmé sur ce téléphone. Notez bien la date.",

@@ -1,0 +1,76 @@
+import { useQuery } from "@tanstack/react-query";
+import { useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { StatusNotices } from "../../components/StatusNotices";
+import { Notice, ScrollScreen, StackHeader } from "../../design-system";
+import { getFollowUpDayCount } from "../../hooks/applications/applicationSchedule";
+import { applicationsQuery } from "../../hooks/applications/queries";
+import { isCreationRefused } from "../../hooks/applications/trackedApplication";
+import { useApplication } from "../../hooks/applications/useApplications";
+import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
+import type { ScreenProps } from "../../navigation/types";
+import { AcceptedCard } from "./components/AcceptedCard";
+import { HistoryTimeline } from "./components/HistoryTimeline";
+import { InterviewCard } from "./components/InterviewCard";
+import { MissingApplication } from "./components/MissingApplication";
+import { NoteField } from "./components/NoteField";
+import { ApplicationSummary } from "./components/ApplicationSummary";
+import { OrganiserContacts } from "./components/OrganiserContacts";
+import { RejectedSection } from "./components/RejectedSection";
+import { RemoveAction } from "./components/RemoveAction";
+import { StatusAction } from "./components/StatusAction";
+
+export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetail">): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery(applicationsQuery);
+  const application = useApplication(route.params.opportunityId);
+  const isReadOnly = useIsReadOnly();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  if (!application) return <MissingApplication />;
+
+  const { opportunity, status } = application;
+  const isEditable = !isReadOnly && !isCreationRefused(application);
+  const followUpDayCount = getFollowUpDayCount(application);
+
+  return (
+    <ScrollScreen
+      scrollRef={scrollRef}
+      onRefresh={query.refetch}
+      header={
+        <>
+          <StackHeader
+            title={t("tracker.detail.title")}
+            trailing={isEditable && <RemoveAction opportunity={opportunity} />}
+          />
+          <StatusNotices updatedAt={query.dataUpdatedAt} />
+        </>
+      }
+      footer={
+        isEditable && (
+          <StatusAction
+            application={application}
+            onChanged={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
+          />
+        )
+      }
+    >
+      <ApplicationSummary application={application} />
+      {followUpDayCount !== null && (
+        <Notice
+          icon="hourglass-outline"
+          tone="accent"
+          message={t("tracker.detail.askForNews", { dayCount: followUpDayCount })}
+        />
+      )}
+      {status === "interview" && (
+        <InterviewCard application={application} isEditable={isEditable} />
+      )}
+      {status === "accepted" && <AcceptedCard />}
+      {status === "rejected" && <RejectedSection />}
+      <HistoryTimeline history={application.history} />
+      <NoteField application={application} isEditable={isEditable} />
+      <OrganiserContacts opportunityId={opportunity.id} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Column, getTint, radii, spacing, Text } from "../../../design-system";
+import { useFormatters } from "../../../i18n/useFormatters";
+
+export function DateTile({ date }: { date: string }): ReactElement {
+  const { formatDate } = useFormatters();
+  return (
+    <Column align="center" justify="center" style={styles.tile}>
+      <Text variant="small" tone="accent">
+        {formatDate(date, "MMM").replace(".", "").toUpperCase()}
+      </Text>
+      <Text variant="title" tone="accent">
+        {formatDate(date, "d")}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    minWidth: 52,
+    minHeight: 56,
+    padding: spacing.xs,
+    borderRadius: radii.input,
+    backgroundColor: getTint("accent"),
+  },
+});

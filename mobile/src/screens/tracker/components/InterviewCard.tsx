@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  IconLabel,
+  IconTile,
+  Row,
+  Text,
+} from "../../../design-system";
+import { getReminderTime } from "../../../hooks/applications/applicationSchedule";
+import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
+import { useFormatters } from "../../../i18n/useFormatters";
+import { DateTile } from "./DateTile";
+import { describeInterview } from "./describeInterview";
+import { ReminderSwitch } from "./ReminderSwitch";
+
+interface InterviewCardProps {
+  application: TrackedApplication;
+  isEditable: boolean;
+}
+
+export function InterviewCard({ application, isEditable }: InterviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate, formatTime } = useFormatters();
+  const { interviewAt, interviewLocation, opportunity } = application;
+  const openForm = (): void => navigation.navigate("Interview", { opportunityId: opportunity.id });
+
+  return (
+    <Card isHighlighted>
+      <Row gap="md">
+        {interviewAt ? <DateTile date={interviewAt} /> : <IconTile name="calendar" />}
+        <Column fill>
+          <Text variant="heading" role="heading">
+            {interviewAt ? describeInterview(interviewAt, t) : t("tracker.interview.title")}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {interviewAt
+              ? t("tracker.interview.dayAndTime", {
+                  day: formatDate(interviewAt, "EEEE"),
+                  time: formatTime(interviewAt),
+                })
+              : t("tracker.interview.noDate")}
+          </Text>
+        </Column>
+        {isEditable && interviewAt !== null && (
+          <IconButton
+            icon="create-outline"
+            label={t("tracker.interview.edit")}
+            onPress={openForm}
+          />
+        )}
+      </Row>
+      {interviewLocation ? <IconLabel icon="location-outline" label={interviewLocation} /> : null}
+      {isEditable && interviewAt === null && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t("tracker.interview.add")}
+          onPress={openForm}
+        />
+      )}
+      {isEditable && getReminderTime(interviewAt) !== null && (
+        <ReminderSwitch application={application} />
+      )}
+    </Card>
+  );
+}
