@@ -13,7 +13,12 @@ export async function seedDeletions(context: AppContext): Promise<void> {
   for (const { fullName, authId, ageDays } of DELETION_REQUESTS) {
     const deletionRequestedAt = addMilliseconds(context.clock.now(), -ageDays * DAY_MS);
     const createdAt = addMilliseconds(deletionRequestedAt, -60 * DAY_MS);
-    const user = await createUser(context, { authId, deletionRequestedAt, createdAt, consentAt: createdAt });
+    const user = await createUser(context, {
+      authId,
+      deletionRequestedAt,
+      createdAt,
+      consentAt: createdAt,
+    });
     await createProfile(context, user, { fullName });
   }
 }

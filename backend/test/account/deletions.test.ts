@@ -25,11 +25,16 @@ describe("computeDeadline", () => {
     ["2027-01-31", 0],
     ["2027-02-01", -1],
   ])("on %s leaves %i days for a request of 1 January", (today, remainingDayCount) => {
-    expect(computeDeadline(new Date("2027-01-01T09:00:00Z"), today)).toEqual({ deadline: "2027-01-31", remainingDayCount });
+    expect(computeDeadline(new Date("2027-01-01T09:00:00Z"), today)).toEqual({
+      deadline: "2027-01-31",
+      remainingDayCount,
+    });
   });
 
   it("counts from the date in Douala, not in UTC", () => {
-    expect(computeDeadline(new Date("2027-01-01T23:30:00Z"), "2027-01-02").deadline).toBe("2027-02-01");
+    expect(computeDeadline(new Date("2027-01-01T23:30:00Z"), "2027-01-02").deadline).toBe(
+      "2027-02-01",
+    );
   });
 });
 
@@ -80,11 +85,19 @@ describe("GET /coordinator/deletions", () => {
   });
 
   it("pages through requests made at the same instant", async () => {
-    const pendingUsers = [await createPendingUser(), await createPendingUser(), await createPendingUser()];
+    const pendingUsers = [
+      await createPendingUser(),
+      await createPendingUser(),
+      await createPendingUser(),
+    ];
     const client = await createCoordinatorClient();
     const { body: firstPage } = await client.get("/coordinator/deletions").query({ limit: 2 });
-    const { body: lastPage } = await client.get("/coordinator/deletions").query({ cursor: firstPage.nextCursor });
-    expect([...firstPage.items, ...lastPage.items].map((item) => item.userId)).toEqual(pendingUsers.map((user) => user.id).sort());
+    const { body: lastPage } = await client
+      .get("/coordinator/deletions")
+      .query({ cursor: firstPage.nextCursor });
+    expect([...firstPage.items, ...lastPage.items].map((item) => item.userId)).toEqual(
+      pendingUsers.map((user) => user.id).sort(),
+    );
   });
 
   it("counts the requests beyond the page", async () => {
@@ -104,7 +117,11 @@ describe("POST /coordinator/deletions/:userId/confirm", () => {
   it("does not erase an account whose request was withdrawn", async () => {
     const { user, client } = await createActor(server, { deletionRequestedAt: new Date() });
     await client.delete("/me/deletion").expect(200);
-    await (await createCoordinatorClient()).post(`/coordinator/deletions/${user.id}/confirm`).expect(404);
+    await (
+      await createCoordinatorClient()
+    )
+      .post(`/coordinator/deletions/${user.id}/confirm`)
+      .expect(404);
     expect((await client.get("/me")).status).toBe(200);
   });
 

@@ -1,7 +1,12 @@
 import { expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
-import { createActor, createAnonymousClient, getLastCode, setUpTestServer } from "../support/testServer.ts";
+import {
+  createActor,
+  createAnonymousClient,
+  getLastCode,
+  setUpTestServer,
+} from "../support/testServer.ts";
 
 const server = setUpTestServer();
 
@@ -18,7 +23,12 @@ async function changeIdentifier(client, identifier) {
 async function signIn(identifier) {
   const client = createAnonymousClient(server);
   await client.post("/auth/request-code").send({ identifier, language: "fr" }).expect(202);
-  const body = { identifier, code: getLastCode(server, identifier), language: "fr", privacyConsent: true };
+  const body = {
+    identifier,
+    code: getLastCode(server, identifier),
+    language: "fr",
+    privacyConsent: true,
+  };
   return (await client.post("/auth/verify").send(body).expect(200)).body.user;
 }
 
@@ -39,14 +49,23 @@ it("gives the next holder of the previous number a separate account", async () =
 
 it("sends the code to the normalised number, in the account's language", async () => {
   const { client } = await createActor(server, { language: "en" });
-  await client.post("/me/identifier/request-code").send({ identifier: "6 71 00 00 04" }).expect(202);
-  expect(server.sentMessages.at(-1)).toEqual({ to: "+237671000004", text: expect.stringContaining("is your Sanaga code") });
+  await client
+    .post("/me/identifier/request-code")
+    .send({ identifier: "6 71 00 00 04" })
+    .expect(202);
+  expect(server.sentMessages.at(-1)).toEqual({
+    to: "+237671000004",
+    text: expect.stringContaining("is your Sanaga code"),
+  });
 });
 
 it("keeps the identifier when the code was sent to another number", async () => {
   const { user, client } = await createActor(server);
   const code = await requestCode(client, "+237671000005");
-  const { body } = await client.put("/me/identifier").send({ identifier: "+237671000006", code }).expect(401);
+  const { body } = await client
+    .put("/me/identifier")
+    .send({ identifier: "+237671000006", code })
+    .expect(401);
   expect(body.code).toBe("invalid_code");
   expect((await client.get("/me")).body.identifier).toBe(user.authId);
 });
@@ -62,7 +81,9 @@ it("answers alike for a used and a free identifier until the code is correct", a
     return [codeResponse, changeResponse].map(({ status, text }) => ({ status, text }));
   }
 
-  expect(await attemptWithIncorrectCode("+237671000007")).toEqual(await attemptWithIncorrectCode("+237671000008"));
+  expect(await attemptWithIncorrectCode("+237671000007")).toEqual(
+    await attemptWithIncorrectCode("+237671000008"),
+  );
 });
 
 it("refuses another account's identifier with identifier_in_use once the code is correct", async () => {
@@ -88,21 +109,31 @@ it("accepts a replay of a completed change", async () => {
 
 it("moves a request's contact phone from the previous number to the new one", async () => {
   const { user, client } = await createActor(server, { authId: "+237671000010" });
-  const request = await createRequest(server.context, user, { contactChannel: "sms", contactPhone: user.authId });
+  const request = await createRequest(server.context, user, {
+    contactChannel: "sms",
+    contactPhone: user.authId,
+  });
   await changeIdentifier(client, "+237671000011");
   expect((await client.get(`/requests/${request.id}`)).body.contactPhone).toBe("+237671000011");
 });
 
 it("keeps a contact phone that was not the previous number", async () => {
   const { user, client } = await createActor(server, { authId: "+237671000012" });
-  const request = await createRequest(server.context, user, { contactChannel: "phone", contactPhone: "+237699000000" });
+  const request = await createRequest(server.context, user, {
+    contactChannel: "phone",
+    contactPhone: "+237699000000",
+  });
   await changeIdentifier(client, "+237671000013");
   expect((await client.get(`/requests/${request.id}`)).body.contactPhone).toBe("+237699000000");
 });
 
 it("limits an account to ten codes an hour", async () => {
   const { client } = await createActor(server);
-  for (let index = 0; index < 10; index += 1) await requestCode(client, `limit${index}@sanaga.example`);
-  const { body } = await client.post("/me/identifier/request-code").send({ identifier: "limit10@sanaga.example" }).expect(429);
+  for (let index = 0; index < 10; index += 1)
+    await requestCode(client, `limit${index}@sanaga.example`);
+  const { body } = await client
+    .post("/me/identifier/request-code")
+    .send({ identifier: "limit10@sanaga.example" })
+    .expect(429);
   expect(body.code).toBe("rate_limited");
 });

@@ -31,9 +31,19 @@ export function findDailyAccessEntries(
     })
     .from(accessLog)
     .innerJoin(users, eq(users.id, accessLog.staffId))
-    .leftJoin(supportRequests, and(eq(supportRequests.id, accessLog.requestId), eq(accessLog.resource, "request")))
+    .leftJoin(
+      supportRequests,
+      and(eq(supportRequests.id, accessLog.requestId), eq(accessLog.resource, "request")),
+    )
     .where(eq(accessLog.beneficiaryId, beneficiaryId))
-    .groupBy(doualaDate, users.id, users.staffName, users.role, accessLog.resource, supportRequests.theme)
+    .groupBy(
+      doualaDate,
+      users.id,
+      users.staffName,
+      users.role,
+      accessLog.resource,
+      supportRequests.theme,
+    )
     .having(beforeId === undefined ? undefined : lt(lastId, beforeId))
     .orderBy(desc(lastId))
     .limit(limit);

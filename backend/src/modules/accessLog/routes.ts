@@ -12,6 +12,8 @@ export const accessLogRoutes: Route[] = [
     roles: ["beneficiary"],
     query: pageQuerySchema,
     response: accessLogPageSchema,
-    handler: async ({ context, user, query }) => ({ body: await listAccessLog(context, user.id, query) }),
+    handler: async ({ context, user, query }) => ({
+      body: await listAccessLog(context, user.id, query),
+    }),
   }),
 ];

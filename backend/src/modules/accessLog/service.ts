@@ -1,6 +1,11 @@
 import { z } from "zod";
 import type { AppContext } from "../../context.ts";
-import { createPage, decodeCursor, type Page, type pageQuerySchema } from "../../http/pagination.ts";
+import {
+  createPage,
+  decodeCursor,
+  type Page,
+  type pageQuerySchema,
+} from "../../http/pagination.ts";
 import { findDailyAccessEntries } from "./repository.ts";
 import type { AccessLogEntry } from "./schemas.ts";
 
@@ -10,6 +15,9 @@ export async function listAccessLog(
   { cursor, limit }: z.infer<typeof pageQuerySchema>,
 ): Promise<Page<AccessLogEntry>> {
   const beforeId = decodeCursor(cursor, z.int());
-  const entries = await findDailyAccessEntries(database, beneficiaryId, { beforeId, limit: limit + 1 });
+  const entries = await findDailyAccessEntries(database, beneficiaryId, {
+    beforeId,
+    limit: limit + 1,
+  });
   return createPage(entries, limit, (entry) => entry.id);
 }

@@ -3,7 +3,10 @@ import type { Executor } from "../../db/connection.ts";
 import { accessLog } from "../../db/tables/accessLog.ts";
 import { sessions, type SessionRow } from "../../db/tables/auth.ts";
 import { photos, type PhotoRow } from "../../db/tables/photos.ts";
-import { questionnaireResults, type QuestionnaireResultRow } from "../../db/tables/questionnaires.ts";
+import {
+  questionnaireResults,
+  type QuestionnaireResultRow,
+} from "../../db/tables/questionnaires.ts";
 import {
   requestEvents,
   requestMessages,
@@ -23,7 +26,10 @@ export function listPhotosOfUser(executor: Executor, userId: string): Promise<Ph
   return executor.select().from(photos).where(eq(photos.ownerId, userId)).orderBy(photos.createdAt);
 }
 
-export function listResultsOfUser(executor: Executor, userId: string): Promise<QuestionnaireResultRow[]> {
+export function listResultsOfUser(
+  executor: Executor,
+  userId: string,
+): Promise<QuestionnaireResultRow[]> {
   return executor
     .select()
     .from(questionnaireResults)
@@ -66,7 +72,10 @@ export function listMessagesOfUser(
     .orderBy(requestMessages.sequence);
 }
 
-export function listStaffReadsOfUser(executor: Executor, userId: string): Promise<DataExport["accessLog"]> {
+export function listStaffReadsOfUser(
+  executor: Executor,
+  userId: string,
+): Promise<DataExport["accessLog"]> {
   const { resource, requestId, at } = accessLog;
   return executor
     .select({ staffName: users.staffName, resource, requestId, at })

@@ -9,7 +9,12 @@ import { questionnaireResultSchema } from "../questionnaires/schemas.ts";
 import { requestEventSchema, requestMessageSchema } from "../requests/schemas.ts";
 import { userSchema } from "../users/schemas.ts";
 
-const opportunitySchema = z.object({ id: uuidSchema, titleFr: z.string(), titleEn: z.string(), organiser: z.string() });
+const opportunitySchema = z.object({
+  id: uuidSchema,
+  titleFr: z.string(),
+  titleEn: z.string(),
+  organiser: z.string(),
+});
 
 const requestSchema = z.object({
   id: uuidSchema,
@@ -41,14 +46,22 @@ export const dataExportSchema = z
       .extend({ guardianConsentAt: timestampSchema.nullable() })
       .or(z.null()),
     favourites: z.array(z.object({ opportunity: opportunitySchema, createdAt: timestampSchema })),
-    applications: z.array(applicationSchema.omit({ id: true }).extend({ opportunity: opportunitySchema })),
+    applications: z.array(
+      applicationSchema.omit({ id: true }).extend({ opportunity: opportunitySchema }),
+    ),
     questionnaireResults: z.array(
       questionnaireResultSchema
         .pick({ kind: true, score: true, band: true, takenAt: true })
         .extend({ answers: z.array(z.int()) }),
     ),
     requests: z.array(requestSchema),
-    photos: z.array(z.object({ ...photoSchema.shape, requestId: uuidSchema.nullable(), createdAt: timestampSchema })),
+    photos: z.array(
+      z.object({
+        ...photoSchema.shape,
+        requestId: uuidSchema.nullable(),
+        createdAt: timestampSchema,
+      }),
+    ),
     accessLog: z.array(
       z.object({
         staffName: z.string().nullable(),

@@ -15,7 +15,10 @@ import {
 } from "./repository.ts";
 import { dataExportSchema, type DataExport } from "./schemas.ts";
 
-async function loadApplications(executor: Executor, userId: string): Promise<DataExport["applications"]> {
+async function loadApplications(
+  executor: Executor,
+  userId: string,
+): Promise<DataExport["applications"]> {
   const rows = await listApplicationRows(executor, userId);
   const history = await listHistoryOfUser(executor, userId);
   return rows.map(({ application, opportunity }) => ({
@@ -36,7 +39,10 @@ async function loadRequests(executor: Executor, userId: string): Promise<DataExp
   }));
 }
 
-export async function exportUserData({ database, clock, settings }: AppContext, user: UserRow): Promise<DataExport> {
+export async function exportUserData(
+  { database, clock, settings }: AppContext,
+  user: UserRow,
+): Promise<DataExport> {
   const records: DataExport = {
     exportedAt: clock.now(),
     controller: { agencyName: settings.agencyName, privacyContact: settings.privacyContact },

@@ -47,7 +47,10 @@ export async function countPendingDeletions(executor: Executor): Promise<number>
 export async function eraseRequestContent(transaction: Transaction, userId: string): Promise<void> {
   const isOwnedByUser = eq(supportRequests.userId, userId);
   // Selected first: MariaDB runs a DELETE with an IN subquery as a full table scan.
-  const requests = await transaction.select({ id: supportRequests.id }).from(supportRequests).where(isOwnedByUser);
+  const requests = await transaction
+    .select({ id: supportRequests.id })
+    .from(supportRequests)
+    .where(isOwnedByUser);
   const requestIds = requests.map(({ id }) => id);
   await transaction.delete(requestMessages).where(inArray(requestMessages.requestId, requestIds));
   await transaction

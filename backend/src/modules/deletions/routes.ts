@@ -2,7 +2,12 @@ import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { userSchema } from "../users/schemas.ts";
 import { pendingDeletionPageSchema, userIdParamsSchema } from "./schemas.ts";
-import { eraseAccount, listPendingDeletions, requestDeletion, withdrawDeletion } from "./service.ts";
+import {
+  eraseAccount,
+  listPendingDeletions,
+  requestDeletion,
+  withdrawDeletion,
+} from "./service.ts";
 
 export const deletionRoutes: Route[] = [
   defineRoute({

@@ -17,7 +17,11 @@ const pendingDeletionSchema = z
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export const pendingDeletionPageSchema = z
-  .object({ items: z.array(pendingDeletionSchema), nextCursor: z.string().nullable(), totalCount: z.int() })
+  .object({
+    items: z.array(pendingDeletionSchema),
+    nextCursor: z.string().nullable(),
+    totalCount: z.int(),
+  })
   .meta({ id: "PendingDeletionPage" });
 export type PendingDeletionPage = z.infer<typeof pendingDeletionPageSchema>;
 

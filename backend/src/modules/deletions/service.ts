@@ -14,10 +14,19 @@ import { closeOpenRequests } from "../requests/transitions.ts";
 import { lockUser, updateUser } from "../users/repository.ts";
 import { presentUser, type User } from "../users/schemas.ts";
 import { computeDeadline } from "./deadline.ts";
-import { countPendingDeletions, deleteUser, eraseRequestContent, findPendingDeletions } from "./repository.ts";
+import {
+  countPendingDeletions,
+  deleteUser,
+  eraseRequestContent,
+  findPendingDeletions,
+} from "./repository.ts";
 import { sortKeySchema, type PendingDeletionPage } from "./schemas.ts";
 
-function setDeletionRequestedAt({ database }: AppContext, userId: string, deletionRequestedAt: Date | null): Promise<User> {
+function setDeletionRequestedAt(
+  { database }: AppContext,
+  userId: string,
+  deletionRequestedAt: Date | null,
+): Promise<User> {
   return runTransaction(database, async (transaction) => {
     // Without the lock, a withdrawal could report success for an account that is being erased.
     const user = await lockUser(transaction, userId);
@@ -39,7 +48,10 @@ export async function listPendingDeletions(
   { database, clock }: AppContext,
   { cursor, limit }: z.infer<typeof pageQuerySchema>,
 ): Promise<PendingDeletionPage> {
-  const rows = await findPendingDeletions(database, { after: decodeCursor(cursor, sortKeySchema), limit: limit + 1 });
+  const rows = await findPendingDeletions(database, {
+    after: decodeCursor(cursor, sortKeySchema),
+    limit: limit + 1,
+  });
   const today = getToday(clock);
   const deletions = rows.map((row) => ({ ...row, ...computeDeadline(row.requestedAt, today) }));
   return {
@@ -50,16 +62,20 @@ export async function listPendingDeletions(
 
 /** Throws `not_found` unless the account has a pending deletion request. */
 export async function eraseAccount(context: AppContext, userId: string): Promise<void> {
-  const { requestChanges, storageKeys } = await runTransaction(context.database, async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    if (!user?.deletionRequestedAt) throw new ApiError("not_found", "No pending deletion has this userId.");
-    const requestChanges = await closeOpenRequests(transaction, userId, context.clock.now());
-    const storageKeys = await deleteOwnerPhotos(transaction, userId);
-    await eraseRequestContent(transaction, userId);
-    await deleteCode(transaction, user.authId);
-    await deleteUser(transaction, userId);
-    return { requestChanges, storageKeys };
-  });
+  const { requestChanges, storageKeys } = await runTransaction(
+    context.database,
+    async (transaction) => {
+      const user = await lockUser(transaction, userId);
+      if (!user?.deletionRequestedAt)
+        throw new ApiError("not_found", "No pending deletion has this userId.");
+      const requestChanges = await closeOpenRequests(transaction, userId, context.clock.now());
+      const storageKeys = await deleteOwnerPhotos(transaction, userId);
+      await eraseRequestContent(transaction, userId);
+      await deleteCode(transaction, user.authId);
+      await deleteUser(transaction, userId);
+      return { requestChanges, storageKeys };
+    },
+  );
 
   disconnectUserSockets(context, userId);
   for (const change of requestChanges) publishRequestChange(context, change);

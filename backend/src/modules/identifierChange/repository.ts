@@ -10,7 +10,11 @@ function isDuplicateKeyError(error: unknown): boolean {
 }
 
 /** Returns false when another account has `identifier`. The unique index decides, so a concurrent sign-up cannot pass. */
-export async function updateIdentifier(executor: Executor, userId: string, identifier: string): Promise<boolean> {
+export async function updateIdentifier(
+  executor: Executor,
+  userId: string,
+  identifier: string,
+): Promise<boolean> {
   try {
     await updateUser(executor, userId, { authId: identifier });
     return true;
@@ -29,5 +33,7 @@ export async function replaceContactPhone(
   await executor
     .update(supportRequests)
     .set({ contactPhone: nextPhone })
-    .where(and(eq(supportRequests.userId, userId), eq(supportRequests.contactPhone, previousPhone)));
+    .where(
+      and(eq(supportRequests.userId, userId), eq(supportRequests.contactPhone, previousPhone)),
+    );
 }

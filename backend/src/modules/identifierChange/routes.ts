@@ -13,7 +13,8 @@ export const identifierChangeRoutes: Route[] = [
     roles: ROLES,
     body: requestIdentifierCodeBodySchema,
     statuses: [202],
-    handler: ({ context, user, body, request }) => sendIdentifierCode(context, user, body.identifier, request.ip),
+    handler: ({ context, user, body, request }) =>
+      sendIdentifierCode(context, user, body.identifier, request.ip),
   }),
   defineRoute({
     method: "put",
@@ -23,6 +24,8 @@ export const identifierChangeRoutes: Route[] = [
     roles: ROLES,
     body: changeIdentifierBodySchema,
     response: userSchema,
-    handler: async ({ context, user, body }) => ({ body: await changeIdentifier(context, user, body) }),
+    handler: async ({ context, user, body }) => ({
+      body: await changeIdentifier(context, user, body),
+    }),
   }),
 ];

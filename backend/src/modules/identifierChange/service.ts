@@ -11,7 +11,11 @@ import { replaceContactPhone, updateIdentifier } from "./repository.ts";
 import type { ChangeIdentifierBody } from "./schemas.ts";
 
 /** The limit per identifier does not bound an account that sends codes to many numbers. */
-const CODES_PER_ACCOUNT: RateLimit = { name: "identifier-codes-per-account", maxCount: 10, windowSeconds: 3600 };
+const CODES_PER_ACCOUNT: RateLimit = {
+  name: "identifier-codes-per-account",
+  maxCount: 10,
+  windowSeconds: 3600,
+};
 
 /** Does not look `identifier` up, so the response never tells whether another account has it. */
 export async function sendIdentifierCode(
@@ -20,7 +24,8 @@ export async function sendIdentifierCode(
   identifier: string,
   ipAddress: string | undefined,
 ): Promise<void> {
-  if (identifier === user.authId) throw new ApiError("identifier_in_use", "identifier is already the caller's own.");
+  if (identifier === user.authId)
+    throw new ApiError("identifier_in_use", "identifier is already the caller's own.");
   await consumeRateLimit(context, CODES_PER_ACCOUNT, user.id);
   await sendCode(context, { identifier, language: user.language, ipAddress });
 }
@@ -39,7 +44,8 @@ export async function changeIdentifier(
     if (!isUpdated) throw new ApiError("identifier_in_use", "Another account has this identifier.");
     await deleteCode(transaction, user.authId);
     // The previous number may be reassigned, so calls and SMS about requests follow the new one.
-    if (!isEmailIdentifier(identifier)) await replaceContactPhone(transaction, user.id, user.authId, identifier);
+    if (!isEmailIdentifier(identifier))
+      await replaceContactPhone(transaction, user.id, user.authId, identifier);
   });
   return presentUser({ ...user, authId: identifier });
 }

@@ -1,3 +1,5 @@
+import { usePendingDeletions } from "./usePendingDeletions";
+
 export function usePendingDeletionCount(): number {
-  return 0;
+  return usePendingDeletions().data?.totalCount ?? 0;
 }

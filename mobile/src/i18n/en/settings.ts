@@ -6,10 +6,7 @@ export const settings = {
     on: "Sorted to suit your profile",
     off: "Newest first, with no score",
   },
-  unsavedChange: {
-    failed: "A setting could not be sent.",
-    refused: "A setting was not changed. {{reason}}",
-  },
+  unsavedChange: "A setting was not saved. {{reason}}",
   signOut: {
     action: "Sign out",
     title: "Sign out of this phone?",
@@ -26,7 +23,7 @@ export const settings = {
     phone: "My phone number",
     email: "My e-mail",
     title: "Number or e-mail",
-    current: "You sign in with",
+    current: "For now you sign in with {{identifier}}.",
     heading: "New SIM or new e-mail?",
     message: "We send a code to the new one. Everything in your account stays as it is.",
     unchanged: "You already sign in with this one.",

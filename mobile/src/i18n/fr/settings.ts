@@ -8,10 +8,7 @@ export const settings: typeof english = {
     on: "Triées selon votre profil",
     off: "Les plus récentes, sans score",
   },
-  unsavedChange: {
-    failed: "Un paramètre n’a pas pu être envoyé.",
-    refused: "Un paramètre n’a pas été modifié. {{reason}}",
-  },
+  unsavedChange: "Un paramètre n’a pas été enregistré. {{reason}}",
   signOut: {
     action: "Me déconnecter",
     title: "Vous déconnecter de ce téléphone ?",
@@ -28,7 +25,7 @@ export const settings: typeof english = {
     phone: "Mon numéro",
     email: "Mon e-mail",
     title: "Numéro ou e-mail",
-    current: "Vous vous connectez avec",
+    current: "Pour l’instant, vous vous connectez avec {{identifier}}.",
     heading: "Nouvelle SIM ou nouvel e-mail ?",
     message: "Nous y envoyons un code. Tout ce qui est dans votre compte reste en place.",
     unchanged: "C’est déjà celui que vous utilisez.",

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  InitialsAvatar,
+  Row,
+  Text,
+  type IconName,
+} from "../../../design-system";
+import type { StaffVisit } from "../../../hooks/account/useAccessLog";
+import { useFormatters } from "../../../i18n/useFormatters";
+
+const RESOURCE_ICONS: Record<Schemas["AccessedResource"], IconName> = {
+  request: "chatbubbles-outline",
+  profile: "person-outline",
+  photo: "image-outline",
+  questionnaire_results: "clipboard-outline",
+};
+
+export function StaffVisitCard({ visit }: { visit: StaffVisit }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTime } = useFormatters();
+  return (
+    <Card>
+      <Row gap="md">
+        <InitialsAvatar name={visit.staff.name} />
+        <Column fill>
+          <Text variant="heading">{visit.staff.name}</Text>
+          <Text variant="caption" tone="secondary">
+            {t(`enums.role.${visit.staff.role}`)} · {formatRelativeDay(visit.lastReadAt, "long")}
+          </Text>
+        </Column>
+      </Row>
+      <Divider />
+      {visit.entries.map(({ id, resource, theme, readCount, lastReadAt }) => (
+        <Row key={id} gap="md" align="flex-start" accessible>
+          <Icon name={RESOURCE_ICONS[resource]} tone="info" />
+          <Column fill>
+            <Text variant="bodyMedium">
+              {theme
+                ? t("settings.accessLog.themedRequest", { theme: t(`enums.theme.${theme}`) })
+                : t(`settings.accessLog.resource.${resource}`)}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {t("settings.accessLog.readCount", {
+                count: readCount,
+                time: formatTime(lastReadAt),
+              })}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
