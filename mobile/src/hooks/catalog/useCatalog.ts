@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { usePrefetchQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { getCatalog } from "../../api/catalog";
 import type { Schemas } from "../../api/types";
 import { createCachedQuery } from "../../offline/cachedQuery";
@@ -8,4 +8,9 @@ const catalogQuery = { ...createCachedQuery(["catalog"], getCatalog), staleTime:
 
 export function useCatalog(): UseQueryResult<Schemas["Catalog"]> {
   return useQuery(catalogQuery);
+}
+
+/** Loads a catalog that is not cached yet, so that the pickers work if the network drops later. */
+export function usePrefetchCatalog(): void {
+  usePrefetchQuery(catalogQuery);
 }

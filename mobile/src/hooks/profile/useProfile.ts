@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import type { ProfileLookup } from "../../api/profile";
 import type { Schemas } from "../../api/types";
+import { EMPTY_PROFILE_VALUES } from "../../domain/profileForm";
 import { useQueuedWrites } from "../useQueuedWrites";
 import { profileQuery } from "./queries";
 import { updateProfileWrite } from "./writes";
@@ -14,18 +15,6 @@ interface ProfileState {
   query: UseQueryResult<ProfileLookup>;
 }
 
-export const OPTIONAL_FIELD_DEFAULTS = {
-  gender: null,
-  guardianConsent: false,
-  town: null,
-  educationLevel: null,
-  experienceYears: null,
-  sectors: [],
-  skills: [],
-  preferredTypes: [],
-  preferredRegions: [],
-} satisfies Partial<Profile>;
-
 function applyChanges(
   profile: ProfileState["profile"],
   changes: Schemas["UpdateProfileBody"],
@@ -34,7 +23,7 @@ function applyChanges(
   const { fullName, category, birthYear, region } = changes;
   if (!fullName || !category || !birthYear || !region) return profile;
   return {
-    ...OPTIONAL_FIELD_DEFAULTS,
+    ...EMPTY_PROFILE_VALUES,
     ...changes,
     fullName,
     category,

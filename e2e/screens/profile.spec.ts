@@ -1,0 +1,144 @@
+import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { expect, test } from "../support/screenFixtures.ts";
+
+const LONG_NAME =
+  "Marie-Antoinette Épiphanie Ngo Bassong Mbarga Atangana épouse Tchoumi Nkoulou II";
+
+function createBeneficiary(server, locale, overrides = {}) {
+  return createUser(server.context, { language: locale.slice(0, 2), ...overrides });
+}
+
+async function pressButton(page, name) {
+  await page.getByRole("button", { name }).click();
+}
+
+test("profile setup", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  await createOpportunity(server.context, { skills: ["welding", "driving"] });
+  await createOpportunity(server.context, { skills: ["welding"] });
+  await openApp(await createBeneficiary(server, locale));
+  await expect(page.getByText(t("profile.identity.title"))).toBeVisible();
+  await captureScreen("profile-setup-1");
+
+  await pressButton(page, t("common.continue"));
+  await expect(page.getByText(t("profile.errors.category"))).toBeVisible();
+  await captureScreen("profile-setup-1-errors");
+
+  await page.getByLabel(t("profile.identity.fullName")).fill("Aïcha Ngono");
+  await page.getByRole("radio", { name: t("enums.category.diaspora") }).click();
+  await pressButton(page, t("profile.identity.plannedRegion"));
+  await page.getByRole("radio", { name: "Littoral" }).click();
+  await pressButton(page, t("profile.identity.birthYear"));
+  await page.getByTestId("date-picker").fill(String(new Date().getFullYear() - 17));
+  await pressButton(page, t("common.confirm"));
+  await pressButton(page, t("common.continue"));
+  await expect(page.getByText(t("profile.errors.guardianConsent"))).toBeInViewport();
+  await captureScreen("profile-setup-1-guardian");
+
+  await page.getByRole("checkbox").click();
+  await pressButton(page, t("common.continue"));
+  await page.getByRole("radio", { name: t("enums.educationLevel.secondary") }).click();
+  await captureScreen("profile-setup-2");
+  await page.getByRole("checkbox", { name: /Bâtiment|Construction/ }).click();
+  await page.getByRole("checkbox", { name: "Transport" }).click();
+  await captureScreen("profile-setup-2-sectors");
+
+  await pressButton(page, t("common.continue"));
+  await page.getByRole("checkbox", { name: /Soudure|Welding/ }).click();
+  await page.getByRole("checkbox", { name: /^(Conduite|Driving)$/ }).click();
+  await expect(page.getByText(t("profile.skills.chooseTypeAdvice"))).toBeVisible();
+  await captureScreen("profile-setup-3");
+  await page.getByRole("checkbox", { name: t("profile.skills.types.job") }).click();
+  await page.getByRole("checkbox", { name: t("enums.region.south_west") }).click();
+  await expect(page.getByText(t("profile.skills.strongMatchCount", { count: 2 }))).toBeVisible();
+  await captureScreen("profile-setup-3-preferences");
+
+  await page.getByLabel(t("catalog.searchLabel")).fill("repar");
+  await captureScreen("profile-setup-3-search");
+  await pressButton(page, t("catalog.browse"));
+  await captureScreen("profile-skills-sectors");
+  await pressButton(page, /Coiffure|Hair/);
+  await captureScreen("profile-skills-sector");
+});
+
+test("Profile tab with a change that is pending, then refused", async ({
+  page,
+  context,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const user = await createBeneficiary(server, locale);
+  await createProfile(server.context, user, {
+    skills: ["welding", "driving"],
+    preferredTypes: ["job"],
+  });
+  await openApp(user);
+  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await captureScreen("profile-tab");
+
+  await pressButton(page, t("profile.identity.name"));
+  await context.setOffline(true);
+  await page.getByLabel(t("profile.identity.fullName")).fill(LONG_NAME);
+  await captureScreen("profile-tab-edit-offline");
+  await pressButton(page, t("common.save"));
+  await expect(page.getByRole("heading", { name: LONG_NAME })).toBeVisible();
+  await captureScreen("profile-tab-pending");
+
+  await page.route("**/me/profile", (route) =>
+    route.fulfill({ status: 422, json: { code: "validation_failed" } }),
+  );
+  await context.setOffline(false);
+  await expect(page.getByText(t("profile.unsent.title"))).toBeVisible();
+  await captureScreen("profile-tab-refused");
+});
+
+test("Profile tab while loading, after an error and without a profile", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await page.route("**/me/profile", (route) => route.fulfill({ status: 503 }));
+  await openApp(await createBeneficiary(server, locale));
+  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("profile-tab-error");
+
+  const pendingRoutes = [];
+  await page.route("**/me/profile", (route) => pendingRoutes.push(route));
+  await pressButton(page, t("common.retry"));
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen("profile-tab-loading");
+
+  await pendingRoutes[0].continue();
+  await expect(page.getByText(t("profile.empty.title"))).toBeVisible();
+  await captureScreen("profile-tab-empty");
+});
+
+test("skill limit", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  const user = await createBeneficiary(server, locale);
+  await createProfile(server.context, user);
+  await openApp(user);
+  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await pressButton(page, t("profile.skills.name"));
+  await expect(page.getByText(t("profile.skills.suggestions"))).toBeVisible();
+  for (let skillCount = 1; skillCount <= 16; skillCount++) {
+    await page.getByRole("checkbox", { checked: false }).first().click();
+  }
+  await expect(page.getByText(t("catalog.limitReached", { max: 15 }))).toBeInViewport();
+  await captureScreen("profile-skills-limit");
+});
+
+test("read-only profile", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  const user = await createBeneficiary(server, locale, { deletionRequestedAt: new Date() });
+  await createProfile(server.context, user);
+  await openApp(user);
+  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await pressButton(page, t("profile.identity.name"));
+  await expect(page.getByText(t("profile.identity.title"))).toBeVisible();
+  await captureScreen("profile-tab-read-only");
+});

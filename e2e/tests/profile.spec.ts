@@ -1,0 +1,88 @@
+import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { expect, test } from "../support/fixtures.ts";
+
+async function signInByPhone(page, server) {
+  await page.getByRole("button", { name: "Get started" }).click();
+  await page.getByLabel("Phone number").fill("650635999");
+  await page.getByRole("checkbox").click();
+  await page.getByRole("button", { name: "Send my code" }).click();
+  await expect(page.getByLabel("Six-digit code")).toBeVisible();
+  await page.getByLabel("Six-digit code").fill(server.sentMessages[0].text);
+}
+
+async function completeIdentityStep(page) {
+  await page.getByLabel("Full name").fill("Aïcha Ngono");
+  await page.getByRole("radio", { name: "Returning migrant" }).click();
+  await page.getByRole("button", { name: "Region where you live" }).click();
+  await page.getByRole("radio", { name: "Littoral" }).click();
+  await page.getByRole("button", { name: "Year of birth" }).click();
+  await page.getByRole("button", { name: "Confirm" }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await expect(page.getByRole("heading", { name: "Your background" })).toBeVisible();
+}
+
+function getFirstCard(page) {
+  return page.getByRole("button", { name: "Match score" }).first();
+}
+
+test("acceptance 3: a new user completes the profile and sees the matching job first with 85", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await createOpportunity(server.context, { skills: ["welding", "driving"] });
+  await createOpportunity(server.context, { titleEn: "Mason", skills: ["masonry"] });
+  await createOpportunity(server.context, {
+    titleEn: "Welding course",
+    type: "training",
+    skills: ["welding"],
+  });
+  await openApp();
+
+  await signInByPhone(page, server);
+  await completeIdentityStep(page);
+  await page.getByRole("radio", { name: "Secondary" }).click();
+  await page.getByRole("button", { name: "Continue" }).click();
+  await page.getByRole("checkbox", { name: "Welding" }).click();
+  await page.getByRole("checkbox", { name: "Driving" }).click();
+  await page.getByRole("checkbox", { name: "A job" }).click();
+  await expect(page.getByText("1 strong match so far")).toBeVisible();
+  await page.getByRole("button", { name: "See my matches" }).click();
+
+  await expect(getFirstCard(page)).toHaveAccessibleName(
+    /^Welder and delivery driver.*Match score: 85 out of 100/,
+  );
+});
+
+test("saving a skill re-ranks Home", async ({ page, server, openApp }) => {
+  const user = await createUser(server.context, { language: "en" });
+  await createProfile(server.context, user, { skills: ["welding"], preferredTypes: ["job"] });
+  await createOpportunity(server.context, { skills: ["welding", "driving"] });
+  await createOpportunity(server.context, { titleEn: "Rider", skills: ["moto_taxi"] });
+  await openApp(user);
+  await expect(getFirstCard(page)).toHaveAccessibleName(/^Welder/);
+
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("button", { name: "Skills and preferences" }).click();
+  await page.getByLabel("Search skills").fill("bendskin");
+  await page.getByRole("checkbox", { name: "Motorbike taxi" }).click();
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await page.getByRole("tab", { name: "Home" }).click();
+
+  await expect(
+    page.getByRole("button", { name: /^Rider.*Match score: 85 out of 100/ }),
+  ).toBeVisible();
+});
+
+test("the setup resumes on the same step after a restart", async ({ page, server, openApp }) => {
+  await openApp(await createUser(server.context, { language: "en" }));
+  await completeIdentityStep(page);
+  await page.getByRole("checkbox", { name: "Construction" }).click();
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => key.includes("profileStep:2")),
+  );
+
+  await page.reload();
+
+  await expect(page.getByRole("checkbox", { name: "Construction" })).toBeChecked();
+});
