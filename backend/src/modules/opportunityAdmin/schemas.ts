@@ -45,7 +45,7 @@ const opportunityFieldsSchema = z
     contactEmail: emailAddressSchema.nullable().default(null),
     contactUrl: createTextSchema(LIMITS.contactUrl).pipe(z.httpUrl()).nullable().default(null),
   })
-  .meta({ id: "OpportunityFields" });
+  ;
 export type OpportunityFields = z.infer<typeof opportunityFieldsSchema>;
 
 export const createOpportunityBodySchema = opportunityFieldsSchema
