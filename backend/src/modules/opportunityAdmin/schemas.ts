@@ -20,32 +20,30 @@ const deadlineSchema = z.iso
   .date()
   .refine((date) => date.startsWith("2"), "must be in the years 2000 to 2999");
 
-const opportunityFieldsSchema = z
-  .object({
-    type: opportunityTypeSchema,
-    titleFr: titleSchema,
-    titleEn: titleSchema,
-    descriptionFr: descriptionSchema,
-    descriptionEn: descriptionSchema,
-    requirementsFr: requirementsSchema,
-    requirementsEn: requirementsSchema,
-    howToApplyFr: howToApplySchema,
-    howToApplyEn: howToApplySchema,
-    organiser: createTextSchema(LIMITS.opportunityOrganiser).default(""),
-    sectors: sectorListSchema.default([]),
-    skills: skillListSchema.default([]),
-    minEducation: educationLevelSchema.or(z.null()).default(null),
-    region: regionSchema.or(z.null()).default(null),
-    town: createTextSchema(LIMITS.town).default(""),
-    address: createTextSchema(LIMITS.opportunityAddress).default(""),
-    lat: z.number().min(-90).max(90).nullable().default(null),
-    lng: z.number().min(-180).max(180).nullable().default(null),
-    deadline: deadlineSchema.nullable().default(null),
-    contactPhone: phoneNumberSchema.nullable().default(null),
-    contactEmail: emailAddressSchema.nullable().default(null),
-    contactUrl: createTextSchema(LIMITS.contactUrl).pipe(z.httpUrl()).nullable().default(null),
-  })
-  ;
+const opportunityFieldsSchema = z.object({
+  type: opportunityTypeSchema,
+  titleFr: titleSchema,
+  titleEn: titleSchema,
+  descriptionFr: descriptionSchema,
+  descriptionEn: descriptionSchema,
+  requirementsFr: requirementsSchema,
+  requirementsEn: requirementsSchema,
+  howToApplyFr: howToApplySchema,
+  howToApplyEn: howToApplySchema,
+  organiser: createTextSchema(LIMITS.opportunityOrganiser).default(""),
+  sectors: sectorListSchema.default([]),
+  skills: skillListSchema.default([]),
+  minEducation: educationLevelSchema.or(z.null()).default(null),
+  region: regionSchema.or(z.null()).default(null),
+  town: createTextSchema(LIMITS.town).default(""),
+  address: createTextSchema(LIMITS.opportunityAddress).default(""),
+  lat: z.number().min(-90).max(90).nullable().default(null),
+  lng: z.number().min(-180).max(180).nullable().default(null),
+  deadline: deadlineSchema.nullable().default(null),
+  contactPhone: phoneNumberSchema.nullable().default(null),
+  contactEmail: emailAddressSchema.nullable().default(null),
+  contactUrl: createTextSchema(LIMITS.contactUrl).pipe(z.httpUrl()).nullable().default(null),
+});
 export type OpportunityFields = z.infer<typeof opportunityFieldsSchema>;
 
 export const createOpportunityBodySchema = opportunityFieldsSchema

@@ -1,13 +1,119 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { LIMITS } from "../../api/constants";
+import type { Schemas } from "../../api/types";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
-import { ScrollScreen, TabHeader } from "../../design-system";
+import {
+  Button,
+  Chip,
+  ChipScroller,
+  List,
+  Screen,
+  SkeletonCards,
+  StateMessage,
+  TabHeader,
+  TextField,
+} from "../../design-system";
+import { useOfferList } from "../../hooks/offers/useOffers";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import type { TabScreenProps } from "../../navigation/types";
+import { OfferActionsSheet } from "./components/OfferActionsSheet";
+import { OfferCard } from "./components/OfferCard";
 
-export function OffersScreen(): ReactElement {
+const STATUS_FILTERS = ["open", "draft", "closed"] as const;
+
+export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactElement {
   const { t } = useTranslation();
+  const [status, setStatus] = useState<Schemas["OpportunityStatus"]>();
+  const [searchText, setSearchText] = useState("");
+  const [selectedOffer, setSelectedOffer] = useState<Schemas["ManagedOpportunitySummary"]>();
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useOfferList(status, searchQuery);
+  const openNewOffer = (): void => navigation.navigate("OfferForm");
+
+  function clearFilters(): void {
+    setStatus(undefined);
+    setSearchText("");
+  }
+
+  const emptyState =
+    status || searchQuery ? (
+      <StateMessage
+        shape="document"
+        icon="search"
+        title={t("offers.noResult.title")}
+        message={t("offers.noResult.message")}
+        action={{ label: t("offers.noResult.action"), onPress: clearFilters }}
+      />
+    ) : (
+      <StateMessage
+        shape="cards"
+        icon="add"
+        title={t("offers.empty.title")}
+        message={t("offers.empty.message")}
+        action={{ label: t("offers.empty.action"), onPress: openNewOffer }}
+      />
+    );
+
   return (
-    <ScrollScreen header={<StatusNotices />}>
-      <TabHeader title={t("common.tabs.Offers")} />
-    </ScrollScreen>
+    <Screen
+      header={
+        <>
+          <StatusNotices updatedAt={query.dataUpdatedAt} />
+          <TabHeader
+            title={t("common.tabs.Offers")}
+            trailing={
+              <Button isCompact icon="add" label={t("offers.add")} onPress={openNewOffer} />
+            }
+          />
+        </>
+      }
+    >
+      <List
+        items={query.data ?? []}
+        getKey={(offer) => offer.id}
+        renderItem={(offer) => (
+          <OfferCard offer={offer} onOpenActions={() => setSelectedOffer(offer)} />
+        )}
+        header={
+          <>
+            <TextField
+              isLabelHidden
+              icon="search"
+              label={t("offers.search")}
+              placeholder={t("offers.searchPlaceholder")}
+              value={searchText}
+              onChangeText={setSearchText}
+              maxLength={LIMITS.searchQuery.max}
+              returnKeyType="search"
+              autoCorrect={false}
+            />
+            <ChipScroller label={t("offers.statusFilter")}>
+              <Chip
+                label={t("common.all")}
+                isSelected={status === undefined}
+                onPress={() => setStatus(undefined)}
+              />
+              {STATUS_FILTERS.map((option) => (
+                <Chip
+                  key={option}
+                  label={t(`offers.filter.${option}`)}
+                  isSelected={status === option}
+                  onPress={() => setStatus(option)}
+                />
+              ))}
+            </ChipScroller>
+          </>
+        }
+        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
+        footer={query.isFetchingNextPage ? <SkeletonCards count={1} /> : null}
+        onRefresh={query.refetch}
+        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+      />
+      {selectedOffer && (
+        <OfferActionsSheet offer={selectedOffer} onClose={() => setSelectedOffer(undefined)} />
+      )}
+    </Screen>
   );
 }

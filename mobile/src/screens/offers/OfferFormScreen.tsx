@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { ScrollScreen, StackHeader } from "../../design-system";
+import { useOffer } from "../../hooks/offers/useOffers";
+import type { ScreenProps, StackParamList } from "../../navigation/types";
+import { OfferForm } from "./components/OfferForm";
+import { convertToFormValues, EMPTY_FORM_VALUES } from "./formValues";
+
+function StoredOfferForm({
+  opportunityId,
+  mode,
+}: NonNullable<StackParamList["OfferForm"]>): ReactElement {
+  const query = useOffer(opportunityId);
+  if (!query.data) {
+    return (
+      <ScrollScreen header={<StackHeader backKind="close" />}>
+        <QueryPlaceholder query={query} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <OfferForm
+      initialValues={convertToFormValues(query.data)}
+      editedOffer={mode === "edit" ? query.data : undefined}
+    />
+  );
+}
+
+export function OfferFormScreen({ route }: ScreenProps<"OfferForm">): ReactElement {
+  return route.params ? (
+    <StoredOfferForm {...route.params} />
+  ) : (
+    <OfferForm initialValues={EMPTY_FORM_VALUES} />
+  );
+}
