@@ -1,13 +1,47 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { QuestionnaireList } from "../../components/questionnaires/QuestionnaireList";
 import { StatusNotices } from "../../components/StatusNotices";
-import { ScrollScreen, TabHeader } from "../../design-system";
+import { Button, Column, Row, ScrollScreen, Text } from "../../design-system";
+import { questionnaireResultsQuery } from "../../hooks/questionnaires/queries";
+import { ownRequestsQuery } from "../../hooks/requests/queries";
+import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
+import type { TabScreenProps } from "../../navigation/types";
+import { EmergencyNumbers } from "./components/EmergencyNumbers";
+import { OwnRequestList } from "./components/OwnRequestList";
 
-export function SupportScreen(): ReactElement {
+export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactElement {
   const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  const requestsQuery = useQuery(ownRequestsQuery);
+  const resultsQuery = useQuery(questionnaireResultsQuery);
+
   return (
-    <ScrollScreen header={<StatusNotices />}>
-      <TabHeader title={t("common.tabs.Support")} />
+    <ScrollScreen
+      header={<StatusNotices updatedAt={requestsQuery.dataUpdatedAt} />}
+      onRefresh={() => Promise.all([requestsQuery.refetch(), resultsQuery.refetch()])}
+    >
+      <Column>
+        <Row gap="sm" justify="space-between" wrap>
+          <Text variant="display" role="heading">
+            {t("common.tabs.Support")}
+          </Text>
+          <Button
+            isCompact
+            icon="add"
+            label={t("support.newRequest")}
+            isDisabled={isReadOnly}
+            onPress={() => navigation.navigate("NewRequest")}
+          />
+        </Row>
+        <Text variant="caption" tone="secondary">
+          {t("support.subtitle")}
+        </Text>
+      </Column>
+      <EmergencyNumbers />
+      <OwnRequestList />
+      <QuestionnaireList />
     </ScrollScreen>
   );
 }

@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { colors, Column, getTint, IconLabel, radii, spacing, Text } from "../../design-system";
+import { useFormatters } from "../../i18n/useFormatters";
+import type { QueuedWrite } from "../../offline/queuedWrite";
+
+interface DeliveryProps {
+  isOwn: boolean;
+  createdAt: string;
+  /** Undefined once the server has confirmed the content. */
+  writeStatus: QueuedWrite["status"] | undefined;
+}
+
+function DeliveryStatus({ isOwn, createdAt, writeStatus }: DeliveryProps): ReactElement {
+  const { t } = useTranslation();
+  const time = useFormatters().formatTime(createdAt);
+  if (writeStatus === "pending")
+    return <IconLabel icon="cloud-upload-outline" label={t("common.writeStatus.pending")} />;
+  if (writeStatus)
+    return <IconLabel icon="alert-circle" tone="danger" label={t("common.writeStatus.failed")} />;
+  if (isOwn) return <IconLabel icon="checkmark" label={t("support.thread.sent", { time })} />;
+  return (
+    <Text variant="caption" tone="secondary">
+      {time}
+    </Text>
+  );
+}
+
+interface BubbleProps extends DeliveryProps {
+  isNote?: boolean;
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+export function Bubble({
+  isNote = false,
+  isWide = false,
+  children,
+  ...delivery
+}: BubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const messageStyle = delivery.isOwn ? styles.own : styles.received;
+  return (
+    <Column
+      gap="xs"
+      style={[styles.bubble, isNote ? styles.note : messageStyle, isWide && styles.wide]}
+    >
+      {isNote && (
+        <IconLabel icon="lock-closed" tone="violet" label={t("support.thread.noteLabel")} />
+      )}
+      {children}
+      <DeliveryStatus {...delivery} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: "84%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+  own: {
+    alignSelf: "flex-end",
+    borderBottomRightRadius: spacing.xs,
+    borderColor: getTint("accent", 0.3),
+    backgroundColor: getTint("accent", 0.12),
+  },
+  received: {
+    alignSelf: "flex-start",
+    borderBottomLeftRadius: spacing.xs,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  note: {
+    maxWidth: "100%",
+    borderStyle: "dashed",
+    borderColor: colors.violet,
+    backgroundColor: getTint("violet", 0.1),
+  },
+  wide: { width: "94%", maxWidth: "94%" },
+});

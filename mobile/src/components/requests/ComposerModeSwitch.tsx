@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { colors, Icon, radii, Row, sizes, Text, Touchable } from "../../design-system";
+
+const MODES = [
+  { name: "reply", isNote: false, icon: "chatbubble", color: colors.accent },
+  { name: "note", isNote: true, icon: "lock-closed", color: colors.violet },
+] as const;
+
+interface ComposerModeSwitchProps {
+  isNote: boolean;
+  onChange: (isNote: boolean) => void;
+}
+
+export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm" role="radiogroup" aria-label={t("support.composer.mode")}>
+      {MODES.map((mode) => {
+        const label = t(`support.composer.${mode.name}`);
+        const isSelected = mode.isNote === isNote;
+        const tone = isSelected ? "onAccent" : "secondary";
+        return (
+          <Touchable
+            key={mode.name}
+            role="radio"
+            label={label}
+            aria-checked={isSelected}
+            hitSlop={(sizes.touchTarget - sizes.chip) / 2}
+            onPress={() => onChange(mode.isNote)}
+            style={[styles.mode, isSelected && { backgroundColor: mode.color }]}
+          >
+            <Icon name={isSelected ? mode.icon : `${mode.icon}-outline`} size={16} tone={tone} />
+            <Text variant={isSelected ? "labelBold" : "label"} tone={tone}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  mode: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexShrink: 1,
+    gap: 6,
+    minHeight: sizes.chip,
+    paddingHorizontal: 14,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+});

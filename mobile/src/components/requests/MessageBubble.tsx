@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from "react";
+import { Text } from "../../design-system";
+import type { ThreadMessage } from "../../hooks/requests/useThread";
+import { useSession } from "../../hooks/useSession";
+import { Bubble } from "./Bubble";
+import { UnsentMessageActions } from "./UnsentMessageActions";
+
+interface MessageBubbleProps {
+  message: ThreadMessage;
+  advisorId: string | null;
+}
+
+export const MessageBubble = memo(function MessageBubble({
+  message: { authorId, authorName, body, internal, createdAt, write },
+  advisorId,
+}: MessageBubbleProps): ReactElement {
+  const { userId, role } = useSession();
+  const isOwn = authorId === userId;
+  const isAuthorInHeader = role === "beneficiary" && authorId === advisorId;
+
+  return (
+    <>
+      <Bubble isOwn={isOwn} isNote={internal} createdAt={createdAt} writeStatus={write?.status}>
+        {authorName && !isOwn && !isAuthorInHeader ? (
+          <Text variant="captionMedium" tone="info">
+            {authorName}
+          </Text>
+        ) : null}
+        <Text selectable>{body}</Text>
+      </Bubble>
+      {write && write.status !== "pending" && <UnsentMessageActions write={write} />}
+    </>
+  );
+});

@@ -1,0 +1,99 @@
+import { isToday } from "date-fns/isToday";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
+import { Card, Column, CountBadge, Row, Text, Touchable } from "../../design-system";
+import { useSession } from "../../hooks/useSession";
+import { useFormatters } from "../../i18n/useFormatters";
+import type { QueuedWrite } from "../../offline/queuedWrite";
+import { WriteStatusBadge } from "../WriteStatusBadge";
+import { getFirstName } from "./getFirstName";
+import { RequestStateBadge, ThemeBadge } from "./RequestBadges";
+
+interface RequestCardProps {
+  request: Schemas["RequestSummary"];
+  title: string;
+  leading: ReactNode;
+  /** Defaults to the time or day of the last update. */
+  time?: string;
+  hasThemeBadge?: boolean;
+  /** Shown in place of the state, for a request that the server has not confirmed. */
+  writeStatus?: QueuedWrite["status"];
+  onPress: () => void;
+}
+
+function usePreviewText({ description, lastMessage }: Schemas["RequestSummary"]): string {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  if (!lastMessage) return description;
+  const { authorId, authorName, body: text } = lastMessage;
+  if (authorId === userId) return t("support.list.ownPreview", { text });
+  if (!authorName) return text;
+  return t("support.list.advisorPreview", { name: getFirstName(authorName), text });
+}
+
+export function RequestCard({
+  request,
+  title,
+  leading,
+  time,
+  hasThemeBadge = false,
+  writeStatus,
+  onPress,
+}: RequestCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTime } = useFormatters();
+  const { state, theme, unreadCount, updatedAt } = request;
+  const previewText = usePreviewText(request);
+  const timeText =
+    time ?? (isToday(updatedAt) ? formatTime(updatedAt) : formatRelativeDay(updatedAt));
+  const labelParts = [
+    title,
+    writeStatus ? t(`common.writeStatus.${writeStatus}`) : t(`enums.requestState.${state}`),
+    hasThemeBadge && t(`enums.theme.${theme}`),
+    unreadCount > 0 && t("support.list.unreadCount", { count: unreadCount }),
+    timeText,
+    previewText,
+  ];
+
+  return (
+    <Touchable label={labelParts.filter(Boolean).join(", ")} onPress={onPress}>
+      <Card>
+        <Row gap="md" align="flex-start">
+          {leading}
+          <Column gap="sm" fill>
+            <Column gap="xs">
+              <Row gap="sm">
+                <Text variant="heading" fill>
+                  {title}
+                </Text>
+                <Text variant="caption" tone="secondary">
+                  {timeText}
+                </Text>
+              </Row>
+              <Row gap="sm" align="flex-start">
+                <Text
+                  variant="caption"
+                  tone={unreadCount > 0 ? "primary" : "secondary"}
+                  numberOfLines={2}
+                  fill
+                >
+                  {previewText}
+                </Text>
+                <CountBadge count={unreadCount} />
+              </Row>
+            </Column>
+            <Row gap="sm" wrap>
+              {writeStatus ? (
+                <WriteStatusBadge status={writeStatus} />
+              ) : (
+                <RequestStateBadge state={state} />
+              )}
+              {hasThemeBadge && <ThemeBadge theme={theme} />}
+            </Row>
+          </Column>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,91 @@
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View, type FlatList } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Screen, spacing } from "../../design-system";
+import { isRequestActive } from "../../domain/requestState";
+import { useRequestUpdates } from "../../hooks/realtime/useRequestUpdates";
+import { useMarkThreadRead } from "../../hooks/requests/useMarkThreadRead";
+import type { RequestDetail } from "../../hooks/requests/useRequestDetail";
+import { useThread, type ThreadMessage } from "../../hooks/requests/useThread";
+import { StatusNotices } from "../StatusNotices";
+import { Composer } from "./Composer";
+import { ComposerModeSwitch } from "./ComposerModeSwitch";
+import { MessageList } from "./MessageList";
+import { PendingActionNotice } from "./PendingActionNotice";
+
+/** In a shorter window (height divided by font scale), `summary` scrolls with the messages. */
+const MIN_HEIGHT_FOR_FIXED_SUMMARY = 700;
+
+interface ThreadLayoutProps {
+  request: RequestDetail;
+  fetchedAt: number;
+  header: ReactNode;
+  /** The card above the messages. */
+  summary: ReactNode;
+  /** Shown after the newest message: what the state means, and the action that it calls for. */
+  prompt: ReactNode;
+}
+
+/** The live thread and its composer, for every role. */
+export function ThreadLayout({
+  request,
+  fetchedAt,
+  header,
+  summary,
+  prompt,
+}: ThreadLayoutProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const listRef = useRef<FlatList<ThreadMessage>>(null);
+  const [isNoteSelected, setIsNoteSelected] = useState(false);
+  const thread = useThread(request);
+  useRequestUpdates(request.id, !request.creationWrite && isRequestActive(request));
+  useMarkThreadRead(request, thread);
+
+  const canReply = request.allowedActions.includes("reply");
+  const canAddNote = request.allowedActions.includes("add_note");
+  const isSummaryFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
+
+  return (
+    <Screen
+      header={
+        <>
+          {header}
+          {!isKeyboardVisible && <StatusNotices updatedAt={fetchedAt} />}
+        </>
+      }
+      footer={
+        (canReply || canAddNote) && (
+          <>
+            {canReply && canAddNote && (
+              <ComposerModeSwitch isNote={isNoteSelected} onChange={setIsNoteSelected} />
+            )}
+            <Composer
+              requestId={request.id}
+              isNote={isNoteSelected || !canReply}
+              onQueued={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
+            />
+          </>
+        )
+      }
+    >
+      {isSummaryFixed && !isKeyboardVisible && <View style={styles.summary}>{summary}</View>}
+      <MessageList
+        listRef={listRef}
+        request={request}
+        thread={thread}
+        leading={!isSummaryFixed && summary}
+        trailing={
+          <>
+            {prompt}
+            <PendingActionNotice requestId={request.id} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
+});

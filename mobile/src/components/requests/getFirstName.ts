@@ -1,0 +1,4 @@
+export function getFirstName(fullName: string): string {
+  const [firstName = fullName] = fullName.split(/\s+/);
+  return firstName;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorCode } from "../../api/errors";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { ThreadSkeleton } from "../../components/requests/ThreadSkeleton";
+import { StatusNotices } from "../../components/StatusNotices";
+import { ScrollScreen, StackHeader, StateMessage } from "../../design-system";
+import { useRequestDetail } from "../../hooks/requests/useRequestDetail";
+import { useSession } from "../../hooks/useSession";
+import type { ScreenProps } from "../../navigation/types";
+import { OwnRequestDetail } from "./components/OwnRequestDetail";
+import { StaffRequestDetail } from "./components/StaffRequestDetail";
+
+export function RequestDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<"RequestDetail">): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useSession();
+  const { query, request } = useRequestDetail(route.params.requestId);
+  // Checked before `request`: after a reassignment, the cached copy must no longer be shown.
+  const isUnavailable = getErrorCode(query.error) === "not_found";
+
+  if (request && !isUnavailable) {
+    const Detail = role === "beneficiary" ? OwnRequestDetail : StaffRequestDetail;
+    return <Detail key={request.id} request={request} fetchedAt={query.dataUpdatedAt} />;
+  }
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <StackHeader title={t("support.detail.title")} />
+          <StatusNotices />
+        </>
+      }
+    >
+      {isUnavailable ? (
+        <StateMessage
+          shape="chat"
+          icon="lock-closed"
+          title={t("support.detail.unavailableTitle")}
+          message={t("support.detail.unavailableMessage")}
+          action={{ label: t("support.detail.backToList"), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={<ThreadSkeleton />} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { Schemas } from "../../../api/types";
+import { openDialler } from "../../../components/requests/openDialler";
+import { Button, Card, Divider, IconLabel, Notice, Row, spacing } from "../../../design-system";
+import { useSession } from "../../../hooks/useSession";
+import { BeneficiaryFacts } from "./BeneficiaryFacts";
+
+interface BeneficiarySummaryProps {
+  request: Schemas["RequestDetail"];
+  onRecordCall: () => void;
+  onAssign: () => void;
+}
+
+export function BeneficiarySummary({
+  request,
+  onRecordCall,
+  onAssign,
+}: BeneficiarySummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { role } = useSession();
+  const { advisorName, allowedActions, beneficiary, contactPhone } = request;
+  if (!beneficiary)
+    return (
+      <Notice icon="trash-outline" tone="secondary" message={t("support.staff.erasedMessage")} />
+    );
+
+  return (
+    <Card style={styles.card}>
+      <BeneficiaryFacts request={request} beneficiary={beneficiary} />
+      {role === "coordinator" && (
+        <>
+          <Divider />
+          <IconLabel
+            icon="person-outline"
+            tone={advisorName ? "primary" : "warning"}
+            label={
+              advisorName
+                ? t("support.staff.advisor", { name: advisorName })
+                : t("support.staff.noAdvisor")
+            }
+          />
+        </>
+      )}
+      {allowedActions.includes("assign") && (
+        <Button
+          isCompact
+          variant={advisorName ? "secondary" : "primary"}
+          label={t(advisorName ? "support.staff.reassign" : "support.staff.assign")}
+          onPress={onAssign}
+        />
+      )}
+      {contactPhone !== null && allowedActions.includes("record_call") && (
+        <Row gap="sm" align="stretch">
+          <Button
+            fill
+            isCompact
+            variant="secondary"
+            icon="call"
+            label={t("support.staff.call")}
+            onPress={() => openDialler(contactPhone)}
+          />
+          <Button
+            fill
+            isCompact
+            variant="secondary"
+            label={t("support.actions.record_call.label")}
+            onPress={onRecordCall}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 10, padding: spacing.md } });

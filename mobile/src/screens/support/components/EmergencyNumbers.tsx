@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
+import { openDialler } from "../../../components/requests/openDialler";
+import { ListGroup, ListRow, Notice, Sheet, SkeletonCards, Text } from "../../../design-system";
+import { useConfig } from "../../../hooks/useConfig";
+
+const SERVICES = [
+  { name: "police", icon: "shield-outline" },
+  { name: "gendarmerie", icon: "shield-half-outline" },
+  { name: "fire", icon: "flame-outline" },
+  { name: "helpline", icon: "ear-outline" },
+] as const;
+
+export function EmergencyNumbers(): ReactElement {
+  const { t } = useTranslation();
+  const configQuery = useConfig();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const numbers = configQuery.data?.emergencyNumbers;
+
+  return (
+    <>
+      <Notice
+        icon="call-outline"
+        tone="danger"
+        message={t("support.emergency.question")}
+        action={{ label: t("support.emergency.open"), onPress: () => setIsSheetVisible(true) }}
+      />
+      <Sheet
+        isVisible={isSheetVisible}
+        icon="call"
+        tone="danger"
+        title={t("support.emergency.title")}
+        message={t("support.emergency.message")}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {numbers ? (
+          <ListGroup>
+            {SERVICES.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                icon={icon}
+                label={t(`support.emergency.${name}`)}
+                value={numbers[name]}
+                trailing={<Text variant="title">{numbers[name]}</Text>}
+                onPress={() => openDialler(numbers[name])}
+              />
+            ))}
+          </ListGroup>
+        ) : (
+          <QueryPlaceholder query={configQuery} skeleton={<SkeletonCards count={1} />} />
+        )}
+      </Sheet>
+    </>
+  );
+}

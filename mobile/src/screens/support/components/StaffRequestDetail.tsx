@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BeneficiaryAvatar } from "../../../components/photos/BeneficiaryAvatar";
+import { openDialler } from "../../../components/requests/openDialler";
+import { ThreadLayout } from "../../../components/requests/ThreadLayout";
+import { ReassignSheet } from "../../../components/staff/ReassignSheet";
+import { formatIdentifier } from "../../../domain/phoneNumber";
+import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
+import { BeneficiarySheet } from "./BeneficiarySheet";
+import { BeneficiarySummary } from "./BeneficiarySummary";
+import { EndedRequestNotice } from "./EndedRequestNotice";
+import { RequestHeader } from "./RequestHeader";
+import type { MenuItem } from "./RequestMenu";
+import { useRequestActions } from "./useRequestActions";
+
+export function StaffRequestDetail({
+  request,
+  fetchedAt,
+}: {
+  request: RequestDetail;
+  fetchedAt: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const actions = useRequestActions(request);
+  const [visibleSheet, setVisibleSheet] = useState<"profile" | "assignment" | null>(null);
+  const { advisorId, beneficiary, contactPhone, state, theme } = request;
+  const name = beneficiary
+    ? (beneficiary.fullName ?? t("support.staff.unnamed"))
+    : t("support.staff.erased");
+
+  const menuItems: MenuItem[] = [];
+  if (beneficiary) {
+    menuItems.push({
+      icon: "person-outline",
+      label: t("support.staff.openProfile"),
+      onSelect: () => setVisibleSheet("profile"),
+    });
+  }
+  if (contactPhone) {
+    menuItems.push({
+      icon: "call-outline",
+      label: t("support.staff.callNumber", { number: formatIdentifier(contactPhone) }),
+      onSelect: () => openDialler(contactPhone),
+    });
+  }
+  if (request.allowedActions.includes("assign")) {
+    menuItems.push({
+      icon: "swap-horizontal-outline",
+      label: t(advisorId ? "support.staff.reassign" : "support.staff.assign"),
+      onSelect: () => setVisibleSheet("assignment"),
+    });
+  }
+
+  return (
+    <>
+      <ThreadLayout
+        request={request}
+        fetchedAt={fetchedAt}
+        header={
+          <RequestHeader
+            avatar={
+              <BeneficiaryAvatar
+                name={beneficiary?.fullName ?? null}
+                photoId={beneficiary?.photoId ?? null}
+                size={40}
+              />
+            }
+            title={name}
+            subtitle={`${t(`enums.theme.${theme}`)} · ${t(`enums.requestState.${state}`)}`}
+            menuItems={[...menuItems, ...actions.menuItems]}
+          />
+        }
+        summary={
+          <BeneficiarySummary
+            request={request}
+            onRecordCall={() => actions.startAction("record_call")}
+            onAssign={() => setVisibleSheet("assignment")}
+          />
+        }
+        prompt={<EndedRequestNotice state={state} />}
+      />
+      {actions.confirmation}
+      {beneficiary && (
+        <BeneficiarySheet
+          request={request}
+          beneficiary={beneficiary}
+          title={name}
+          isVisible={visibleSheet === "profile"}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
+      {request.allowedActions.includes("assign") && (
+        <ReassignSheet
+          requestId={request.id}
+          theme={theme}
+          advisorId={advisorId}
+          isVisible={visibleSheet === "assignment"}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
+    </>
+  );
+}
