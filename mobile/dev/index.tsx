@@ -9,6 +9,8 @@ const apiUrl = __DEV__ ? `http://${location.hostname}:3000` : location.origin;
 
 // Hides inactive tabs from the page, as on a phone.
 enableScreens();
+// Makes a multiline input grow with its text, as on a phone.
+document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content; }</style>");
 
 function Preview(): ReactElement {
   return <App adapters={previewAdapters} apiUrl={apiUrl} />;

@@ -1,11 +1,11 @@
 import type { Schemas } from "../api/types";
+import { getDoualaDate } from "./doualaDate";
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+const DAY_MS = 86_400_000;
 
-/** Returns today's date in Africa/Douala (UTC+1 all year) as YYYY-MM-DD, wherever the phone is. */
+/** Returns today's date in Africa/Douala as YYYY-MM-DD, wherever the phone is. */
 export function getToday(): string {
-  return new Date(Date.now() + HOUR_MS).toISOString().slice(0, 10);
+  return getDoualaDate(new Date(Date.now()));
 }
 
 /** `calendarDate` is YYYY-MM-DD. Returns 0 for today and a negative count for a past date. */

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement, ReactNode } from "react";
 import { colors } from "../design-system";
 import { usePendingDeletionCount } from "../hooks/deletions/usePendingDeletionCount";
+import { useSupportPrefetch } from "../hooks/requests/useSupportPrefetch";
 import { useUnreadMessageCount } from "../hooks/requests/useUnreadMessageCount";
 import { useStaffBadgeCounts } from "../hooks/staff/useStaffBadgeCounts";
 import { DeletionsScreen } from "../screens/deletions/DeletionsScreen";
@@ -35,6 +36,7 @@ function TabNavigator({ children }: { children: ReactNode }): ReactElement {
 export function BeneficiaryTabs(): ReactElement {
   const unreadMessageCount = useUnreadMessageCount();
   useTrackerSync();
+useSupportPrefetch();
   usePhotoRecovery();
   return (
     <TabNavigator>

@@ -12,6 +12,9 @@ import { colors, spacing } from "../tokens";
 import { useRefreshControl } from "../useRefreshControl";
 import { Gradient } from "./Gradient";
 
+/** Keeps an error line or a row of suggestions visible under the focused input. */
+const FOCUSED_INPUT_MARGIN = 72;
+
 interface ScreenProps {
   /** Fixed above the content, with the screen's padding. */
   header?: ReactNode;
@@ -85,7 +88,7 @@ export function ScrollScreen({
       <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={footerHeight + spacing.xxl}
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         style={styles.fill}

@@ -10,7 +10,7 @@ import {
 import { useDevice } from "../useDevice";
 
 /** The mutation's variable is the identifier. */
-export function useRequestCode(): UseMutationResult<PendingSignIn, Error, string> {
+export function useRequestCode(onCodeSent: (pendingSignIn: PendingSignIn) => void): UseMutationResult<PendingSignIn, Error, string> {
   const { language } = useFormatters();
   const { secureStorage } = useDevice();
   return useMutation({
@@ -18,8 +18,7 @@ export function useRequestCode(): UseMutationResult<PendingSignIn, Error, string
       await requestCode({ identifier, language });
       const pendingSignIn = { identifier, codeSentAt: Date.now() };
       await savePendingSignIn(secureStorage, pendingSignIn);
-      return pendingSignIn;
-    },
+      return pendingSignIn; }, onSuccess: onCodeSent,
   });
 }
 

@@ -2,17 +2,14 @@ import type { Schemas } from "../../api/types";
 import { updateCurrentUser } from "../../api/user";
 import type { WriteDefinition } from "../../offline/writeDefinition";
 import { invalidateScoredQueries } from "../matchQueries";
-import { currentUserQuery } from "./queries";
+import { cacheCurrentUser } from "../account/cacheCurrentUser";
 
 export const updateUserWrite: WriteDefinition<Schemas["UpdateUserBody"]> = {
   type: "user.update",
   allowsReadOnlyAccount: true,
   getRecordKey: () => "user",
   async sendWrite({ payload }, { queryClient }) {
-    const user = await updateCurrentUser(payload);
-    // A response to an earlier GET would overwrite `user`.
-    await queryClient.cancelQueries({ queryKey: currentUserQuery.queryKey });
-    queryClient.setQueryData(currentUserQuery.queryKey, user);
+    await cacheCurrentUser(queryClient, await updateCurrentUser(payload));
     if (payload.personalisationEnabled !== undefined) invalidateScoredQueries(queryClient);
   },
 };

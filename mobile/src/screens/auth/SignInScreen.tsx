@@ -29,7 +29,7 @@ const formSchema = z.object({
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useTranslation();
   const endReason = useAuthStore((state) => state.endReason);
-  const codeRequest = useRequestCode();
+  const codeRequest = useRequestCode((pendingSignIn) => navigation.navigate("Code", pendingSignIn));
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { identifier: "", hasConsented: false },
@@ -45,7 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   function submitForm(): void {
     void handleSubmit(({ identifier }) =>
       codeRequest.mutate(identifier, {
-        onSuccess: (pendingSignIn) => navigation.navigate("Code", pendingSignIn),
+        
         onError: showRequestError,
       }),
     )();
