@@ -40,13 +40,17 @@ async function runServerStatement(databaseUrl: string, statement: string): Promi
   }
 }
 
-/** Creates the database when it is missing, then migrates it. */
-export async function prepareDatabase(databaseUrl: string): Promise<Database> {
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = escapeId(getDatabaseName(databaseUrl));
   await runServerStatement(
     databaseUrl,
     `CREATE DATABASE IF NOT EXISTS ${name} CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci`,
   );
+}
+
+/** Creates the database when it is missing, then migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<Database> {
+  await createDatabaseIfMissing(databaseUrl);
   const database = connectDatabase(databaseUrl);
   await migrateDatabase(database);
   return database;

@@ -36,7 +36,7 @@ function TabNavigator({ children }: { children: ReactNode }): ReactElement {
 export function BeneficiaryTabs(): ReactElement {
   const unreadMessageCount = useUnreadMessageCount();
   useTrackerSync();
-useSupportPrefetch();
+  useSupportPrefetch();
   usePhotoRecovery();
   return (
     <TabNavigator>

@@ -10,7 +10,9 @@ import {
 import { useDevice } from "../useDevice";
 
 /** The mutation's variable is the identifier. */
-export function useRequestCode(onCodeSent: (pendingSignIn: PendingSignIn) => void): UseMutationResult<PendingSignIn, Error, string> {
+export function useRequestCode(
+  onCodeSent: (pendingSignIn: PendingSignIn) => void,
+): UseMutationResult<PendingSignIn, Error, string> {
   const { language } = useFormatters();
   const { secureStorage } = useDevice();
   return useMutation({
@@ -18,7 +20,9 @@ export function useRequestCode(onCodeSent: (pendingSignIn: PendingSignIn) => voi
       await requestCode({ identifier, language });
       const pendingSignIn = { identifier, codeSentAt: Date.now() };
       await savePendingSignIn(secureStorage, pendingSignIn);
-      return pendingSignIn; }, onSuccess: onCodeSent,
+      return pendingSignIn;
+    },
+    onSuccess: onCodeSent,
   });
 }
 

@@ -11,10 +11,27 @@ import { deletePendingSignIn } from "../../store/pendingSignIn";
 export function CodeScreen({ navigation, route }: ScreenProps<"Code">): ReactElement {
   const { t } = useTranslation();
   const adapters = useDevice();
-  const verification = useVerifyCode(route.params.identifier, (session) => signIn(adapters, session));
+  const verification = useVerifyCode(route.params.identifier, (session) =>
+    signIn(adapters, session),
+  );
   const codeRequest = useRequestCode((pendingSignIn) => navigation.setParams(pendingSignIn));
 
-  useEffect(() => navigation.addListener("beforeRemove", () => void deletePendingSignIn(adapters.secureStorage)), [adapters, navigation]);
+  useEffect(
+    () =>
+      navigation.addListener(
+        "beforeRemove",
+        () => void deletePendingSignIn(adapters.secureStorage),
+      ),
+    [adapters, navigation],
+  );
 
-  return <CodeForm {...route.params} header={<StackHeader />} submitLabel={t("auth.code.submit")} verification={verification} codeRequest={codeRequest} />;
+  return (
+    <CodeForm
+      {...route.params}
+      header={<StackHeader />}
+      submitLabel={t("auth.code.submit")}
+      verification={verification}
+      codeRequest={codeRequest}
+    />
+  );
 }

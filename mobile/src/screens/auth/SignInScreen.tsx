@@ -45,7 +45,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   function submitForm(): void {
     void handleSubmit(({ identifier }) =>
       codeRequest.mutate(identifier, {
-        
         onError: showRequestError,
       }),
     )();

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { expect, it, vi } from "vitest";
+import { createProfile, createUser } from "../../dev/factories.ts";
+import { drawJpeg } from "../../dev/sampleImages.ts";
+import { photos } from "../../src/db/tables/photos.ts";
+import { requestEvents, requestMessages, supportRequests } from "../../src/db/tables/requests.ts";
+import { createHttpClient } from "./support/clients.ts";
+import { createDeployment } from "./support/deployment.ts";
+
+const KILL_COUNT = 20;
+const WRITER_COUNT = 4;
+
+/** Retries after a connection error, as the app's queue does. Returns the record's id. */
+async function sendUntilAcknowledged(sendWrite) {
+  const response = await vi.waitFor(async () => await sendWrite(), { timeout: 90_000 });
+  expect([200, 201]).toContain(response.status);
+  return response.body.id;
+}
+
+/** Keeps submitting a request, a message and a photo, each time as a new beneficiary. */
+async function runWriter(server, stream) {
+  const content = await drawJpeg();
+  while (stream.isRunning) {
+    const user = await createUser(server.context);
+    await createProfile(server.context, user);
+    const client = await createHttpClient(server, user);
+    const [requestId, messageId, photoId] = [randomUUID(), randomUUID(), randomUUID()];
+    const writes = [
+      () =>
+        client
+          .post("/requests")
+          .send({
+            id: requestId,
+            theme: "stability",
+            description: "I need help finding a room.",
+            contactChannel: "in_app",
+          }),
+      () =>
+        client.post(`/requests/${requestId}/messages`).send({ id: messageId, body: "Thank you" }),
+      () =>
+        client
+          .put(`/requests/${requestId}/photos/${photoId}`)
+          .attach("photo", content, "photo.jpg"),
+    ];
+    for (const sendWrite of writes)
+      stream.acknowledgedIds.push(await sendUntilAcknowledged(sendWrite));
+    stream.photoReaders.push(
+      () => client.get(`/photos/${photoId}`),
+      () => client.get(`/photos/${photoId}?size=thumbnail`),
+    );
+  }
+}
+
+it("keeps each acknowledged write exactly once, with its files, through 20 kills", async () => {
+  const deployment = await createDeployment();
+  const { database } = deployment.context;
+  const server = await deployment.startServer();
+  const stream = { isRunning: true, acknowledgedIds: [], photoReaders: [] };
+  const writers = Promise.all(
+    Array.from({ length: WRITER_COUNT }, () => runWriter(server, stream)),
+  );
+
+  for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
+    // The count varies, so that the kills interrupt different steps.
+    const expectedCount = stream.acknowledgedIds.length + 1 + killIndex;
+    await vi.waitUntil(() => stream.acknowledgedIds.length >= expectedCount, {
+      timeout: 60_000,
+      interval: 2,
+    });
+    await server.stop("SIGKILL");
+    await server.start();
+  }
+  stream.isRunning = false;
+  await writers;
+
+  const rows = await Promise.all(
+    [supportRequests, requestMessages, photos].map((table) =>
+      database.select({ id: table.id }).from(table),
+    ),
+  );
+  expect(
+    rows
+      .flat()
+      .map(({ id }) => id)
+      .sort(),
+  ).toEqual(stream.acknowledgedIds.sort());
+  expect(await database.$count(requestEvents)).toBe(await database.$count(supportRequests));
+  for (const readPhoto of stream.photoReaders) expect((await readPhoto()).status).toBe(200);
+});
