@@ -1,0 +1,96 @@
+import { expect, it, vi } from "vitest";
+import { addMilliseconds, HOUR_MS } from "../../src/domain/calendar.ts";
+import { NOTIFICATION_MESSAGE } from "../../src/modules/notifications/notificationMessage.ts";
+import { createActor, setUpTestServer } from "../support/testServer.ts";
+import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
+
+const DELIVERY_TIMEOUT = { timeout: 10_000 };
+const server = setUpTestServer();
+
+function getNotifications(recipient) {
+  return server.sentMessages.filter(({ to }) => to === recipient);
+}
+
+function expectOneNotification(recipient) {
+  return expect.poll(() => getNotifications(recipient), DELIVERY_TIMEOUT).toHaveLength(1);
+}
+
+/** Notifications run in the background, so this waits for one that starts after all the others. */
+async function waitForEarlierNotifications() {
+  const { owner, advisor, path } = await createScenario(server);
+  await sendMessage(owner, path);
+  await expectOneNotification(advisor.user.authId);
+}
+
+it("tells coordinators of a new request", async () => {
+  const coordinator = await createActor(server, { role: "coordinator" });
+  await submitRequest(await createActor(server));
+  await expectOneNotification(coordinator.user.authId);
+});
+
+it("tells an advisor of an assignment", async () => {
+  const { coordinator, advisor, path } = await createScenario(server, { advisorId: null });
+  await assignAdvisor(coordinator, path, advisor);
+  await expectOneNotification(advisor.user.authId);
+});
+
+it("sends a neutral SMS in the beneficiary's language to the number of the SMS channel", async () => {
+  const contactPhone = "+237670000060";
+  const { advisor, path } = await createScenario(server, { contactChannel: "sms", contactPhone }, { language: "en" });
+  await sendMessage(advisor, path);
+  await expectOneNotification(contactPhone);
+  expect(getNotifications(contactPhone)[0].text).toBe("There is something new in Sanaga. Open the app.");
+});
+
+it.each(["fr", "en"])("fits the %s text in one UCS-2 SMS part", (language) => {
+  expect(NOTIFICATION_MESSAGE[language].smsText.length).toBeLessThanOrEqual(70);
+});
+
+it("does not notify a beneficiary who did not ask for it", async () => {
+  const { owner, advisor, path } = await createScenario(server);
+  await sendMessage(advisor, path);
+  await waitForEarlierNotifications();
+  expect(getNotifications(owner.user.authId)).toEqual([]);
+});
+
+it("does not notify the beneficiary of an internal note", async () => {
+  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  await sendMessage(advisor, path, { internal: true });
+  await waitForEarlierNotifications();
+  expect(getNotifications(owner.user.authId)).toEqual([]);
+});
+
+it("does not notify a deactivated advisor", async () => {
+  const { user } = await createActor(server, { role: "advisor", isActive: false });
+  const { owner, path } = await createScenario(server, { advisorId: user.id });
+  await sendMessage(owner, path);
+  await waitForEarlierNotifications();
+  expect(getNotifications(user.authId)).toEqual([]);
+});
+
+it("sends one notification for several simultaneous replies", async () => {
+  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  await Promise.all(Array.from({ length: 5 }, () => sendMessage(advisor, path)));
+  await waitForEarlierNotifications();
+  expect(getNotifications(owner.user.authId)).toHaveLength(1);
+});
+
+it("notifies again after an hour", async () => {
+  const lastNotifiedAt = addMilliseconds(server.clock.now(), -HOUR_MS);
+  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true }, { lastNotifiedAt });
+  await sendMessage(advisor, path);
+  await expectOneNotification(owner.user.authId);
+});
+
+it("accepts the message and logs the failure when the sender rejects", async () => {
+  const { owner, path } = await createScenario(server);
+  vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error("SMTP is down"));
+  await sendMessage(owner, path).expect(201);
+  await expect.poll(() => server.logLines.join(), DELIVERY_TIMEOUT).toContain("Notification failed");
+});
+
+it("answers without waiting for a stalled sender", async () => {
+  const { owner, path } = await createScenario(server);
+  vi.spyOn(server.context.emailSender, "sendEmail").mockReturnValue(new Promise(() => {}));
+  expect((await sendMessage(owner, path)).status).toBe(201);
+});

@@ -1,0 +1,109 @@
+import { describe, expect, it } from "vitest";
+import { createUser } from "../../dev/factories.ts";
+import { MINUTE_MS } from "../../src/domain/calendar.ts";
+import { signAccessToken } from "../../src/modules/auth/tokens.ts";
+import { collectEvents, connectSocket, joinRequest, openSocket, waitForEvent } from "../support/socketClient.ts";
+import { createActor, setUpTestServer } from "../support/testServer.ts";
+import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
+
+const server = setUpTestServer();
+
+async function connectToRequest(actor, request) {
+  const socket = await connectSocket(server, actor.user);
+  expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
+  return socket;
+}
+
+describe("the connection", () => {
+  it.each([undefined, "not-a-token", { token: 1 }])("is refused for token %j", async (token) => {
+    const error = await waitForEvent(openSocket(server, token), "connect_error");
+    expect(error.message).toBe("unauthenticated");
+  });
+
+  it("ends when the token expires", async () => {
+    const token = await signAccessToken(server.context, await createUser(server.context));
+    server.clock.advanceTime(15 * MINUTE_MS - 3000);
+    expect(await waitForEvent(openSocket(server, token), "disconnect")).toBe("io server disconnect");
+  });
+
+  it("ends when the advisor is deactivated", async () => {
+    const { advisor, coordinator, request } = await createScenario(server);
+    const disconnection = waitForEvent(await connectToRequest(advisor, request), "disconnect");
+    await coordinator.client.patch(`/coordinator/staff/${advisor.user.id}`).send({ isActive: false });
+    expect(await disconnection).toBe("io server disconnect");
+  });
+});
+
+describe("request:join", () => {
+  it.each(["beneficiary", "advisor"])("gives another %s a refusal and no events", async (role) => {
+    const { advisor, request, path } = await createScenario(server);
+    const socket = await connectSocket(server, await createUser(server.context, { role }));
+    expect(await joinRequest(socket, request.id)).toEqual({ ok: false });
+    expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([]);
+  });
+
+  it.each([null, "text", { requestId: 7 }])("refuses the payload %j", async (payload) => {
+    const socket = await connectSocket(server, await createUser(server.context));
+    expect(await socket.emitWithAck("request:join", payload)).toEqual({ ok: false });
+  });
+
+  it("keeps serving a client that sent no acknowledgement callback", async () => {
+    const { owner, request } = await createScenario(server);
+    const socket = await connectSocket(server, owner.user);
+    socket.emit("request:join", { requestId: request.id });
+    expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
+  });
+});
+
+describe("events", () => {
+  it("deliver the first reply and its state change to the beneficiary", async () => {
+    const { owner, advisor, request, path } = await createScenario(server);
+    const socket = await connectToRequest(owner, request);
+    expect(await collectEvents(socket, () => sendMessage(advisor, path, { body: "Bonjour" }))).toMatchObject([
+      ["message:new", { requestId: request.id, body: "Bonjour" }],
+      ["request:state", { requestId: request.id, state: "in_progress" }],
+      ["requests:changed", { requestId: request.id }],
+    ]);
+  });
+
+  it("keep lists current after the beneficiary leaves the request's room", async () => {
+    const { owner, advisor, request, path } = await createScenario(server);
+    const socket = await connectToRequest(owner, request);
+    await collectEvents(socket, () => socket.emit("request:leave", { requestId: request.id }));
+    expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([["requests:changed", { requestId: request.id }]]);
+  });
+
+  it("never reach the beneficiary for an internal note", async () => {
+    const { owner, advisor, request, path } = await createScenario(server);
+    const socket = await connectToRequest(owner, request);
+    expect(await collectEvents(socket, () => sendMessage(advisor, path, { internal: true }).expect(201))).toEqual([]);
+  });
+
+  it("deliver an internal note to staff", async () => {
+    const { advisor, coordinator, request, path } = await createScenario(server);
+    const note = waitForEvent(await connectToRequest(coordinator, request), "message:new");
+    await sendMessage(advisor, path, { internal: true });
+    expect(await note).toMatchObject({ internal: true });
+  });
+
+  it("stop for the previous advisor after a reassignment", async () => {
+    const { owner, advisor, coordinator, request, path } = await createScenario(server);
+    const socket = await connectToRequest(advisor, request);
+    const listInvalidation = waitForEvent(socket, "requests:changed");
+    await assignAdvisor(coordinator, path, await createActor(server, { role: "advisor" }));
+    await listInvalidation;
+
+    const events = await collectEvents(socket, async () => {
+      await sendMessage(owner, path).expect(201);
+      await sendMessage(coordinator, path, { internal: true }).expect(201);
+    });
+
+    expect(events).toEqual([]);
+  });
+
+  it("tell advisors of a new request without naming it", async () => {
+    const socket = await connectSocket(server, await createUser(server.context, { role: "advisor" }));
+    const owner = await createActor(server);
+    expect(await collectEvents(socket, () => submitRequest(owner))).toEqual([["requests:changed", { requestId: null }]]);
+  });
+});
