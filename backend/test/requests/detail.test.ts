@@ -13,21 +13,35 @@ const server = setUpTestServer();
 async function createResult(owner, score, takenAt = new Date()) {
   await server.context.database
     .insert(questionnaireResults)
-    .values({ id: randomUUID(), userId: owner.user.id, kind: "wellbeing", answers: Array(10).fill(2), score, band: "low", takenAt });
+    .values({
+      id: randomUUID(),
+      userId: owner.user.id,
+      kind: "wellbeing",
+      answers: Array(10).fill(2),
+      score,
+      band: "low",
+      takenAt,
+    });
 }
 
 async function listLoggedReads(request) {
-  const rows = await server.context.database.select().from(accessLog).where(eq(accessLog.requestId, request.id));
+  const rows = await server.context.database
+    .select()
+    .from(accessLog)
+    .where(eq(accessLog.requestId, request.id));
   return rows.map(({ staffId, resource }) => [staffId, resource]);
 }
 
 describe("access", () => {
-  it.each(["beneficiary", "advisor"])("answers another %s exactly as for a missing request", async (role) => {
-    const { path } = await createScenario(server);
-    const { client } = await createActor(server, { role });
-    const missing = await client.get(`/requests/${randomUUID()}`).expect(404);
-    expect((await client.get(path).expect(404)).body).toEqual(missing.body);
-  });
+  it.each(["beneficiary", "advisor"])(
+    "answers another %s exactly as for a missing request",
+    async (role) => {
+      const { path } = await createScenario(server);
+      const { client } = await createActor(server, { role });
+      const missing = await client.get(`/requests/${randomUUID()}`).expect(404);
+      expect((await client.get(path).expect(404)).body).toEqual(missing.body);
+    },
+  );
 
   it("hides an unassigned request from an advisor of its theme", async () => {
     const { path } = await createScenario(server, { advisorId: null, theme: "stability" });
@@ -39,14 +53,23 @@ describe("access", () => {
 describe("the detail", () => {
   it("lists the attached photos", async () => {
     const { owner, request, path } = await createScenario(server);
-    const { id, width, height, byteCount } = await createPhoto(server.context, owner.user, request.id);
+    const { id, width, height, byteCount } = await createPhoto(
+      server.context,
+      owner.user,
+      request.id,
+    );
     expect((await getBody(owner, path)).photos).toEqual([{ id, width, height, byteCount }]);
   });
 
   it("gives staff the profile summary, language and profile photo", async () => {
     const { owner, coordinator, path } = await createScenario(server, {}, { language: "en" });
     const photo = await createPhoto(server.context, owner.user, null);
-    expect((await getBody(coordinator, path)).beneficiary).toMatchObject({ fullName: "Aïcha Ngono", category: "returnee", language: "en", photoId: photo.id });
+    expect((await getBody(coordinator, path)).beneficiary).toMatchObject({
+      fullName: "Aïcha Ngono",
+      category: "returnee",
+      language: "en",
+      photoId: photo.id,
+    });
   });
 
   it("does not give staff the beneficiary's sign-in identifier", async () => {
@@ -64,7 +87,9 @@ describe("the detail", () => {
     const { owner, advisor, path } = await createScenario(server);
     await createResult(owner, 10, new Date("2026-01-01"));
     await createResult(owner, 25);
-    expect((await getBody(advisor, path)).questionnaireResults).toMatchObject([{ kind: "wellbeing", score: 25 }]);
+    expect((await getBody(advisor, path)).questionnaireResults).toMatchObject([
+      { kind: "wellbeing", score: 25 },
+    ]);
   });
 
   it("gives a coordinator no questionnaire result", async () => {
@@ -79,7 +104,11 @@ describe("the access log", () => {
     const { owner, advisor, request, path } = await createScenario(server);
     await createResult(owner, 25);
     await getBody(advisor, path);
-    expect(await listLoggedReads(request)).toEqual([[advisor.user.id, "request"], [advisor.user.id, "profile"], [advisor.user.id, "questionnaire_results"]]);
+    expect(await listLoggedReads(request)).toEqual([
+      [advisor.user.id, "request"],
+      [advisor.user.id, "profile"],
+      [advisor.user.id, "questionnaire_results"],
+    ]);
   });
 
   it("records a staff read of the messages", async () => {

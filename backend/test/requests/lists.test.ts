@@ -32,28 +32,43 @@ describe("the request list", () => {
     const { owner, advisor, path } = await createScenario(server);
     await sendMessage(advisor, path, { body: "First" });
     await sendMessage(advisor, path, { body: "Second" });
-    expect((await getBody(owner, "/requests")).items).toMatchObject([{ advisorName: "Paul Etoundi", lastMessage: { body: "Second" }, unreadCount: 2 }]);
+    expect((await getBody(owner, "/requests")).items).toMatchObject([
+      { advisorName: "Paul Etoundi", lastMessage: { body: "Second" }, unreadCount: 2 },
+    ]);
   });
 
   it("orders a beneficiary's requests by latest update across pages", async () => {
     const owner = await createActor(server);
     const older = await createRequest(server.context, owner.user, { createdAt: getDate(2) });
-    const newer = await createRequest(server.context, owner.user, { createdAt: getDate(1), updatedAt: getDate(3) });
+    const newer = await createRequest(server.context, owner.user, {
+      createdAt: getDate(1),
+      updatedAt: getDate(3),
+    });
     expect(await listAllIds(owner, "/requests", { limit: 1 })).toEqual([newer.id, older.id]);
   });
 
   it("orders the inbox by longest wait, then answered requests by latest update", async () => {
     const coordinator = await createActor(server, { role: "coordinator" });
-    const answeredEarlierId = await createRequestId({ state: "in_progress", createdAt: getDate(1) });
+    const answeredEarlierId = await createRequestId({
+      state: "in_progress",
+      createdAt: getDate(1),
+    });
     const shortWaitId = await createRequestId({ createdAt: getDate(4) });
     const answeredLaterId = await createRequestId({ state: "in_progress", createdAt: getDate(5) });
     const longWaitId = await createRequestId({ createdAt: getDate(2) });
-    expect(await listAllIds(coordinator, "/requests", { limit: 1 })).toEqual([longWaitId, shortWaitId, answeredLaterId, answeredEarlierId]);
+    expect(await listAllIds(coordinator, "/requests", { limit: 1 })).toEqual([
+      longWaitId,
+      shortWaitId,
+      answeredLaterId,
+      answeredEarlierId,
+    ]);
   });
 
   it("returns each of several requests with equal timestamps once", async () => {
     const coordinator = await createActor(server, { role: "coordinator" });
-    const ids = await Promise.all(Array.from({ length: 5 }, () => createRequestId({ createdAt: getDate(1) })));
+    const ids = await Promise.all(
+      Array.from({ length: 5 }, () => createRequestId({ createdAt: getDate(1) })),
+    );
     expect(await listAllIds(coordinator, "/requests", { limit: 2 })).toEqual(ids.sort());
   });
 
@@ -62,7 +77,9 @@ describe("the request list", () => {
     const expectedId = await createRequestId({ state: "resolved", theme: "wellbeing" });
     await createRequestId({ state: "resolved", theme: "stability" });
     await createRequestId({ state: "submitted", theme: "wellbeing" });
-    expect(await listAllIds(coordinator, "/requests", { state: "resolved", theme: "wellbeing" })).toEqual([expectedId]);
+    expect(
+      await listAllIds(coordinator, "/requests", { state: "resolved", theme: "wellbeing" }),
+    ).toEqual([expectedId]);
   });
 
   it("rejects a malformed cursor", async () => {
@@ -89,9 +106,13 @@ describe("the waiting time", () => {
 describe("the counts", () => {
   it("cover an advisor's own requests by state", async () => {
     const advisor = await createActor(server, { role: "advisor" });
-    for (const state of ["assigned", "in_progress", "in_progress", "resolved", "closed"]) await createRequestId({ state, advisorId: advisor.user.id });
+    for (const state of ["assigned", "in_progress", "in_progress", "resolved", "closed"])
+      await createRequestId({ state, advisorId: advisor.user.id });
     await createScenario(server);
-    expect(await getBody(advisor, "/requests/counts")).toMatchObject({ byState: { open: 3, submitted: 0, assigned: 1, in_progress: 2, resolved: 1 }, waitingCount: 1 });
+    expect(await getBody(advisor, "/requests/counts")).toMatchObject({
+      byState: { open: 3, submitted: 0, assigned: 1, in_progress: 2, resolved: 1 },
+      waitingCount: 1,
+    });
   });
 
   it("follow the theme filter", async () => {
@@ -121,9 +142,16 @@ describe("the assignment list", () => {
     expect(await listAllIds(coordinator, PATH, { limit: 1 })).toEqual([olderId, newerId]);
   });
 
-  it.each([{ isActive: false }, { role: "coordinator" }])("takes back an open request, in its state, after its advisor gets %j", async (changes) => {
-    const { coordinator, advisor, request } = await createScenario(server, { state: "in_progress" });
-    await coordinator.client.patch(`/coordinator/staff/${advisor.user.id}`).send(changes);
-    expect((await getBody(coordinator, PATH)).items).toMatchObject([{ id: request.id, state: "in_progress" }]);
-  });
+  it.each([{ isActive: false }, { role: "coordinator" }])(
+    "takes back an open request, in its state, after its advisor gets %j",
+    async (changes) => {
+      const { coordinator, advisor, request } = await createScenario(server, {
+        state: "in_progress",
+      });
+      await coordinator.client.patch(`/coordinator/staff/${advisor.user.id}`).send(changes);
+      expect((await getBody(coordinator, PATH)).items).toMatchObject([
+        { id: request.id, state: "in_progress" },
+      ]);
+    },
+  );
 });

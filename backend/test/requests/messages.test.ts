@@ -55,7 +55,9 @@ describe("a message", () => {
 
   it("is accepted from both parties at the same time", async () => {
     const { owner, advisor, path } = await createScenario(server);
-    const responses = await Promise.all([owner, advisor, owner, advisor, owner, advisor].map((actor) => sendMessage(actor, path)));
+    const responses = await Promise.all(
+      [owner, advisor, owner, advisor, owner, advisor].map((actor) => sendMessage(actor, path)),
+    );
     expect(responses.map(({ status }) => status)).toEqual(Array(6).fill(201));
   });
 
@@ -68,7 +70,8 @@ describe("a message", () => {
   it("is listed newest first across pages", async () => {
     const { owner, request, path } = await createScenario(server);
     const expectedIds = [];
-    for (let count = 0; count < 5; count += 1) expectedIds.unshift((await createMessage(server.context, request, owner.user)).id);
+    for (let count = 0; count < 5; count += 1)
+      expectedIds.unshift((await createMessage(server.context, request, owner.user)).id);
     expect(await listAllIds(owner, `${path}/messages`, { limit: 2 })).toEqual(expectedIds);
   });
 });
@@ -77,7 +80,9 @@ describe("a replayed message", () => {
   it("is stored once", async () => {
     const { owner, path } = await createScenario(server);
     const id = randomUUID();
-    const responses = await Promise.all(Array.from({ length: 3 }, () => sendMessage(owner, path, { id })));
+    const responses = await Promise.all(
+      Array.from({ length: 3 }, () => sendMessage(owner, path, { id })),
+    );
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
     expect(await listAllIds(owner, `${path}/messages`)).toEqual([id]);
   });
@@ -106,35 +111,54 @@ describe("a recorded call", () => {
   it("is the first reply, in the beneficiary's language", async () => {
     const { owner, advisor, path } = await createScenario(server, {}, { language: "en" });
     await advisor.client.post(`${path}/calls`).send({ id: randomUUID() }).expect(201);
-    expect(await getBody(owner, path)).toMatchObject({ state: "in_progress", lastMessage: { body: expect.stringContaining("on the phone") } });
+    expect(await getBody(owner, path)).toMatchObject({
+      state: "in_progress",
+      lastMessage: { body: expect.stringContaining("on the phone") },
+    });
   });
 });
 
 describe("an internal note", () => {
-  it.each(["advisor", "coordinator"])("from the %s changes no body, cursor or ETag that the beneficiary reads", async (actorName) => {
-    const { owner, request, path, [actorName]: author } = await createScenario(server);
-    await createMessage(server.context, request, owner.user);
-    await createMessage(server.context, request, owner.user);
-    const urls = ["/requests", "/requests/counts", path, `${path}/messages?limit=1`];
-    const readAll = async () => (await Promise.all(urls.map((url) => owner.client.get(url).expect(200)))).map(({ text, headers }) => [text, headers.etag]);
-    const expectedResponses = await readAll();
+  it.each(["advisor", "coordinator"])(
+    "from the %s changes no body, cursor or ETag that the beneficiary reads",
+    async (actorName) => {
+      const { owner, request, path, [actorName]: author } = await createScenario(server);
+      await createMessage(server.context, request, owner.user);
+      await createMessage(server.context, request, owner.user);
+      const urls = ["/requests", "/requests/counts", path, `${path}/messages?limit=1`];
+      const readAll = async () =>
+        (await Promise.all(urls.map((url) => owner.client.get(url).expect(200)))).map(
+          ({ text, headers }) => [text, headers.etag],
+        );
+      const expectedResponses = await readAll();
 
-    await sendMessage(author, path, { internal: true }).expect(201);
+      await sendMessage(author, path, { internal: true }).expect(201);
 
-    expect(await readAll()).toEqual(expectedResponses);
-  });
+      expect(await readAll()).toEqual(expectedResponses);
+    },
+  );
 
   it("leaves no sequence number in the beneficiary's messages", async () => {
     const { owner, advisor, path } = await createScenario(server);
     await sendMessage(advisor, path);
     const { items } = await getBody(owner, `${path}/messages`);
-    expect(Object.keys(items[0]).sort()).toEqual(["authorId", "authorName", "body", "createdAt", "id", "internal", "requestId"]);
+    expect(Object.keys(items[0]).sort()).toEqual([
+      "authorId",
+      "authorName",
+      "body",
+      "createdAt",
+      "id",
+      "internal",
+      "requestId",
+    ]);
   });
 
   it("is visible to other staff", async () => {
     const { advisor, coordinator, path } = await createScenario(server);
     await sendMessage(coordinator, path, { internal: true, body: "Urgent" });
-    expect((await getBody(advisor, `${path}/messages`)).items).toMatchObject([{ body: "Urgent", internal: true }]);
+    expect((await getBody(advisor, `${path}/messages`)).items).toMatchObject([
+      { body: "Urgent", internal: true },
+    ]);
   });
 
   it("is forbidden to the beneficiary", async () => {
@@ -176,7 +200,11 @@ describe("the unread count", () => {
   });
 
   it("can be cleared by a read-only account", async () => {
-    const { owner, advisor, request, path } = await createScenario(server, {}, { deletionRequestedAt: new Date() });
+    const { owner, advisor, request, path } = await createScenario(
+      server,
+      {},
+      { deletionRequestedAt: new Date() },
+    );
     await markRead(owner, path, await createMessage(server.context, request, advisor.user));
     expect((await getBody(owner, path)).unreadCount).toBe(0);
   });

@@ -36,10 +36,16 @@ it("tells an advisor of an assignment", async () => {
 
 it("sends a neutral SMS in the beneficiary's language to the number of the SMS channel", async () => {
   const contactPhone = "+237670000060";
-  const { advisor, path } = await createScenario(server, { contactChannel: "sms", contactPhone }, { language: "en" });
+  const { advisor, path } = await createScenario(
+    server,
+    { contactChannel: "sms", contactPhone },
+    { language: "en" },
+  );
   await sendMessage(advisor, path);
   await expectOneNotification(contactPhone);
-  expect(getNotifications(contactPhone)[0].text).toBe("There is something new in Sanaga. Open the app.");
+  expect(getNotifications(contactPhone)[0].text).toBe(
+    "There is something new in Sanaga. Open the app.",
+  );
 });
 
 it.each(["fr", "en"])("fits the %s text in one UCS-2 SMS part", (language) => {
@@ -77,7 +83,11 @@ it("sends one notification for several simultaneous replies", async () => {
 
 it("notifies again after an hour", async () => {
   const lastNotifiedAt = addMilliseconds(server.clock.now(), -HOUR_MS);
-  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true }, { lastNotifiedAt });
+  const { owner, advisor, path } = await createScenario(
+    server,
+    { notifyOnReply: true },
+    { lastNotifiedAt },
+  );
   await sendMessage(advisor, path);
   await expectOneNotification(owner.user.authId);
 });
@@ -86,7 +96,9 @@ it("accepts the message and logs the failure when the sender rejects", async () 
   const { owner, path } = await createScenario(server);
   vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error("SMTP is down"));
   await sendMessage(owner, path).expect(201);
-  await expect.poll(() => server.logLines.join(), DELIVERY_TIMEOUT).toContain("Notification failed");
+  await expect
+    .poll(() => server.logLines.join(), DELIVERY_TIMEOUT)
+    .toContain("Notification failed");
 });
 
 it("answers without waiting for a stalled sender", async () => {

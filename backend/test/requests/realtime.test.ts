@@ -2,7 +2,13 @@ import { describe, expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { MINUTE_MS } from "../../src/domain/calendar.ts";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
-import { collectEvents, connectSocket, joinRequest, openSocket, waitForEvent } from "../support/socketClient.ts";
+import {
+  collectEvents,
+  connectSocket,
+  joinRequest,
+  openSocket,
+  waitForEvent,
+} from "../support/socketClient.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
 
@@ -23,13 +29,17 @@ describe("the connection", () => {
   it("ends when the token expires", async () => {
     const token = await signAccessToken(server.context, await createUser(server.context));
     server.clock.advanceTime(15 * MINUTE_MS - 3000);
-    expect(await waitForEvent(openSocket(server, token), "disconnect")).toBe("io server disconnect");
+    expect(await waitForEvent(openSocket(server, token), "disconnect")).toBe(
+      "io server disconnect",
+    );
   });
 
   it("ends when the advisor is deactivated", async () => {
     const { advisor, coordinator, request } = await createScenario(server);
     const disconnection = waitForEvent(await connectToRequest(advisor, request), "disconnect");
-    await coordinator.client.patch(`/coordinator/staff/${advisor.user.id}`).send({ isActive: false });
+    await coordinator.client
+      .patch(`/coordinator/staff/${advisor.user.id}`)
+      .send({ isActive: false });
     expect(await disconnection).toBe("io server disconnect");
   });
 });
@@ -59,7 +69,9 @@ describe("events", () => {
   it("deliver the first reply and its state change to the beneficiary", async () => {
     const { owner, advisor, request, path } = await createScenario(server);
     const socket = await connectToRequest(owner, request);
-    expect(await collectEvents(socket, () => sendMessage(advisor, path, { body: "Bonjour" }))).toMatchObject([
+    expect(
+      await collectEvents(socket, () => sendMessage(advisor, path, { body: "Bonjour" })),
+    ).toMatchObject([
       ["message:new", { requestId: request.id, body: "Bonjour" }],
       ["request:state", { requestId: request.id, state: "in_progress" }],
       ["requests:changed", { requestId: request.id }],
@@ -70,13 +82,17 @@ describe("events", () => {
     const { owner, advisor, request, path } = await createScenario(server);
     const socket = await connectToRequest(owner, request);
     await collectEvents(socket, () => socket.emit("request:leave", { requestId: request.id }));
-    expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([["requests:changed", { requestId: request.id }]]);
+    expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([
+      ["requests:changed", { requestId: request.id }],
+    ]);
   });
 
   it("never reach the beneficiary for an internal note", async () => {
     const { owner, advisor, request, path } = await createScenario(server);
     const socket = await connectToRequest(owner, request);
-    expect(await collectEvents(socket, () => sendMessage(advisor, path, { internal: true }).expect(201))).toEqual([]);
+    expect(
+      await collectEvents(socket, () => sendMessage(advisor, path, { internal: true }).expect(201)),
+    ).toEqual([]);
   });
 
   it("deliver an internal note to staff", async () => {
@@ -102,8 +118,13 @@ describe("events", () => {
   });
 
   it("tell advisors of a new request without naming it", async () => {
-    const socket = await connectSocket(server, await createUser(server.context, { role: "advisor" }));
+    const socket = await connectSocket(
+      server,
+      await createUser(server.context, { role: "advisor" }),
+    );
     const owner = await createActor(server);
-    expect(await collectEvents(socket, () => submitRequest(owner))).toEqual([["requests:changed", { requestId: null }]]);
+    expect(await collectEvents(socket, () => submitRequest(owner))).toEqual([
+      ["requests:changed", { requestId: null }],
+    ]);
   });
 });

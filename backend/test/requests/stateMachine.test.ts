@@ -13,7 +13,9 @@ it.each([
   ["close", [null, null, null, "closed", null, null]],
   ["erase_account", ["closed", "closed", "closed", null, null, null]],
 ])("maps each state to its successor for trigger %s", (trigger, expectedStates) => {
-  expect(REQUEST_STATES.map((state) => getNextRequestState(state, trigger))).toEqual(expectedStates);
+  expect(REQUEST_STATES.map((state) => getNextRequestState(state, trigger))).toEqual(
+    expectedStates,
+  );
 });
 
 it.each([
@@ -31,5 +33,7 @@ it.each([
 });
 
 it("allows a read-only account no action", () => {
-  expect(getAllowedActions({ role: "beneficiary", deletionRequestedAt: new Date() }, "assigned")).toEqual([]);
+  expect(
+    getAllowedActions({ role: "beneficiary", deletionRequestedAt: new Date() }, "assigned"),
+  ).toEqual([]);
 });

@@ -42,8 +42,13 @@ describe("a state change", () => {
 
   it("accepts only one of a simultaneous cancellation and first reply", async () => {
     const { owner, advisor, path } = await createScenario(server);
-    const responses = await Promise.all([setState(owner, path, "cancelled"), sendMessage(advisor, path)]);
-    expect(responses.filter(({ ok }) => !ok).map(({ body }) => body.code)).toEqual(["invalid_transition"]);
+    const responses = await Promise.all([
+      setState(owner, path, "cancelled"),
+      sendMessage(advisor, path),
+    ]);
+    expect(responses.filter(({ ok }) => !ok).map(({ body }) => body.code)).toEqual([
+      "invalid_transition",
+    ]);
   });
 });
 
@@ -58,7 +63,11 @@ describe("an assignment", () => {
   it("keeps the state and the events on reassignment", async () => {
     const { coordinator, path } = await createScenario(server, { state: "in_progress" });
     const { events } = await getBody(coordinator, path);
-    const { body } = await assignAdvisor(coordinator, path, await createActor(server, { role: "advisor" }));
+    const { body } = await assignAdvisor(
+      coordinator,
+      path,
+      await createActor(server, { role: "advisor" }),
+    );
     expect(body).toMatchObject({ state: "in_progress", events });
   });
 
@@ -68,14 +77,24 @@ describe("an assignment", () => {
     expect((await advisor.client.get(path)).status).toBe(404);
   });
 
-  it.each([{ role: "advisor", isActive: false }, { role: "coordinator" }, { role: "beneficiary" }])("rejects the assignee %j", async (assigneeFields) => {
-    const { coordinator, path } = await createScenario(server);
-    const { body } = await assignAdvisor(coordinator, path, await createActor(server, assigneeFields)).expect(422);
-    expect(body.fields).toHaveProperty("advisorId");
-  });
+  it.each([{ role: "advisor", isActive: false }, { role: "coordinator" }, { role: "beneficiary" }])(
+    "rejects the assignee %j",
+    async (assigneeFields) => {
+      const { coordinator, path } = await createScenario(server);
+      const { body } = await assignAdvisor(
+        coordinator,
+        path,
+        await createActor(server, assigneeFields),
+      ).expect(422);
+      expect(body.fields).toHaveProperty("advisorId");
+    },
+  );
 
   it("leaves a cancelled request without an advisor", async () => {
-    const { coordinator, advisor, path } = await createScenario(server, { state: "cancelled", advisorId: null });
+    const { coordinator, advisor, path } = await createScenario(server, {
+      state: "cancelled",
+      advisorId: null,
+    });
     await assignAdvisor(coordinator, path, advisor).expect(409);
     expect((await getBody(coordinator, path)).advisorId).toBeNull();
   });
@@ -83,12 +102,19 @@ describe("an assignment", () => {
 
 describe("the closing job", () => {
   const runJob = () => requestJobs[0].run(server.context);
-  const createResolvedScenario = (ageMs) => createScenario(server, { state: "resolved", createdAt: addMilliseconds(server.clock.now(), -ageMs) });
+  const createResolvedScenario = (ageMs) =>
+    createScenario(server, {
+      state: "resolved",
+      createdAt: addMilliseconds(server.clock.now(), -ageMs),
+    });
 
   it("closes a request resolved 14 days ago, with no actor", async () => {
     const { owner, path } = await createResolvedScenario(14 * DAY_MS);
     await runJob();
-    expect((await getBody(owner, path)).events.at(-1)).toMatchObject({ toState: "closed", actorId: null });
+    expect((await getBody(owner, path)).events.at(-1)).toMatchObject({
+      toState: "closed",
+      actorId: null,
+    });
   });
 
   it("keeps a request resolved less than 14 days ago", async () => {

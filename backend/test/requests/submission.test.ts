@@ -16,7 +16,10 @@ describe("a new request", () => {
   it("starts as submitted, with one event", async () => {
     const owner = await createActor(server);
     const { body } = await submitRequest(owner).expect(201);
-    expect(body).toMatchObject({ state: "submitted", events: [{ fromState: null, toState: "submitted", actorId: owner.user.id }] });
+    expect(body).toMatchObject({
+      state: "submitted",
+      events: [{ fromState: null, toState: "submitted", actorId: owner.user.id }],
+    });
   });
 
   it.each([
@@ -35,10 +38,15 @@ describe("a new request", () => {
 });
 
 describe("the contact number", () => {
-  it.each(["phone", "sms"])("is required for channel %s on an e-mail account", async (contactChannel) => {
-    const { body } = await submitRequest(await createActor(server), { contactChannel }).expect(422);
-    expect(body.fields).toHaveProperty("contactPhone");
-  });
+  it.each(["phone", "sms"])(
+    "is required for channel %s on an e-mail account",
+    async (contactChannel) => {
+      const { body } = await submitRequest(await createActor(server), { contactChannel }).expect(
+        422,
+      );
+      expect(body.fields).toHaveProperty("contactPhone");
+    },
+  );
 
   it("defaults to the account's number", async () => {
     const owner = await createActor(server, { authId: "+237670000050" });
@@ -47,7 +55,10 @@ describe("the contact number", () => {
   });
 
   it("is stored as E.164", async () => {
-    const { body } = await submitRequest(await createActor(server), { contactChannel: "phone", contactPhone: "6 70 00 00 51" });
+    const { body } = await submitRequest(await createActor(server), {
+      contactChannel: "phone",
+      contactPhone: "6 70 00 00 51",
+    });
     expect(body.contactPhone).toBe("+237670000051");
   });
 
@@ -65,14 +76,23 @@ describe("the limit of open requests", () => {
   });
 
   it("ignores resolved, closed and cancelled requests", async () => {
-    const owner = await createOwnerWithRequests(["submitted", "assigned", "resolved", "closed", "cancelled"]);
+    const owner = await createOwnerWithRequests([
+      "submitted",
+      "assigned",
+      "resolved",
+      "closed",
+      "cancelled",
+    ]);
     expect((await submitRequest(owner)).status).toBe(201);
   });
 
   it("creates exactly three requests from twenty simultaneous submissions", async () => {
     const owner = await createActor(server);
     const responses = await Promise.all(Array.from({ length: 20 }, () => submitRequest(owner)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([...Array(3).fill(201), ...Array(17).fill(409)]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      ...Array(3).fill(201),
+      ...Array(17).fill(409),
+    ]);
     expect(await listAllIds(owner, "/requests")).toHaveLength(3);
   });
 });
@@ -88,7 +108,9 @@ describe("a replay", () => {
   it("creates one request from simultaneous calls with one id", async () => {
     const owner = await createActor(server);
     const id = randomUUID();
-    const responses = await Promise.all(Array.from({ length: 4 }, () => submitRequest(owner, { id })));
+    const responses = await Promise.all(
+      Array.from({ length: 4 }, () => submitRequest(owner, { id })),
+    );
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
   });
 

@@ -9,12 +9,21 @@ export async function createScenario(server, requestOverrides = {}, ownerOverrid
   const advisor = await createActor(server, { role: "advisor" });
   const coordinator = await createActor(server, { role: "coordinator" });
   await createProfile(server.context, owner.user);
-  const request = await createRequest(server.context, owner.user, { advisorId: advisor.user.id, ...requestOverrides });
+  const request = await createRequest(server.context, owner.user, {
+    advisorId: advisor.user.id,
+    ...requestOverrides,
+  });
   return { owner, advisor, coordinator, request, path: `/requests/${request.id}` };
 }
 
 export function buildRequestBody(overrides = {}) {
-  return { id: randomUUID(), theme: "stability", description: "I need help finding a room for my family.", contactChannel: "in_app", ...overrides };
+  return {
+    id: randomUUID(),
+    theme: "stability",
+    description: "I need help finding a room for my family.",
+    contactChannel: "in_app",
+    ...overrides,
+  };
 }
 
 export function submitRequest(actor, overrides = {}) {
@@ -22,7 +31,9 @@ export function submitRequest(actor, overrides = {}) {
 }
 
 export function sendMessage(actor, path, overrides = {}) {
-  return actor.client.post(`${path}/messages`).send({ id: randomUUID(), body: "Hello", ...overrides });
+  return actor.client
+    .post(`${path}/messages`)
+    .send({ id: randomUUID(), body: "Hello", ...overrides });
 }
 
 export function setState(actor, path, state) {
@@ -42,7 +53,10 @@ export async function listAllIds(actor, path, query = {}) {
   const ids = [];
   let cursor;
   do {
-    const { body } = await actor.client.get(path).query({ ...query, cursor }).expect(200);
+    const { body } = await actor.client
+      .get(path)
+      .query({ ...query, cursor })
+      .expect(200);
     ids.push(...body.items.map((item) => item.id));
     cursor = body.nextCursor;
   } while (cursor);

@@ -17,7 +17,13 @@ beforeEach(async () => {
 function addMember(overrides = {}) {
   return coordinator.client
     .post("/coordinator/staff")
-    .send({ identifier: "clarisse@sanaga.example", fullName: "Clarisse Mballa", role: "advisor", themes: ["wellbeing"], ...overrides });
+    .send({
+      identifier: "clarisse@sanaga.example",
+      fullName: "Clarisse Mballa",
+      role: "advisor",
+      themes: ["wellbeing"],
+      ...overrides,
+    });
 }
 
 function updateMember(user, changes, actor = coordinator) {
@@ -27,14 +33,21 @@ function updateMember(user, changes, actor = coordinator) {
 async function createAdvisor(staffName, staffThemes, requestStates = []) {
   const advisor = await createUser(server.context, { role: "advisor", staffName, staffThemes });
   const owner = await createUser(server.context);
-  for (const state of requestStates) await createRequest(server.context, owner, { advisorId: advisor.id, state });
+  for (const state of requestStates)
+    await createRequest(server.context, owner, { advisorId: advisor.id, state });
   return advisor;
 }
 
 describe("adding staff", () => {
   it("creates an account with a normalised identifier", async () => {
     const { body } = await addMember({ identifier: " Clarisse@Sanaga.example " }).expect(201);
-    expect(body).toMatchObject({ identifier: "clarisse@sanaga.example", role: "advisor", themes: ["wellbeing"], isActive: true, hasSignedIn: false });
+    expect(body).toMatchObject({
+      identifier: "clarisse@sanaga.example",
+      role: "advisor",
+      themes: ["wellbeing"],
+      isActive: true,
+      hasSignedIn: false,
+    });
   });
 
   it("converts an account that has no profile", async () => {
@@ -83,20 +96,31 @@ describe("editing staff", () => {
     const { refreshToken } = await createSession(server.context, advisor);
     await updateMember(advisor, { isActive: false });
     await updateMember(advisor, { isActive: true });
-    const response = await createAnonymousClient(server).post("/auth/refresh").send({ refreshToken });
+    const response = await createAnonymousClient(server)
+      .post("/auth/refresh")
+      .send({ refreshToken });
     expect(response.status).toBe(401);
   });
 
-  it.each([{ isActive: false }, { role: "advisor" }])("rejects %j for the last active coordinator", async (changes) => {
-    await createUser(server.context, { role: "coordinator", isActive: false });
-    const { body } = await updateMember(coordinator.user, changes).expect(409);
-    expect(body.code).toBe("invalid_transition");
-  });
+  it.each([{ isActive: false }, { role: "advisor" }])(
+    "rejects %j for the last active coordinator",
+    async (changes) => {
+      await createUser(server.context, { role: "coordinator", isActive: false });
+      const { body } = await updateMember(coordinator.user, changes).expect(409);
+      expect(body.code).toBe("invalid_transition");
+    },
+  );
 
   it("keeps one coordinator when two deactivate each other simultaneously", async () => {
     const colleague = await createActor(server, { role: "coordinator" });
-    const responses = await Promise.all([updateMember(colleague.user, { isActive: false }), updateMember(coordinator.user, { isActive: false }, colleague)]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, expect.toBeOneOf([401, 409])]);
+    const responses = await Promise.all([
+      updateMember(colleague.user, { isActive: false }),
+      updateMember(coordinator.user, { isActive: false }, colleague),
+    ]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([
+      200,
+      expect.toBeOneOf([401, 409]),
+    ]);
   });
 });
 
@@ -114,6 +138,12 @@ describe("listing staff", () => {
     await createAdvisor("Clarisse", ["wellbeing"], ["assigned", "resolved", "closed"]);
     await createUser(server.context, { role: "advisor", isActive: false });
     const { body } = await coordinator.client.get("/coordinator/advisors?theme=wellbeing");
-    expect(body.items.map(({ fullName, openRequestCount }) => [fullName, openRequestCount])).toEqual([["Clarisse", 1], ["Brenda", 2], ["Alain", 0]]);
+    expect(
+      body.items.map(({ fullName, openRequestCount }) => [fullName, openRequestCount]),
+    ).toEqual([
+      ["Clarisse", 1],
+      ["Brenda", 2],
+      ["Alain", 0],
+    ]);
   });
 });

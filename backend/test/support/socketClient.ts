@@ -4,7 +4,12 @@ import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 
 /** The socket is closed when the test ends. */
 export function openSocket(server, token) {
-  const socket = io(server.url, { transports: ["websocket"], auth: { token }, reconnection: false, forceNew: true });
+  const socket = io(server.url, {
+    transports: ["websocket"],
+    auth: { token },
+    reconnection: false,
+    forceNew: true,
+  });
   onTestFinished(() => void socket.close());
   return socket;
 }

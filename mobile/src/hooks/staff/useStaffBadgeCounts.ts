@@ -1,3 +1,6 @@
+import { useRequestCounts } from "./useRequestLists";
+
 export function useStaffBadgeCounts(): { inboxCount: number; assignmentCount: number } {
-  return { inboxCount: 0, assignmentCount: 0 };
+  const { data: counts } = useRequestCounts();
+  return { inboxCount: counts?.waitingCount ?? 0, assignmentCount: counts?.unassignedCount ?? 0 };
 }

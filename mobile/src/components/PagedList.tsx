@@ -1,0 +1,74 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getErrorCode } from "../api/errors";
+import { List, Notice, SkeletonCards } from "../design-system";
+import { useIsOnline } from "../hooks/useIsOnline";
+import { QueryPlaceholder } from "./QueryPlaceholder";
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  emptyState: ReactElement;
+  /** Shown after the last page. */
+  footer?: ReactElement | null;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A `List` of an infinite query, with paging, pull to refresh, and the loading and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  footer = null,
+  onRefresh = query.refetch,
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const items = useMemo(() => {
+    // An item that changed position between two page requests can be in both pages.
+    const allItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+    return [...new Map(allItems.map((item) => [item.id, item])).values()];
+  }, [query.data]);
+
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // A query runs one fetch at a time, and the list reports its end only once.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderError(retry: () => Promise<unknown>): ReactElement {
+    return (
+      <Notice
+        isAlert
+        icon="alert-circle-outline"
+        tone="danger"
+        message={t(`errors.${getErrorCode(query.error)}`)}
+        action={{ label: t("common.retry"), onPress: () => void retry() }}
+      />
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!query.data) return null;
+    if (query.isFetchNextPageError && !query.isFetching) return renderError(loadNextPage);
+    return query.hasNextPage ? <SkeletonCards count={1} /> : footer;
+  }
+
+  return (
+    <List
+      items={items}
+      getKey={(item) => item.id}
+      renderItem={renderItem}
+      header={
+        query.isRefetchError && !query.isFetching && isOnline ? renderError(query.refetch) : null
+      }
+      footer={renderFooter()}
+      placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      onRefresh={onRefresh}
+      onEndReached={() => void loadNextPage()}
+    />
+  );
+}
