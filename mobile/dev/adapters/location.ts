@@ -11,4 +11,5 @@ export const previewLocationAdapter: LocationAdapter = {
         { timeout: 15_000 },
       );
     }),
+  openSettings: async () => window.alert("Allow location in the browser’s site settings."),
 };

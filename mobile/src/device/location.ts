@@ -7,4 +7,6 @@ export type PositionResult =
 export interface LocationAdapter {
   /** Asks for permission if needed. Never rejects: a timeout or an error gives `unavailable`. */
   requestPosition(): Promise<PositionResult>;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSettings(): Promise<void>;
 }

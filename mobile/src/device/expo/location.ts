@@ -6,6 +6,7 @@ import {
   requestForegroundPermissionsAsync,
   type LocationObject,
 } from "expo-location";
+import { Linking } from "react-native";
 import type { LocationAdapter, PositionResult } from "../location";
 import { runSystemActivity } from "../systemActivity";
 
@@ -42,4 +43,7 @@ async function requestPosition(): Promise<PositionResult> {
   }
 }
 
-export const expoLocationAdapter: LocationAdapter = { requestPosition };
+export const expoLocationAdapter: LocationAdapter = {
+  requestPosition,
+  openSettings: () => Linking.openSettings(),
+};

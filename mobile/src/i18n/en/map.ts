@@ -10,6 +10,7 @@ export const map = {
   pinLabel: "Pin: {{type}}, {{region}}",
   clusterLabel: "Group of {{count}} opportunities",
   selectionTitle: "{{count}} opportunities here",
+  loading: "Loading the opportunities…",
   notOnMap: "This opportunity is no longer on the map.",
   unavailable: {
     offline: "Map unavailable offline",
@@ -18,7 +19,7 @@ export const map = {
   },
   empty: {
     title: "No open opportunities",
-    message: "New ones will appear here as soon as they are published.",
+    message: "New opportunities will appear here as soon as they are published.",
     action: "Check again",
   },
   noResult: {

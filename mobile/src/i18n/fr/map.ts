@@ -12,6 +12,7 @@ export const map: typeof english = {
   pinLabel: "Repère : {{type}}, {{region}}",
   clusterLabel: "Groupe de {{count}} offres",
   selectionTitle: "{{count}} offres ici",
+  loading: "Chargement des offres…",
   notOnMap: "Cette offre n’est plus sur la carte.",
   unavailable: {
     offline: "Carte indisponible hors ligne",

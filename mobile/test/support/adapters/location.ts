@@ -1,3 +1,6 @@
 export function createFakeLocationAdapter() {
-  return { requestPosition: jest.fn().mockResolvedValue({ status: "denied" }) };
+  return {
+    requestPosition: jest.fn().mockResolvedValue({ status: "denied" }),
+    openSettings: jest.fn(),
+  };
 }

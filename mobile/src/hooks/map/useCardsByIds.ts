@@ -1,0 +1,36 @@
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { searchOpportunities } from "../../api/opportunities";
+import type { Schemas } from "../../api/types";
+import { SCORED_QUERY_KEY } from "../matchQueries";
+import { collectCachedCards } from "../opportunities/cachedCards";
+
+const PAGE_LENGTH = 20;
+
+/** Until the server answers, `cards` holds those that another list has cached. */
+export function useCardsByIds(ids: string[]): {
+  query: UseInfiniteQueryResult;
+  cards: Schemas["OpportunityCard"][];
+} {
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey: [SCORED_QUERY_KEY, "cardsByIds", ids],
+    queryFn: ({ pageParam: startIndex, signal }) =>
+      searchOpportunities(
+        { ids: ids.slice(startIndex, startIndex + PAGE_LENGTH), limit: PAGE_LENGTH },
+        signal,
+      ),
+    initialPageParam: 0,
+    getNextPageParam: (_page, _pages, startIndex) =>
+      startIndex + PAGE_LENGTH < ids.length ? startIndex + PAGE_LENGTH : null,
+  });
+  if (query.data) return { query, cards: query.data.pages.flatMap((page) => page.items) };
+
+  const cachedCards = collectCachedCards(queryClient);
+  const cards = ids.flatMap((id) => cachedCards.get(id)?.card ?? []);
+  // An incomplete list would hide the loading or error state of the missing cards.
+  return { query, cards: cards.length === ids.length ? cards : [] };
+}

@@ -1,0 +1,145 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../../api/types";
+import { OpportunityCard } from "../../../components/opportunities/OpportunityCard";
+import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
+import { IconLabel, List, Row, StateMessage, Text } from "../../../design-system";
+import type { Coordinates } from "../../../domain/geometry";
+import type { MapFilters } from "../../../hooks/map/useMarkers";
+import { useNearbyCards, type NearbyCard } from "../../../hooks/map/useNearbyCards";
+import type { NearMe } from "../../../hooks/map/useNearMe";
+import { useOpportunitySearch } from "../../../hooks/opportunities/useOpportunitySearch";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { NearMeButton } from "./NearMeButton";
+import { NearMeNotice } from "./NearMeNotice";
+import { PagedCardList } from "./PagedCardList";
+
+/** Android's coarse location is no more precise than this. */
+const MIN_DISTANCE_KM = 2;
+
+interface ListActions {
+  /** Undefined when no filter is set. */
+  onClearFilters: (() => void) | undefined;
+  /** Called on a pull to refresh, beside the reload of the cards. */
+  onRefresh: () => Promise<unknown>;
+}
+
+function ListPlaceholder({
+  query,
+  onClearFilters,
+}: Pick<ListActions, "onClearFilters"> & {
+  query: UseQueryResult | UseInfiniteQueryResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  // Offline, other filters may still match cached cards.
+  if (!query.data && (isOnline || !onClearFilters)) return <QueryPlaceholder query={query} />;
+  const state = onClearFilters ? "noResult" : "empty";
+  return (
+    <StateMessage
+      shape="map"
+      icon={onClearFilters ? "funnel" : "time"}
+      title={t(`map.${state}.title`)}
+      message={t(`map.${state}.message`)}
+      action={{
+        label: t(`map.${state}.action`),
+        onPress: onClearFilters ?? (() => void query.refetch()),
+      }}
+    />
+  );
+}
+
+function RankedList({
+  filters,
+  header,
+  onClearFilters,
+  onRefresh,
+}: ListActions & { filters: MapFilters; header: ReactElement }): ReactElement {
+  const { query, cards } = useOpportunitySearch({ ...filters, query: "" });
+  return (
+    <PagedCardList
+      query={query}
+      cards={cards}
+      header={header}
+      placeholder={<ListPlaceholder query={query} onClearFilters={onClearFilters} />}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+    />
+  );
+}
+
+function NearbyCardRow({ card }: { card: NearbyCard }): ReactElement {
+  const { t } = useTranslation();
+  const label =
+    card.distanceKm < MIN_DISTANCE_KM
+      ? t("map.nearMe.shortDistance", { distance: MIN_DISTANCE_KM })
+      : t("map.nearMe.distance", { distance: Math.round(card.distanceKm) });
+  return (
+    <OpportunityCard opportunity={card} matchDetail="score">
+      <IconLabel icon="navigate" tone="accent" label={label} />
+    </OpportunityCard>
+  );
+}
+
+interface NearbyListProps extends ListActions {
+  pins: Schemas["OpportunityMarker"][];
+  position: Coordinates;
+  header: ReactElement;
+}
+
+function NearbyList({
+  pins,
+  position,
+  header,
+  onClearFilters,
+  onRefresh,
+}: NearbyListProps): ReactElement {
+  const { query, cards } = useNearbyCards(pins, position);
+  return (
+    <List
+      items={cards}
+      getKey={(card) => card.id}
+      renderItem={(card) => <NearbyCardRow card={card} />}
+      header={header}
+      placeholder={<ListPlaceholder query={query} onClearFilters={onClearFilters} />}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh()])}
+    />
+  );
+}
+
+interface OpportunityListProps extends ListActions {
+  filters: MapFilters;
+  /** Undefined until the markers, which the distance sort needs, have loaded. */
+  pins: Schemas["OpportunityMarker"][] | undefined;
+  nearMe: NearMe;
+  notice: ReactElement;
+}
+
+export function OpportunityList({
+  filters,
+  pins,
+  nearMe,
+  notice,
+  ...actions
+}: OpportunityListProps): ReactElement {
+  const { t } = useTranslation();
+  const position = nearMe.state.status === "found" ? nearMe.state.position : null;
+  const header = (
+    <>
+      {notice}
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="heading" role="heading">
+          {t(position ? "map.nearMe.nearestFirst" : "map.nearMe.defaultOrder")}
+        </Text>
+        {pins && <NearMeButton nearMe={nearMe} />}
+      </Row>
+      {position && <IconLabel icon="lock-closed-outline" label={t("map.nearMe.privacy")} />}
+      <NearMeNotice nearMe={nearMe} />
+    </>
+  );
+  return pins && position ? (
+    <NearbyList {...actions} pins={pins} position={position} header={header} />
+  ) : (
+    <RankedList {...actions} filters={filters} header={header} />
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { ENUM_VALUES } from "../../../api/constants";
+import type { Schemas } from "../../../api/types";
+import {
+  colors,
+  Icon,
+  OptionSheet,
+  radii,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from "../../../design-system";
+
+interface RegionFilterProps {
+  /** Undefined selects all regions. */
+  value: Schemas["Region"] | undefined;
+  /** Undefined until the markers have loaded. */
+  opportunityCount: number | undefined;
+  onChange: (region: Schemas["Region"] | undefined) => void;
+}
+
+export function RegionFilter({
+  value,
+  opportunityCount,
+  onChange,
+}: RegionFilterProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const getRegionLabel = (region?: Schemas["Region"] | null): string =>
+    region ? t(`enums.region.${region}`) : t("map.allRegions");
+  const countLabel =
+    opportunityCount === undefined ? "" : t("map.openCount", { count: opportunityCount });
+  return (
+    <>
+      <Touchable
+        label={[t("map.region"), getRegionLabel(value), countLabel].filter(Boolean).join(", ")}
+        onPress={() => setIsOpen(true)}
+        style={styles.frame}
+      >
+        <Icon name="location-outline" tone="accent" />
+        <Row fill wrap justify="space-between" style={styles.labels}>
+          <Text variant="bodyMedium">{getRegionLabel(value)}</Text>
+          <Text variant="caption" tone="secondary">
+            {countLabel}
+          </Text>
+        </Row>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      <OptionSheet
+        isVisible={isOpen}
+        title={t("map.region")}
+        options={[null, ...ENUM_VALUES.Region].map((region) => ({
+          value: region,
+          label: getRegionLabel(region),
+        }))}
+        value={value ?? null}
+        onSelect={(region) => onChange(region ?? undefined)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.sheet,
+  },
+  labels: { columnGap: spacing.sm },
+});

@@ -1,0 +1,94 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { getErrorCode } from "../../../api/errors";
+import { OpportunityCard } from "../../../components/opportunities/OpportunityCard";
+import {
+  colors,
+  IconButton,
+  Notice,
+  radii,
+  SectionTitle,
+  SkeletonCards,
+  spacing,
+} from "../../../design-system";
+import { useCardsByIds } from "../../../hooks/map/useCardsByIds";
+import { PagedCardList } from "./PagedCardList";
+
+interface SelectionPanelProps {
+  ids: string[];
+  onClose: () => void;
+}
+
+/** The card of one pin, or the list of the opportunities that share a location. */
+export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { query, cards } = useCardsByIds(ids);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  function renderPlaceholder(): ReactElement {
+    if (query.isFetching) return <SkeletonCards count={1} />;
+    if (!query.isError)
+      return <Notice isAlert icon="lock-closed-outline" tone="info" message={t("map.notOnMap")} />;
+    return (
+      <Notice
+        isAlert
+        icon="alert-circle-outline"
+        tone="danger"
+        message={t(`errors.${getErrorCode(query.error)}`)}
+        action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
+      />
+    );
+  }
+
+  if (ids.length === 1) {
+    return (
+      <View style={styles.panel}>
+        {cards[0] ? (
+          <OpportunityCard opportunity={cards[0]} matchDetail="score" />
+        ) : (
+          renderPlaceholder()
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.panel, styles.listPanel]}>
+      <View style={styles.listHeader}>
+        <SectionTitle
+          title={t("map.selectionTitle", { count: ids.length })}
+          trailing={
+            <IconButton variant="plain" icon="close" label={t("common.close")} onPress={onClose} />
+          }
+        />
+      </View>
+      <PagedCardList query={query} cards={cards} placeholder={renderPlaceholder()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radii.card, backgroundColor: colors.sheet },
+  listPanel: {
+    height: "72%",
+    marginHorizontal: -spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    overflow: "hidden",
+  },
+  listHeader: {
+    paddingLeft: spacing.screen,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+});
