@@ -1,0 +1,180 @@
+import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts";
+import { expect, test } from "../support/screenFixtures.ts";
+
+const PROFILE_FIELDS = {
+  educationLevel: "secondary",
+  sectors: ["construction", "transport"],
+  skills: ["welding", "driving", "electrical_wiring"],
+  preferredTypes: ["job", "training"],
+  preferredRegions: ["west"],
+};
+const LONG_TITLE =
+  "Technicienne ou technicien de maintenance des installations photovoltaïques et hydrauliques des centres de santé du Nord";
+const DETAIL_URL_PATTERN = /\/opportunities\/(details|[\da-f-]{36})/;
+
+async function createBeneficiary({ context }, locale, profileFields, userFields = {}) {
+  const user = await createUser(context, { language: locale.slice(0, 2), ...userFields });
+  await createProfile(context, user, profileFields);
+  return user;
+}
+
+async function insertSeedOpportunities({ context }) {
+  for (const row of buildSeedOpportunities(new Date())) await createOpportunity(context, row);
+}
+
+function getButton(page, name) {
+  return page.getByRole("button", { name });
+}
+
+async function scrollToHeading(page, name) {
+  await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
+}
+
+test("ranked Home and detail", async ({
+  page,
+  context,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await insertSeedOpportunities(server);
+  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+  await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
+  await captureScreen("home-ranked");
+
+  await getButton(page, "Ateliers du Wouri").click();
+  await expect(page.getByText(t("opportunities.detail.about.job"))).toBeVisible();
+  await captureScreen("opportunity-score");
+  await scrollToHeading(page, t("opportunities.detail.about.job"));
+  await captureScreen("opportunity-description");
+  await scrollToHeading(page, t("opportunities.detail.howToApply"));
+  await captureScreen("opportunity-contact");
+
+  await getButton(page, t("common.back")).click();
+  await context.setOffline(true);
+  await expect(page.getByText(t("common.offline.notice")).first()).toBeVisible();
+  await captureScreen("home-offline");
+});
+
+test("Home with an empty profile", async ({ page, server, locale, openApp, captureScreen }) => {
+  await insertSeedOpportunities(server);
+  await openApp(await createBeneficiary(server, locale, {}));
+  await expect(getButton(page, "Coopérative de la Mefou")).toBeVisible();
+  await captureScreen("home-empty-profile");
+});
+
+test("Home without opportunities or personalisation", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp(
+    await createBeneficiary(server, locale, PROFILE_FIELDS, { personalisationEnabled: false }),
+  );
+  await expect(page.getByText(t("opportunities.home.empty.title"))).toBeVisible();
+  await captureScreen("home-empty");
+
+  await page.getByRole("radio", { name: t("enums.opportunityTypePlural.job") }).click();
+  await expect(page.getByText(t("opportunities.home.emptyType.title"))).toBeVisible();
+  await captureScreen("home-empty-type");
+});
+
+test("Home loading and failing", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  const heldRoutes = [];
+  await page.route("**/me/recommendations*", (route) => heldRoutes.push(route));
+  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+  await expect(page.getByText(t("opportunities.home.welcome"))).toBeVisible();
+  await captureScreen("home-loading");
+
+  for (const route of heldRoutes)
+    await route.fulfill({ status: 500, json: { code: "internal_error" } });
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("home-error");
+});
+
+test("long texts and missing skills", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await insertSeedOpportunities(server);
+  await createOpportunity(server.context, {
+    titleFr: LONG_TITLE,
+    titleEn: "",
+    organiser: "Groupement interprofessionnel des énergies renouvelables",
+    region: "far_north",
+    town: "Kousséri",
+    deadline: "2099-09-28",
+    minEducation: "primary",
+    sectors: ["construction"],
+    skills: ["welding", "driving", "electrical_wiring", "solar_installation", "water_systems"],
+  });
+  const fullName =
+    "Marie-Bernadette Ngo Bassong épouse Tchoumbou Njoya Abdoulaye Mbarga Essomba Eto";
+  await openApp(
+    await createBeneficiary(server, locale, { ...PROFILE_FIELDS, fullName, region: "far_north" }),
+  );
+  await expect(getButton(page, "Groupement")).toBeVisible();
+  await captureScreen("home-long-text");
+
+  await getButton(page, "Groupement").click();
+  await expect(page.getByText(t("opportunities.skills.missingTitle"))).toBeVisible();
+  await captureScreen("opportunity-long-text");
+  await scrollToHeading(page, t("opportunities.detail.skillsRequired"));
+  await captureScreen("opportunity-missing-skills");
+
+  await page.context().setOffline(true);
+  await getButton(page, t("opportunities.skills.add")).last().click();
+  await expect(page.getByText(t("opportunities.skills.inProfile"))).toBeVisible();
+  await captureScreen("opportunity-skill-pending");
+});
+
+test("detail loading and closed, on a read-only account", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const heldRoutes = [];
+  await page.route(DETAIL_URL_PATTERN, (route) => heldRoutes.push(route));
+  await createOpportunity(server.context);
+  await openApp(await createBeneficiary(server, locale, {}, { deletionRequestedAt: new Date() }));
+  await getButton(page, "Ateliers du Wouri").click();
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+  await captureScreen("opportunity-loading");
+
+  for (const route of heldRoutes) await route.fulfill({ status: 404, json: { code: "not_found" } });
+  await expect(page.getByText(t("opportunities.detail.unavailable.title"))).toBeVisible();
+  await captureScreen("opportunity-unavailable");
+});
+
+test("search", async ({ page, context, server, locale, t, openApp, captureScreen }) => {
+  await insertSeedOpportunities(server);
+  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+  await getButton(page, t("opportunities.search.label")).click();
+  await page.getByRole("textbox").fill("yaounde");
+  await expect(getButton(page, "Net Services Mfoundi")).toBeVisible();
+  await captureScreen("search-results");
+
+  await getButton(page, t("opportunities.search.allRegions")).click();
+  await captureScreen("search-region");
+  await page.getByRole("radio", { name: t("enums.region.adamawa") }).click();
+  await expect(page.getByText(t("opportunities.search.empty.title"))).toBeVisible();
+  await captureScreen("search-empty");
+
+  await context.setOffline(true);
+  await getButton(page, t("opportunities.search.empty.action")).click();
+  await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
+  await captureScreen("search-offline");
+});
