@@ -1,7 +1,7 @@
-import { io } from "socket.io-client";
-import { expect, it, onTestFinished } from "vitest";
+import { expect, it } from "vitest";
 import openApiDocument from "../../openapi.json" with { type: "json" };
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
+import { openSocket } from "../support/socketClient.ts";
 import { setUpTestServer } from "../support/testServer.ts";
 import { callRoute, createScenario } from "./scenario.ts";
 import { createValidInput } from "./validInputs.ts";
@@ -118,9 +118,7 @@ it.each(Object.entries(EXPECTED_OUTCOMES))(
 );
 
 async function joinRequestRoom(user, requestId) {
-  const auth = user ? { token: await signAccessToken(server.context, user) } : {};
-  const socket = io(server.url, { transports: ["websocket"], forceNew: true, auth });
-  onTestFinished(() => void socket.disconnect());
+  const socket = openSocket(server, user && (await signAccessToken(server.context, user)));
   return new Promise((resolve) => {
     socket.on("connect_error", (error) => resolve(error.message));
     socket.emit("request:join", { requestId }, ({ ok }) => resolve(ok));

@@ -3,6 +3,7 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -22,13 +23,12 @@ export function invalidateOfferLists(queryClient: QueryClient): void {
 export function useOfferList(
   status: Schemas["OpportunityStatus"] | undefined,
   query: string,
-): UseInfiniteQueryResult<OfferSummary[]> {
+): UseInfiniteQueryResult<InfiniteData<Schemas["ManagedOpportunityPage"]>> {
   return useInfiniteQuery({
     queryKey: [LIST_QUERY_KEY, status, query],
     queryFn: ({ pageParam }) => listOffers({ status, query, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
 

@@ -2,15 +2,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
 import type { Schemas } from "../../api/types";
-import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { PagedList } from "../../components/PagedList";
 import { StatusNotices } from "../../components/StatusNotices";
 import {
   Button,
   Chip,
   ChipScroller,
-  List,
   Screen,
-  SkeletonCards,
   StateMessage,
   TabHeader,
   TextField,
@@ -67,49 +65,42 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
               <Button isCompact icon="add" label={t("offers.add")} onPress={openNewOffer} />
             }
           />
+
+          <TextField
+            isLabelHidden
+            icon="search"
+            label={t("offers.search")}
+            placeholder={t("offers.searchPlaceholder")}
+            value={searchText}
+            onChangeText={setSearchText}
+            maxLength={LIMITS.searchQuery.max}
+            returnKeyType="search"
+            autoCorrect={false}
+          />
+          <ChipScroller label={t("offers.statusFilter")}>
+            <Chip
+              label={t("common.all")}
+              isSelected={status === undefined}
+              onPress={() => setStatus(undefined)}
+            />
+            {STATUS_FILTERS.map((option) => (
+              <Chip
+                key={option}
+                label={t(`offers.filter.${option}`)}
+                isSelected={status === option}
+                onPress={() => setStatus(option)}
+              />
+            ))}
+          </ChipScroller>
         </>
       }
     >
-      <List
-        items={query.data ?? []}
-        getKey={(offer) => offer.id}
+      <PagedList
+        query={query}
+        emptyState={emptyState}
         renderItem={(offer) => (
           <OfferCard offer={offer} onOpenActions={() => setSelectedOffer(offer)} />
         )}
-        header={
-          <>
-            <TextField
-              isLabelHidden
-              icon="search"
-              label={t("offers.search")}
-              placeholder={t("offers.searchPlaceholder")}
-              value={searchText}
-              onChangeText={setSearchText}
-              maxLength={LIMITS.searchQuery.max}
-              returnKeyType="search"
-              autoCorrect={false}
-            />
-            <ChipScroller label={t("offers.statusFilter")}>
-              <Chip
-                label={t("common.all")}
-                isSelected={status === undefined}
-                onPress={() => setStatus(undefined)}
-              />
-              {STATUS_FILTERS.map((option) => (
-                <Chip
-                  key={option}
-                  label={t(`offers.filter.${option}`)}
-                  isSelected={status === option}
-                  onPress={() => setStatus(option)}
-                />
-              ))}
-            </ChipScroller>
-          </>
-        }
-        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
-        footer={query.isFetchingNextPage ? <SkeletonCards count={1} /> : null}
-        onRefresh={query.refetch}
-        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
       />
       {selectedOffer && (
         <OfferActionsSheet offer={selectedOffer} onClose={() => setSelectedOffer(undefined)} />
