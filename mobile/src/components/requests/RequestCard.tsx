@@ -2,12 +2,11 @@ import { isToday } from "date-fns/isToday";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { Card, Column, CountBadge, Row, Text, Touchable } from "../../design-system";
+import { Card, Column, CountBadge, Row, Text, Touchable, type Tone } from "../../design-system";
 import { useSession } from "../../hooks/useSession";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 import { WriteStatusBadge } from "../WriteStatusBadge";
-import { getFirstName } from "./getFirstName";
 import { RequestStateBadge, ThemeBadge } from "./RequestBadges";
 
 interface RequestCardProps {
@@ -16,7 +15,10 @@ interface RequestCardProps {
   leading: ReactNode;
   /** Defaults to the time or day of the last update. */
   time?: string;
+  timeTone?: Tone;
   hasThemeBadge?: boolean;
+  /** A line under the badges. */
+  footnote?: string;
   /** Shown in place of the state, for a request that the server has not confirmed. */
   writeStatus?: QueuedWrite["status"];
   onPress: () => void;
@@ -29,7 +31,8 @@ function usePreviewText({ description, lastMessage }: Schemas["RequestSummary"])
   const { authorId, authorName, body: text } = lastMessage;
   if (authorId === userId) return t("support.list.ownPreview", { text });
   if (!authorName) return text;
-  return t("support.list.advisorPreview", { name: getFirstName(authorName), text });
+  const [firstName] = authorName.split(" ");
+  return t("support.list.advisorPreview", { name: firstName, text });
 }
 
 export function RequestCard({
@@ -37,7 +40,9 @@ export function RequestCard({
   title,
   leading,
   time,
+  timeTone = "secondary",
   hasThemeBadge = false,
+  footnote,
   writeStatus,
   onPress,
 }: RequestCardProps): ReactElement {
@@ -54,6 +59,7 @@ export function RequestCard({
     unreadCount > 0 && t("support.list.unreadCount", { count: unreadCount }),
     timeText,
     previewText,
+    footnote,
   ];
 
   return (
@@ -67,21 +73,23 @@ export function RequestCard({
                 <Text variant="heading" fill>
                   {title}
                 </Text>
-                <Text variant="caption" tone="secondary">
+                <Text variant="caption" tone={timeTone}>
                   {timeText}
                 </Text>
               </Row>
-              <Row gap="sm" align="flex-start">
-                <Text
-                  variant="caption"
-                  tone={unreadCount > 0 ? "primary" : "secondary"}
-                  numberOfLines={2}
-                  fill
-                >
-                  {previewText}
-                </Text>
-                <CountBadge count={unreadCount} />
-              </Row>
+              {previewText !== "" && (
+                <Row gap="sm" align="flex-start">
+                  <Text
+                    variant="caption"
+                    tone={unreadCount > 0 ? "primary" : "secondary"}
+                    numberOfLines={2}
+                    fill
+                  >
+                    {previewText}
+                  </Text>
+                  <CountBadge count={unreadCount} />
+                </Row>
+              )}
             </Column>
             <Row gap="sm" wrap>
               {writeStatus ? (
@@ -91,6 +99,11 @@ export function RequestCard({
               )}
               {hasThemeBadge && <ThemeBadge theme={theme} />}
             </Row>
+            {footnote ? (
+              <Text variant="caption" tone="secondary">
+                {footnote}
+              </Text>
+            ) : null}
           </Column>
         </Row>
       </Card>

@@ -4,7 +4,7 @@ export const questionnaires = {
     title: "Questionnaires",
     subtitle: "Ten questions each, about two minutes.",
     notTaken: "Not taken yet",
-    takenOn: "{{day}} · you can take it again",
+    takenOn: "Taken on {{day}}",
     cooldown: "{{day}} · again on {{retakeDay}}",
     resume: "Continue at question {{number}}",
   },

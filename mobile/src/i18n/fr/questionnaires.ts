@@ -5,8 +5,8 @@ export const questionnaires: typeof english = {
     title: "Questionnaires",
     subtitle: "Dix questions chacun, environ deux minutes.",
     notTaken: "Pas encore rempli",
-    takenOn: "{{day}} · vous pouvez le refaire",
-    cooldown: "{{day}} · à refaire le {{retakeDay}}",
+    takenOn: "Fait le {{day}}",
+    cooldown: "{{day}} · prochain le {{retakeDay}}",
     resume: "Reprendre à la question {{number}}",
   },
   introduction: {

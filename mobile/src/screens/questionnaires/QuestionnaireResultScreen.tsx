@@ -10,7 +10,6 @@ import {
   SectionTitle,
   StackHeader,
   StateMessage,
-  Text,
 } from "../../design-system";
 import { useQuestionnaireResults } from "../../hooks/questionnaires/useQuestionnaireResults";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
@@ -73,9 +72,6 @@ export function QuestionnaireResultScreen({
             />
           )}
         </Card>
-        <Text variant="caption" tone="secondary" align="center">
-          {t("questionnaires.result.noDiagnosis")}
-        </Text>
       </>
     );
   }

@@ -22,7 +22,7 @@ export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactE
       header={<StatusNotices updatedAt={requestsQuery.dataUpdatedAt} />}
       onRefresh={() => Promise.all([requestsQuery.refetch(), resultsQuery.refetch()])}
     >
-      <Column>
+      <Column gap="xs">
         <Row gap="sm" justify="space-between" wrap>
           <Text variant="display" role="heading">
             {t("common.tabs.Support")}

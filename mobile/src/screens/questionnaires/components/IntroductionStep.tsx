@@ -62,11 +62,13 @@ export function IntroductionStep({ kind, onStart }: IntroductionStepProps): Reac
         </>
       }
     >
-      <IconTile name={icon} tone={tone} size={56} />
-      <Column gap="sm">
-        <Text variant="display" role="heading">
-          {t(`questionnaires.kinds.${kind}.title`)}
-        </Text>
+      <Column gap="md">
+        <Row gap="md">
+          <IconTile name={icon} tone={tone} />
+          <Text variant="title" role="heading" fill>
+            {t(`questionnaires.kinds.${kind}.title`)}
+          </Text>
+        </Row>
         <Text tone="secondary">{t(`questionnaires.kinds.${kind}.topics`)}</Text>
       </Column>
       <Card>

@@ -34,6 +34,9 @@ export function ResultSummary({
             {t(`questionnaires.kinds.${kind}.${band}.message`)}
             {suggestsSupport && ` ${t("questionnaires.result.supportSuggestion")}`}
           </Text>
+          <Text variant="caption" tone="tertiary" align="center">
+            {t("questionnaires.result.noDiagnosis")}
+          </Text>
         </Column>
       </Column>
       {suggestsHelpline && helpline ? (

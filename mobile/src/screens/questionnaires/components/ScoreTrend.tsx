@@ -21,12 +21,12 @@ export function ScoreTrend({
   results: Schemas["QuestionnaireResult"][];
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatDate } = useFormatters();
   const [width, setWidth] = useState(0);
   const plottedResults = results.slice(0, MAX_POINT_COUNT).reverse();
   const points = plottedResults.map((result, index) => ({
     ...result,
-    day: formatDay(result.takenAt),
+    day: formatDate(result.takenAt, "d MMM"),
     x: (width * (index + 0.5)) / plottedResults.length,
     y: PLOT_TOP + PLOT_HEIGHT * (1 - result.score / 100),
   }));

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
 import { openDialler } from "../../../components/requests/openDialler";
 import { ListGroup, ListRow, Notice, Sheet, SkeletonCards, Text } from "../../../design-system";
@@ -42,7 +43,11 @@ export function EmergencyNumbers(): ReactElement {
                 icon={icon}
                 label={t(`support.emergency.${name}`)}
                 value={numbers[name]}
-                trailing={<Text variant="title">{numbers[name]}</Text>}
+                trailing={
+                  <Text variant="bodyBold" style={styles.number}>
+                    {numbers[name]}
+                  </Text>
+                }
                 onPress={() => openDialler(numbers[name])}
               />
             ))}
@@ -54,3 +59,5 @@ export function EmergencyNumbers(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ number: { fontSize: 20, lineHeight: 26, letterSpacing: 1 } });

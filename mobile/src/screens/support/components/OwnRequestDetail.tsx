@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { THEME_APPEARANCES } from "../../../components/appearances";
-import { getFirstName } from "../../../components/requests/getFirstName";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
 import { ThreadLayout } from "../../../components/requests/ThreadLayout";
 import { Button, Card, IconTile, InitialsAvatar, Notice, Text } from "../../../design-system";
@@ -51,7 +50,7 @@ export function OwnRequestDetail({
   const header = advisorName ? (
     <RequestHeader
       avatar={<InitialsAvatar name={advisorName} size={40} />}
-      title={getFirstName(advisorName)}
+      title={advisorName}
       subtitle={t("support.detail.advisorSubtitle", { theme })}
       menuItems={menuItems}
     />

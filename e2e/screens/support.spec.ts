@@ -1,0 +1,199 @@
+import { createUser } from "../../backend/dev/factories.ts";
+import { createPhoto } from "../../backend/dev/photoFactories.ts";
+import { createMessage, createRequest } from "../../backend/dev/requestFactories.ts";
+import { seedQuestionnaires } from "../../backend/dev/seed/questionnaires.ts";
+import { DAY_MS } from "../../backend/src/domain/calendar.ts";
+import { createAssignedRequest, createBeneficiary } from "../support/requestScenario.ts";
+import { expect, test } from "../support/screenFixtures.ts";
+
+const LONG_NAME =
+  "Marie-Bernadette Ngo Bassong Epse Tchoupo Kamdem Mbarga Atangana Essomba Nkoulou";
+
+async function createConversation(server, requestOverrides = {}, profileOverrides = {}) {
+  const { context } = server;
+  const scenario = await createAssignedRequest(
+    server,
+    {
+      state: "in_progress",
+      createdAt: new Date(Date.now() - 2 * DAY_MS),
+      updatedAt: new Date(),
+      ...requestOverrides,
+    },
+    profileOverrides,
+  );
+  const { beneficiary, advisor, request } = scenario;
+  await seedQuestionnaires(context, { establishedBeneficiary: beneficiary });
+  await createPhoto(context, beneficiary, request.id, "letter");
+  await createPhoto(context, beneficiary, request.id, "house");
+  await createMessage(context, request, advisor, {
+    body: "Merci pour les photos. Je vous appelle demain matin.",
+  });
+  return scenario;
+}
+
+function openSupportTab(page, t) {
+  return page.getByRole("tab", { name: t("common.tabs.Support") }).click();
+}
+
+function pressButton(page, name) {
+  return page.getByRole("button", { name }).click();
+}
+
+async function openThread(page, t, cardName) {
+  await pressButton(page, cardName);
+  await expect(page.getByRole("group", { name: t("support.thread.label") })).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+}
+
+async function sendMessage(page, t, text) {
+  await page.getByRole("textbox").fill(text);
+  await page.getByRole("button", { name: t("support.composer.send"), exact: true }).click();
+}
+
+test("list and thread", async ({ page, context, server, t, openApp, captureScreen }) => {
+  await openApp((await createConversation(server)).beneficiary);
+  await openSupportTab(page, t);
+  await expect(page.getByText(t("enums.requestState.in_progress"))).toBeVisible();
+  await captureScreen("support-list");
+
+  await openThread(page, t, t("enums.requestState.in_progress"));
+  await captureScreen("thread-live");
+
+  await page.route("**/messages", (route) =>
+    route.fulfill({ status: 409, json: { code: "request_limit" } }),
+  );
+  await sendMessage(page, t, "Oui, après 9 heures.");
+  await expect(page.getByRole("button", { name: t("support.thread.resend") })).toBeVisible();
+  await captureScreen("thread-refused");
+
+  await context.setOffline(true);
+  await expect(page.getByText(t("common.offline.notice")).last()).toBeVisible();
+  await pressButton(page, t("support.thread.resend"));
+  await page
+    .getByRole("textbox")
+    .fill("Bonjour,\nj’ai trouvé\nune chambre\nà Bonabéri.\nMerci,\nAïcha");
+  await captureScreen("thread-offline");
+
+  await pressButton(page, t("common.back"));
+  await captureScreen("support-offline");
+  await pressButton(page, t("support.emergency.open"));
+  await captureScreen("support-emergency");
+});
+
+test("list while loading, failed and empty", async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const heldRoutes = [];
+  await page.route("**/requests", (route) => void heldRoutes.push(route));
+  await openApp(await createBeneficiary(server));
+  await openSupportTab(page, t);
+  await captureScreen("support-loading");
+
+  await heldRoutes[0].fulfill({ status: 503 });
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("support-error");
+
+  await page.unrouteAll();
+  await pressButton(page, t("common.retry"));
+  await expect(page.getByText(t("support.list.emptyTitle"))).toBeVisible();
+  await captureScreen("support-empty");
+});
+
+test("submitted, cancelled and resolved", async ({ page, server, t, openApp, captureScreen }) => {
+  const { beneficiary } = await createConversation(server, { state: "resolved" });
+  await createRequest(server.context, beneficiary, { theme: "wellbeing" });
+  await openApp(beneficiary);
+  await openSupportTab(page, t);
+  await openThread(page, t, t("enums.requestState.resolved"));
+  await captureScreen("thread-resolved");
+
+  await pressButton(page, t("common.back"));
+  await openThread(page, t, t("enums.requestState.submitted"));
+  await captureScreen("thread-submitted");
+
+  await pressButton(page, t("support.detail.options"));
+  await pressButton(page, t("support.actions.cancel.label"));
+  await expect(page.getByText(t("support.actions.cancel.message"))).toBeVisible();
+  await captureScreen("thread-cancel-confirmation");
+  await pressButton(page, t("support.actions.cancel.confirm"));
+  await expect(page.getByText(t("support.detail.cancelled"))).toBeVisible();
+  await expect(page.getByText(t("support.queued.action"))).toBeHidden();
+  await captureScreen("thread-cancelled");
+});
+
+test("read-only account", async ({ page, server, t, openApp, captureScreen }) => {
+  const beneficiary = await createBeneficiary(server, {}, { deletionRequestedAt: new Date() });
+  await createRequest(server.context, beneficiary);
+  await openApp(beneficiary);
+  await openSupportTab(page, t);
+  await expect(page.getByText(t("enums.requestState.submitted"))).toBeVisible();
+  await captureScreen("support-read-only");
+  await openThread(page, t, t("enums.requestState.submitted"));
+  await captureScreen("thread-read-only");
+});
+
+test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => {
+  const { beneficiary, advisor, request } = await createConversation(
+    server,
+    { contactChannel: "phone", contactPhone: "+237670000001" },
+    { educationLevel: "secondary", experienceYears: 4, skills: ["welding", "driving"] },
+  );
+  await createMessage(server.context, request, beneficiary, { body: "Oui, après 9 heures." });
+  await createMessage(server.context, request, advisor, {
+    body: "Demander une chambre à Bonabéri avant l’appel.",
+    internal: true,
+  });
+  await openApp(advisor);
+  await openThread(page, t, "Aïcha Ngono");
+  await captureScreen("staff-thread-reply");
+
+  await page.getByRole("radio", { name: t("support.composer.note") }).click();
+  await captureScreen("staff-thread-note");
+  await pressButton(page, t("support.detail.options"));
+  await captureScreen("staff-thread-menu");
+  await pressButton(page, t("support.staff.openProfile"));
+  await expect(page.getByText(t("support.staff.skills"), { exact: true })).toBeVisible();
+  await captureScreen("staff-thread-profile");
+});
+
+test("coordinator's detail", async ({ page, server, t, openApp, captureScreen }) => {
+  await createRequest(server.context, await createBeneficiary(server, { fullName: LONG_NAME }));
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await openThread(page, t, LONG_NAME);
+  await captureScreen("staff-thread-coordinator");
+});
+
+test("erased beneficiary", async ({ page, server, t, openApp, captureScreen }) => {
+  const { advisor } = await createAssignedRequest(server, {
+    userId: null,
+    description: "",
+    state: "closed",
+  });
+  await openApp(advisor);
+  await page.getByRole("radio", { name: t("enums.requestState.closed") }).click();
+  await openThread(page, t, t("enums.theme.stability"));
+  await captureScreen("staff-thread-erased");
+});
+
+test("detail while loading and unavailable", async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const { advisor, request } = await createAssignedRequest(server);
+  const heldRoutes = [];
+  await page.route(`**/requests/${request.id}`, (route) => void heldRoutes.push(route));
+  await openApp(advisor);
+  await pressButton(page, "Aïcha Ngono");
+  await captureScreen("staff-thread-loading");
+
+  await heldRoutes[0].fulfill({ status: 404, json: { code: "not_found" } });
+  await expect(page.getByText(t("support.detail.unavailableTitle"))).toBeVisible();
+  await captureScreen("staff-thread-unavailable");
+});
