@@ -1,4 +1,5 @@
-import sharp from "sharp";
+import { randomBytes } from "node:crypto";
+import sharp, { type Sharp } from "sharp";
 
 const LETTER_LINES = [
   "Douala, le 4 janvier",
@@ -80,4 +81,25 @@ export async function drawCameraJpeg(scene: Scene, uprightWidth: number): Promis
       },
     })
     .toBuffer();
+}
+
+/** Random pixels, the worst case for JPEG compression. */
+export function createNoiseImage(sidePixels: number): Sharp {
+  const raw = { width: sidePixels, height: sidePixels, channels: 3 } as const;
+  return sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
+}
+
+interface ImageProperties {
+  format: string;
+  width: number;
+  height: number;
+  hasExif: boolean;
+  topLeftPixel: Record<"red" | "green" | "blue", number | undefined>;
+}
+
+/** Describes the stored pixels, without applying the EXIF orientation. */
+export async function inspectImage(content: Buffer): Promise<ImageProperties> {
+  const { format, width, height, exif } = await sharp(content).metadata();
+  const [red, green, blue] = await sharp(content).raw().toBuffer();
+  return { format, width, height, hasExif: exif !== undefined, topLeftPixel: { red, green, blue } };
 }

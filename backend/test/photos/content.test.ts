@@ -1,7 +1,6 @@
-import { randomBytes } from "node:crypto";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { drawCameraJpeg } from "../../dev/sampleImages.ts";
+import { createNoiseImage, drawCameraJpeg, inspectImage } from "../../dev/sampleImages.ts";
 import { setUpTestServer } from "../support/testServer.ts";
 import { createRequestOwner, getRefusal, SAMPLE_JPEG } from "./support.ts";
 
@@ -17,17 +16,12 @@ async function uploadAndDownload(content, size = "full") {
   return (await client.get(`/photos/${photo.id}`).query({ size })).body;
 }
 
-async function readTopLeftPixel(jpeg) {
-  const [red, green, blue] = await sharp(jpeg).raw().toBuffer();
-  return { red, green, blue };
-}
-
 describe("accepted images", () => {
   it("turns a JPEG with orientation 6 upright", async () => {
     const jpeg = await uploadAndDownload(await drawCameraJpeg("house", 1200));
     expect(await sharp(jpeg).metadata()).toMatchObject({ width: 1200, height: 900 });
     // The sky is blue and the ground is red.
-    const { red, blue } = await readTopLeftPixel(jpeg);
+    const { red, blue } = (await inspectImage(jpeg)).topLeftPixel;
     expect(blue).toBeGreaterThan(red);
   });
 
@@ -59,8 +53,8 @@ describe("accepted images", () => {
 
   it("makes transparent pixels white", async () => {
     const png = await createBlankImage(8, 8, "transparent").png().toBuffer();
-    const pixel = await readTopLeftPixel(await uploadAndDownload(png));
-    expect(pixel).toEqual({ red: 255, green: 255, blue: 255 });
+    const { topLeftPixel } = await inspectImage(await uploadAndDownload(png));
+    expect(topLeftPixel).toEqual({ red: 255, green: 255, blue: 255 });
   });
 
   it("shrinks the long side to 1,600 pixels", async () => {
@@ -69,10 +63,7 @@ describe("accepted images", () => {
   });
 
   it("keeps the re-encoded copy of a very detailed image under 1 MB", async () => {
-    const raw = { width: 1600, height: 1600, channels: 3 } as const;
-    const noise = await sharp(randomBytes(1600 * 1600 * 3), { raw })
-      .jpeg({ quality: 35 })
-      .toBuffer();
+    const noise = await createNoiseImage(1600).jpeg({ quality: 35 }).toBuffer();
     expect((await uploadAndDownload(noise)).length).toBeLessThan(1_000_000);
   });
 

@@ -1,9 +1,13 @@
 import type { ReactElement } from "react";
+import { PhotoAvatar } from "./PhotoAvatar";
 
-export function BeneficiaryAvatar(_props: {
+interface BeneficiaryAvatarProps {
   name: string | null;
   photoId: string | null;
   size?: number;
-}): ReactElement | null {
-  return null;
+}
+
+/** A beneficiary as staff see them. The server records the download in the access log. */
+export function BeneficiaryAvatar({ photoId, ...props }: BeneficiaryAvatarProps): ReactElement {
+  return <PhotoAvatar {...props} photo={photoId ? { id: photoId } : null} />;
 }

@@ -1,5 +1,99 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { Button, colors, Column, getTint, Icon, radii, Text, Touchable } from "../../design-system";
+import type { PhotoTarget } from "../../hooks/photos/photoTarget";
+import { usePhotoEditor } from "../../hooks/photos/usePhotoEditor";
+import { useActiveImports } from "../../hooks/photos/usePhotoImport";
+import { useProfilePhoto } from "../../hooks/photos/useProfilePhoto";
+import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
+import { WriteStatusBadge } from "../WriteStatusBadge";
+import { PhotoPicker } from "./PhotoPicker";
+import { PhotoThumbnail } from "./PhotoThumbnail";
+import { PhotoWriteNotice } from "./PhotoWriteNotice";
 
-export function ProfilePhotoField(): ReactElement | null {
-  return null;
+const TARGET: PhotoTarget = { kind: "profile" };
+const DIAMETER = 76;
+
+export function ProfilePhotoField(): ReactElement {
+  const { t } = useTranslation();
+  const { photo, write } = useProfilePhoto();
+  const { removePhoto } = usePhotoEditor();
+  const isReadOnly = useIsReadOnly();
+  const isPreparing = useActiveImports(TARGET).length > 0;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = t(photo ? "photos.profile.change" : "photos.profile.add");
+
+  return (
+    <Column gap="xs" align="center">
+      <Touchable
+        label={label}
+        aria-busy={isPreparing}
+        disabled={isReadOnly}
+        onPress={() => setIsPickerOpen(true)}
+      >
+        <View style={[styles.circle, !photo && styles.empty]}>
+          <Icon name="camera-outline" size={22} tone="accent" />
+          <Text variant="small" tone="accent" maxFontSizeMultiplier={1.4}>
+            {t("photos.profile.label")}
+          </Text>
+          {photo && <PhotoThumbnail photo={photo} />}
+          {isPreparing && (
+            <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
+          )}
+        </View>
+        {photo && (
+          <View style={styles.editBadge}>
+            <Icon name="camera" size={14} tone="onAccent" />
+          </View>
+        )}
+      </Touchable>
+      {write && <WriteStatusBadge status={write.status === "pending" ? "pending" : "failed"} />}
+      <PhotoPicker
+        isVisible={isPickerOpen}
+        title={label}
+        options={{ target: TARGET, maxCount: 1 }}
+        onClose={() => setIsPickerOpen(false)}
+      >
+        {write && <PhotoWriteNotice write={write} message={t("photos.profile.notSaved")} />}
+        {photo && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label={t("photos.profile.remove")}
+            onPress={() => {
+              setIsPickerOpen(false);
+              void removePhoto(TARGET, photo.id);
+            }}
+          />
+        )}
+      </PhotoPicker>
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  circle: {
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: DIAMETER / 2,
+    borderWidth: 1,
+    borderColor: getTint("accent", 0.6),
+  },
+  empty: { borderStyle: "dashed" },
+  spinner: { position: "absolute", inset: 0, backgroundColor: colors.sheet },
+  editBadge: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    width: 26,
+    height: 26,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,3 +1,34 @@
-import type { PhotoAdapter } from "../photos";
+import {
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+  type PermissionResponse,
+} from "expo-image-picker";
+import { Linking, Platform } from "react-native";
+import type { CameraPermission, PhotoAdapter } from "../photos";
+import { decodeImageFile } from "./imageDecoder";
+import { expoImagePicker } from "./imagePicker";
+import { consumeTemporaryFile, expoPhotoFileStore } from "./photoFileStore";
 
-export const expoPhotoAdapter: PhotoAdapter = { deleteAccountPhotos: async () => undefined };
+const ANDROID_10_API_LEVEL = 29;
+
+function convertPermission({ granted, canAskAgain }: PermissionResponse): CameraPermission {
+  if (granted) return "granted";
+  return canAskAgain ? "denied" : "blocked";
+}
+
+async function requestCameraPermission(): Promise<CameraPermission> {
+  const response = await requestCameraPermissionsAsync();
+  // Before Android 10, launchCameraAsync also rejects without WRITE_EXTERNAL_STORAGE.
+  if (response.granted && Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL) {
+    return convertPermission(await requestMediaLibraryPermissionsAsync(true));
+  }
+  return convertPermission(response);
+}
+
+export const expoPhotoAdapter: PhotoAdapter = {
+  ...expoImagePicker,
+  ...expoPhotoFileStore,
+  requestCameraPermission,
+  openSettings: () => Linking.openSettings(),
+  decodeImage: (uri) => decodeImageFile(uri, consumeTemporaryFile),
+};

@@ -1,1 +1,56 @@
-export const newRequest = {};
+export const newRequest = {
+  title: "New request",
+  draftSaved: "Draft saved",
+  send: "Send request",
+  theme: {
+    label: "What is it about?",
+    required: "Choose what your request is about.",
+    hints: {
+      wellbeing: "Worry, sleep, sadness, feeling alone…",
+      stability: "Housing, money, papers, family, safety…",
+      soft_skills: "Confidence, interviews, working with others…",
+    },
+  },
+  description: {
+    label: "Tell us what is happening",
+    placeholder: "A few sentences, in your own words.",
+    tooShort: "Tell us a little more: at least {{min}} characters.",
+    tooLong_one: "This is too long. Remove 1 character.",
+    tooLong_other: "This is too long. Remove {{count}} characters.",
+  },
+  photos: {
+    label: "Photos (optional)",
+    counter: "{{photoCount}} of {{maxCount}} · {{size}}",
+    privacy:
+      "Only you, your advisor and the coordinators can see these photos. Their location is removed.",
+  },
+  contact: {
+    label: "How should we reach you?",
+    phone: "Number to reach you on",
+    notify: "Tell me when there is a reply",
+    notifyHint: "You get a short SMS or e-mail, without your name or what it is about.",
+    smsHint: "We text you when there is a reply, without your name or what it is about.",
+  },
+  visibility:
+    "Your advisor will see this request, your profile and your latest questionnaire results. Coordinators see only the request and your profile.",
+  limit: {
+    title: "You have {{maxCount}} open requests",
+    message:
+      "You can send another when one is resolved or cancelled. Until then, you can write in any of them.",
+    showRequests: "See my requests",
+    openDraft: "Work on a draft for later",
+  },
+  otherDraft: {
+    title: "You have another draft",
+    message:
+      "You can work on one draft at a time. If you keep the other one, this request stays in your list.",
+    keep: "Open the other draft",
+    replace: "Replace the other draft",
+  },
+  discard: {
+    action: "Delete this draft",
+    title: "Delete this draft?",
+    message: "Its text and photos will be removed from Sanaga.",
+    confirm: "Yes, delete it",
+  },
+};

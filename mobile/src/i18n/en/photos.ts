@@ -1,1 +1,73 @@
-export const photos = {};
+export const photos = {
+  add: "Add a photo",
+  addShort: "Add",
+  numbered: "Photo {{number}}",
+  removeNumbered: "Remove photo {{number}}",
+  preparing: "Preparing your photo",
+  kilobytes: "{{size}} KB",
+  megabytes: "{{size}} MB",
+  percent: "{{percent}}%",
+  sendingPercent: "Sending, {{percent}}%",
+  waiting_one: "1 photo left to send",
+  waiting_other: "{{count}} photos left to send",
+  notSent: "Photo {{number}} was not sent.",
+  notRemoved: "Photo {{number}} was not removed.",
+  requestNotOpen: "This request is no longer open.",
+  discard: "Discard",
+  recovered_one: "The app restarted, but your photo was kept.",
+  recovered_other: "The app restarted, but your photos were kept.",
+  importFailed: "This photo could not be added. Try another one, or free some space on your phone.",
+  pickFailed: {
+    camera: "The camera did not work. Try again, or choose from your gallery.",
+    gallery: "The gallery did not work. Try again, or take a photo.",
+  },
+  source: {
+    camera: "Take a photo",
+    gallery: "Choose from gallery",
+    galleryHint: "Up to {{maxCount}} photos",
+  },
+  documentTip:
+    "For a document: lay it flat in daylight, hold the phone straight above it and show all four corners.",
+  permission: {
+    denied: {
+      title: "Sanaga needs your camera",
+      message: "To take a photo, tap Allow when your phone asks.",
+    },
+    blocked: {
+      title: "The camera is turned off",
+      message: "To take a photo, open Settings and allow Camera in Sanaga’s permissions.",
+    },
+    optional: {
+      request: "You can also send your request without a photo.",
+      profile: "Your profile also works without a photo.",
+    },
+    allow: "Allow the camera",
+    skip: "Continue without a photo",
+  },
+  removal: {
+    title: "Remove this photo?",
+    message: "It will no longer be part of your request.",
+    confirm: "Remove the photo",
+    cancel: "Keep it",
+  },
+  profile: {
+    label: "Photo",
+    add: "Add my photo",
+    change: "Change my photo",
+    remove: "Remove my photo",
+    notSaved: "The change to your photo was not sent.",
+    privacy:
+      "The photo is optional. Your advisor and the coordinators see it only if you ask for support.",
+  },
+  viewer: {
+    title: "Photo {{number}} of {{total}}",
+    allPhotos: "All photos",
+    zoom: "Zoom",
+    rotate: "Rotate",
+    retake: "Retake",
+    retakeTitle: "Replace this photo",
+    remove: "Remove",
+    loading: "Loading the full photo…",
+    offline: "You are offline. For privacy, sent photos are not kept on the phone.",
+  },
+};

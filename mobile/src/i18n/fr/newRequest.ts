@@ -1,3 +1,58 @@
 import type { newRequest as english } from "../en/newRequest";
 
-export const newRequest: typeof english = {};
+export const newRequest: typeof english = {
+  title: "Nouvelle demande",
+  draftSaved: "Gardé",
+  send: "Envoyer la demande",
+  theme: {
+    label: "De quoi s’agit-il ?",
+    required: "Choisissez le sujet de votre demande.",
+    hints: {
+      wellbeing: "Soucis, sommeil, tristesse, solitude…",
+      stability: "Logement, argent, papiers, famille, sécurité…",
+      soft_skills: "Confiance en soi, entretiens, travail en équipe…",
+    },
+  },
+  description: {
+    label: "Dites-nous ce qui se passe",
+    placeholder: "Quelques phrases, avec vos mots.",
+    tooShort: "Dites-nous un peu plus : au moins {{min}} caractères.",
+    tooLong_one: "C’est trop long. Enlevez 1 caractère.",
+    tooLong_other: "C’est trop long. Enlevez {{count}} caractères.",
+  },
+  photos: {
+    label: "Photos (facultatif)",
+    counter: "{{photoCount}} sur {{maxCount}} · {{size}}",
+    privacy:
+      "Seuls vous, votre conseiller et les coordinateurs voyez ces photos. Leur position GPS est effacée.",
+  },
+  contact: {
+    label: "Comment vous joindre ?",
+    phone: "Numéro où vous joindre",
+    notify: "Me prévenir quand il y a une réponse",
+    notifyHint: "Vous recevez un court SMS ou e-mail, sans votre nom ni le sujet.",
+    smsHint: "Un SMS vous prévient quand il y a une réponse, sans votre nom ni le sujet.",
+  },
+  visibility:
+    "Votre conseiller verra cette demande, votre profil et vos derniers résultats aux questionnaires. Les coordinateurs voient seulement la demande et votre profil.",
+  limit: {
+    title: "Vous avez {{maxCount}} demandes ouvertes",
+    message:
+      "Vous pourrez en envoyer une autre quand l’une sera résolue ou annulée. En attendant, vous pouvez écrire dans chacune.",
+    showRequests: "Voir mes demandes",
+    openDraft: "Préparer un brouillon",
+  },
+  otherDraft: {
+    title: "Vous avez un autre brouillon",
+    message:
+      "Vous pouvez écrire un seul brouillon à la fois. Si vous gardez l’autre, cette demande reste dans votre liste.",
+    keep: "Ouvrir l’autre brouillon",
+    replace: "Remplacer l’autre brouillon",
+  },
+  discard: {
+    action: "Supprimer ce brouillon",
+    title: "Supprimer ce brouillon ?",
+    message: "Son texte et ses photos seront retirés de Sanaga.",
+    confirm: "Oui, le supprimer",
+  },
+};

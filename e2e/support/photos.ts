@@ -1,0 +1,23 @@
+import { createProfile, createUser } from "../../backend/dev/factories.ts";
+
+export async function createBeneficiary(server, overrides = {}) {
+  const user = await createUser(server.context, overrides);
+  await createProfile(server.context, user);
+  return user;
+}
+
+/** Clicks `sourceButton` and gives the file chooser that it opens one file for each of `contents`. */
+export async function chooseImages(sourceButton, contents, mimeType = "image/jpeg") {
+  const [fileChooser] = await Promise.all([
+    sourceButton.page().waitForEvent("filechooser"),
+    sourceButton.click(),
+  ]);
+  await fileChooser.setFiles(
+    contents.map((buffer, index) => ({ name: `image-${index}`, mimeType, buffer })),
+  );
+}
+
+/** Granting an empty list denies every permission. */
+export function denyCamera(page) {
+  return page.context().grantPermissions([]);
+}

@@ -1,0 +1,48 @@
+import { queryOptions, type UnusedSkipTokenOptions } from "@tanstack/react-query";
+import { downloadPhoto, getProfilePhoto } from "../../api/photos";
+import type { Schemas } from "../../api/types";
+import type { PhotoFileStore } from "../../device/photos";
+import { createCachedQuery } from "../../offline/cachedQuery";
+import { readLocalPhoto } from "../../store/localPhotos";
+
+const UNUSED_PHOTO_LIFETIME_MS = 10 * 60_000;
+/** Well below the number of arguments that a call accepts. */
+const BASE64_CHUNK_SIZE = 8192;
+
+/** `encryptionKey` is set while the photo is only on the phone. */
+export interface PhotoReference {
+  id: string;
+  encryptionKey?: string;
+}
+
+export type ViewablePhoto = Schemas["Photo"] & PhotoReference;
+
+export const profilePhotoQuery = createCachedQuery(["profilePhoto"], getProfilePhoto);
+
+function encodeDataUri(jpeg: Uint8Array): string {
+  const chunks: string[] = [];
+  for (let offset = 0; offset < jpeg.length; offset += BASE64_CHUNK_SIZE) {
+    chunks.push(String.fromCharCode(...jpeg.subarray(offset, offset + BASE64_CHUNK_SIZE)));
+  }
+  return `data:image/jpeg;base64,${btoa(chunks.join(""))}`;
+}
+
+/** The data is a data URI. It is held in memory only: no disk cache may keep a photo. */
+export function createPhotoQuery(
+  fileStore: PhotoFileStore,
+  userId: string,
+  { id, encryptionKey }: PhotoReference,
+  size: Schemas["PhotoSize"],
+): UnusedSkipTokenOptions<string, Error, string, string[]> {
+  return queryOptions({
+    queryKey: ["photo", id, size],
+    staleTime: Infinity,
+    gcTime: UNUSED_PHOTO_LIFETIME_MS,
+    async queryFn({ signal }) {
+      const localJpeg = encryptionKey
+        ? await readLocalPhoto(fileStore, userId, { id, encryptionKey })
+        : null;
+      return encodeDataUri(localJpeg ?? (await downloadPhoto(id, size, signal)));
+    },
+  });
+}

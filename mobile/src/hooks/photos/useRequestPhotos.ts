@@ -1,0 +1,33 @@
+import type { Schemas } from "../../api/types";
+import type { QueuedWrite } from "../../offline/queuedWrite";
+import { useQueuedWrites } from "../useQueuedWrites";
+import type { ViewablePhoto } from "./queries";
+import { deletePhotoWrite, uploadPhotoWrite } from "./writes";
+
+export interface PhotoItem {
+  photo: ViewablePhoto;
+  /** Set until the server confirms the photo. */
+  upload?: QueuedWrite;
+  /** Set when deleting the photo failed or was refused. */
+  deletion?: QueuedWrite;
+}
+
+/** Applies the request's queued uploads and deletions to `confirmedPhotos`. */
+export function useRequestPhotos(
+  requestId: string,
+  confirmedPhotos: Schemas["Photo"][],
+): PhotoItem[] {
+  const isForRequest = ({ payload }: QueuedWrite<{ requestId: string }>): boolean =>
+    payload.requestId === requestId;
+  const uploads = useQueuedWrites(uploadPhotoWrite, isForRequest);
+  const deletions = useQueuedWrites(deletePhotoWrite, isForRequest);
+
+  const confirmedItems = confirmedPhotos
+    .filter(({ id }) => !uploads.some(({ payload }) => payload.photo.id === id))
+    .map((photo) => ({
+      photo,
+      deletion: deletions.find(({ payload }) => payload.photoId === photo.id),
+    }))
+    .filter(({ deletion }) => deletion?.status !== "pending");
+  return [...confirmedItems, ...uploads.map((upload) => ({ photo: upload.payload.photo, upload }))];
+}

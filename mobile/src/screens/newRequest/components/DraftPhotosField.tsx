@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LIMITS } from "../../../api/constants";
+import { formatByteCount } from "../../../components/photos/formatByteCount";
+import { PhotoGrid } from "../../../components/photos/PhotoGrid";
+import { Field, Notice } from "../../../design-system";
+import type { LocalPhoto } from "../../../store/localPhotos";
+
+interface DraftPhotosFieldProps {
+  photos: LocalPhoto[];
+  isEditable: boolean;
+}
+
+export function DraftPhotosField({ photos, isEditable }: DraftPhotosFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const counter = t("newRequest.photos.counter", {
+    photoCount: photos.length,
+    maxCount: LIMITS.maxRequestPhotos,
+    size: formatByteCount(photos.reduce((total, { byteCount }) => total + byteCount, 0)),
+  });
+  return (
+    <>
+      <Field label={t("newRequest.photos.label")} counter={photos.length > 0 ? counter : undefined}>
+        <PhotoGrid
+          target={{ kind: "draft" }}
+          items={photos.map((photo) => ({ photo }))}
+          isEditable={isEditable}
+        />
+      </Field>
+      <Notice icon="lock-closed-outline" message={t("newRequest.photos.privacy")} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { StatusNotices } from "../../../components/StatusNotices";
+import { IconLabel, StackHeader } from "../../../design-system";
+
+export function NewRequestHeader({ isDraftSaved }: { isDraftSaved?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StackHeader
+        backKind="close"
+        title={t("newRequest.title")}
+        trailing={
+          isDraftSaved && (
+            <View style={styles.draftLabel}>
+              <IconLabel icon="checkmark" label={t("newRequest.draftSaved")} />
+            </View>
+          )
+        }
+      />
+      <StatusNotices />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ draftLabel: { maxWidth: "36%" } });

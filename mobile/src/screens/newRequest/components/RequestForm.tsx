@@ -1,0 +1,106 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useForm, type FieldErrors } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import type { Schemas } from "../../../api/types";
+import { PinOffer } from "../../../components/pin/PinOffer";
+import { Button, Column, Notice, ScrollScreen } from "../../../design-system";
+import { useRequestDraft, type RequestFields } from "../../../hooks/newRequest/useRequestDraft";
+import { useActiveImports } from "../../../hooks/photos/usePhotoImport";
+import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
+import {
+  createEmptyFields,
+  requestFormSchema,
+  type ValidRequestFields,
+} from "../requestFormSchema";
+import { ContactFields } from "./ContactFields";
+import { DiscardDraftButton } from "./DiscardDraftButton";
+import { DraftPhotosField } from "./DraftPhotosField";
+import { NewRequestHeader } from "./NewRequestHeader";
+import { SubjectFields } from "./SubjectFields";
+
+interface RequestFormProps {
+  initialTheme: Schemas["Theme"] | undefined;
+  isAtLimit: boolean;
+  onSubmitted: (requestId: string) => void;
+  onDiscarded: () => void;
+}
+
+export function RequestForm({
+  initialTheme,
+  isAtLimit,
+  onSubmitted,
+  onDiscarded,
+}: RequestFormProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isReadOnly = useIsReadOnly();
+  const { fields, photos, hasContent, saveFields, clearDraft, submitDraft } = useRequestDraft();
+  const isPreparingPhoto = useActiveImports({ kind: "draft" }).length > 0;
+  // Fixed for the life of the form, so that a double tap sends a replay and not a second request.
+  const [requestId] = useState(() => randomUUID());
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contactFieldsOffset = useRef(0);
+
+  const storedFields = fields ?? createEmptyFields(user);
+  const { control, handleSubmit, subscribe, formState } = useForm({
+    resolver: zodResolver(requestFormSchema),
+    defaultValues: { ...storedFields, theme: initialTheme ?? storedFields.theme },
+  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const isSending = formState.isSubmitting || isSubmitted;
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveFields(values) }),
+    [subscribe, saveFields],
+  );
+
+  async function sendRequest(validFields: ValidRequestFields): Promise<void> {
+    if (!(await submitDraft({ id: requestId, ...validFields }))) return;
+    setIsSubmitted(true);
+    onSubmitted(requestId);
+  }
+
+  function scrollToError(errors: FieldErrors<RequestFields>): void {
+    if (errors.theme || errors.description) scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollTo({ y: contactFieldsOffset.current });
+  }
+
+  return (
+    <ScrollScreen
+      scrollRef={scrollRef}
+      header={<NewRequestHeader isDraftSaved={hasContent} />}
+      footer={
+        <Button
+          icon="paper-plane"
+          label={t("newRequest.send")}
+          isLoading={isSending || isPreparingPhoto}
+          isDisabled={isAtLimit || isReadOnly}
+          onPress={() => void handleSubmit(sendRequest, scrollToError)()}
+        />
+      }
+    >
+      {isAtLimit && !isSending && (
+        <Notice
+          isAlert
+          icon="hourglass-outline"
+          tone="warning"
+          message={t("errors.request_limit")}
+        />
+      )}
+      <SubjectFields control={control} />
+      <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
+      <Column
+        gap="lg"
+        onLayout={({ nativeEvent }) => (contactFieldsOffset.current = nativeEvent.layout.y)}
+      >
+        <ContactFields control={control} />
+      </Column>
+      <Notice icon="eye-outline" tone="info" message={t("newRequest.visibility")} />
+      <PinOffer />
+      {hasContent && <DiscardDraftButton onConfirm={() => void clearDraft().then(onDiscarded)} />}
+    </ScrollScreen>
+  );
+}
