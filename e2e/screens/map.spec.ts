@@ -1,0 +1,104 @@
+import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts";
+import { expect, test as screenTest } from "../support/screenFixtures.ts";
+
+const LONG_TITLE =
+  "Responsable adjoint de la coopérative de transformation et de commercialisation du cacao et du café de la Boumba-et-Ngoko".slice(
+    0,
+    120,
+  );
+const MOLOUNDOU = { region: "east", town: "Moloundou", lat: 2.04, lng: 15.21 };
+const YAOUNDE = { region: "centre", town: "Yaoundé", lat: 3.848, lng: 11.502 };
+
+const test = screenTest.extend({
+  /** `openMap(opportunities)` inserts the opportunities, signs in and opens the Map tab. */
+  async openMap({ page, server, locale, t, openApp }, provideFixture) {
+    await provideFixture(async (opportunities) => {
+      for (const opportunity of opportunities) await createOpportunity(server.context, opportunity);
+      const user = await createUser(server.context, { language: locale.slice(0, 2) });
+      await createProfile(server.context, user, {
+        preferredTypes: ["job"],
+        skills: ["welding", "driving"],
+      });
+      await openApp(user);
+      await page.getByRole("tab", { name: t("common.tabs.Map") }).click();
+    });
+  },
+});
+
+test("map, card, list, near me and offline", async ({
+  page,
+  context,
+  t,
+  openMap,
+  captureScreen,
+}) => {
+  await openMap(buildSeedOpportunities(new Date()));
+  const nearMe = page.getByRole("switch", { name: t("map.nearMe.label") });
+  await expect(nearMe).toBeVisible();
+  await captureScreen("map-country");
+
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 48.86, longitude: 2.35 });
+  await nearMe.click();
+  await expect(page.getByText(t("map.nearMe.abroad"))).toBeVisible();
+  await captureScreen("map-near-me-abroad");
+
+  await context.setGeolocation({ latitude: 4.05, longitude: 9.7 });
+  await nearMe.click();
+  await expect(page.getByText(/\d km/).first()).toBeVisible();
+  await captureScreen("map-near-me");
+
+  await page.getByRole("button", { name: t("map.showMap") }).click();
+  await page.getByRole("button", { name: t("map.allRegions") }).click();
+  await page.getByRole("radio", { name: t("enums.region.littoral") }).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await captureScreen("map-region");
+
+  await context.setOffline(true);
+  await expect(page.getByText(t("map.unavailable.offline"))).toBeVisible();
+  await captureScreen("map-offline");
+});
+
+test("a pin's card and a shared location", async ({ page, t, openMap, captureScreen }) => {
+  await openMap([
+    { ...MOLOUNDOU, titleFr: LONG_TITLE, titleEn: LONG_TITLE },
+    YAOUNDE,
+    { ...YAOUNDE, type: "internship" },
+    YAOUNDE,
+  ]);
+  await page.getByRole("button", { name: t("map.clusterLabel", { count: 3 }) }).click();
+  await expect(page.getByText(t("map.selectionTitle", { count: 3 }))).toBeVisible();
+  await captureScreen("map-shared-location");
+
+  await page.getByRole("button", { name: t("common.close"), exact: true }).click();
+  const pinLabel = t("map.pinLabel", {
+    type: t("enums.opportunityType.job"),
+    region: t("enums.region.east"),
+  });
+  await page.getByRole("button", { name: pinLabel }).click();
+  await expect(page.getByRole("button", { name: LONG_TITLE }).first()).toBeVisible();
+  await captureScreen("map-card");
+});
+
+test("loading, error and empty states", async ({ page, t, openMap, captureScreen }) => {
+  const pendingRoute = new Promise((resolve) =>
+    page.route("**/opportunities/markers", resolve, { times: 1 }),
+  );
+  await openMap([]);
+  await expect(page.getByText(t("map.loading"))).toBeVisible();
+  await captureScreen("map-loading");
+
+  await (await pendingRoute).fulfill({ status: 429, json: { code: "rate_limited", message: "" } });
+  await expect(page.getByText(t("errors.rate_limited"))).toBeVisible();
+  await captureScreen("map-error");
+
+  await page.getByRole("button", { name: t("common.retry") }).click();
+  await page.getByRole("button", { name: t("map.showList") }).click();
+  await expect(page.getByRole("heading", { name: t("map.empty.title") })).toBeVisible();
+  await captureScreen("map-list-empty");
+
+  await page.getByRole("radio", { name: t("enums.opportunityTypePlural.job") }).click();
+  await expect(page.getByRole("heading", { name: t("map.noResult.title") })).toBeVisible();
+  await captureScreen("map-list-no-result");
+});
