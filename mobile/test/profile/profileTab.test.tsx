@@ -121,8 +121,8 @@ describe("editing one step", () => {
     await openProfileTab();
     refuseRoute("PATCH /me/profile", 422, "validation_failed");
     await saveFullName("Aïcha Bello");
-    await pressControl("Discard this change");
-    await pressControl("Yes, discard it");
+    await pressControl("Discard");
+    await pressControl("Yes, discard");
     await waitFor(() =>
       expect(screen.queryByText("A profile change was not saved")).not.toBeOnTheScreen(),
     );

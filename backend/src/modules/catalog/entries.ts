@@ -3,28 +3,28 @@
 
 export type EntryRow = [id: string, labelFr: string, labelEn: string, ...aliases: string[]];
 
-/** In display order: the commonest work among returnees comes first. */
+/** The commonest work among returnees comes first. Labels are short, so that two chips fit on a 360 px line. */
 export const SECTOR_ROWS = [
   ["trade", "Commerce", "Trade", "petit commerce", "retail"],
   ["agriculture", "Agriculture", "Farming"],
   ["livestock", "Élevage et pêche", "Livestock and fishing", "élevage"],
   ["construction", "Bâtiment", "Construction", "BTP", "travaux publics"],
   ["transport", "Transport", "Transport", "logistique", "logistics"],
-  ["hospitality", "Restauration et hôtels", "Catering and hotels", "restauration", "hôtellerie"],
-  ["fashion", "Couture et mode", "Tailoring and fashion", "mode", "textile"],
+  ["hospitality", "Hôtels, restaurants", "Catering and hotels", "restauration", "hôtellerie"],
+  ["fashion", "Couture", "Fashion", "mode", "textile"],
   ["beauty", "Coiffure et beauté", "Hair and beauty", "beauté"],
-  ["mechanics", "Mécanique et réparation", "Mechanics and repair", "mécanique"],
+  ["mechanics", "Réparation", "Repairs", "mécanique"],
   ["food_processing", "Agroalimentaire", "Food processing"],
-  ["home_services", "Services à domicile", "Home services"],
-  ["crafts", "Bois et artisanat", "Wood and crafts", "artisanat"],
+  ["home_services", "Aide à domicile", "Home help"],
+  ["crafts", "Artisanat", "Wood and crafts"],
   ["industry", "Industrie", "Industry", "manufacturing"],
-  ["energy", "Énergie et environnement", "Energy and environment", "énergie", "environment"],
+  ["energy", "Énergie et nature", "Energy and nature", "environnement", "environment"],
   ["security", "Sécurité", "Security"],
-  ["office", "Bureau et gestion", "Office and management", "administration"],
+  ["office", "Bureau et gestion", "Office work", "administration"],
   ["finance", "Finance", "Finance", "banque", "banking"],
-  ["health", "Santé et social", "Health and social care", "santé"],
+  ["health", "Santé et social", "Health and care", "santé"],
   ["education", "Enseignement", "Education", "teaching"],
-  ["digital", "Informatique et médias", "IT and media", "informatique", "numérique", "IT"],
+  ["digital", "Informatique", "IT and media", "numérique", "IT"],
 ] as const satisfies EntryRow[];
 
 type SectorId = (typeof SECTOR_ROWS)[number][0];

@@ -87,8 +87,5 @@ export const profile = {
   unsent: {
     title: "A profile change was not saved",
     edit: "Check and correct",
-    discard: "Discard this change",
-    discardTitle: "Discard this change?",
-    confirmDiscard: "Yes, discard it",
   },
 };

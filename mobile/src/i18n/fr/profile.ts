@@ -89,8 +89,5 @@ export const profile: typeof english = {
   unsent: {
     title: "Une modification du profil n’a pas été enregistrée",
     edit: "Vérifier et corriger",
-    discard: "Abandonner la modification",
-    discardTitle: "Abandonner cette modification ?",
-    confirmDiscard: "Oui, abandonner",
   },
 };

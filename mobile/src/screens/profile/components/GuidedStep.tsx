@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button, showToast, StackHeader, StepProgress } from "../../../design-system";
-import { PROFILE_STEPS, type ProfileStep } from "../../../domain/profileSteps";
+import { PROFILE_STEPS, STEP_NAMES, type ProfileStep } from "../../../domain/profileSteps";
 import type { Profile } from "../../../hooks/profile/useProfile";
 import { useProfileStepForm } from "../../../hooks/profile/useProfileStepForm";
 import { useIsOnline } from "../../../hooks/useIsOnline";
@@ -56,6 +56,7 @@ export function GuidedStep({
           <StepProgress step={step} stepCount={PROFILE_STEPS.length} />
         </StackHeader>
       }
+      subtitle={t(`profile.${STEP_NAMES[step]}.message`)}
       saveLabel={t(nextStep ? "common.continue" : "profile.seeMatches")}
       onSaved={nextStep ? () => onChangeStep(nextStep) : openHome}
       secondaryAction={

@@ -17,6 +17,7 @@ import { StrongMatchCount } from "./StrongMatchCount";
 interface StepLayoutProps {
   stepForm: ProfileStepForm;
   header: ReactNode;
+  subtitle?: string;
   saveLabel: string;
   onSaved: () => void;
   secondaryAction?: ReactNode;
@@ -25,6 +26,7 @@ interface StepLayoutProps {
 export function StepLayout({
   stepForm,
   header,
+  subtitle,
   saveLabel,
   onSaved,
   secondaryAction,
@@ -72,7 +74,7 @@ export function StepLayout({
               <Text variant="display" role="heading">
                 {title}
               </Text>
-              <Text tone="secondary">{t(`profile.${STEP_NAMES[step]}.message`)}</Text>
+              {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
             </Column>
             {step === 1 && <ProfilePhotoField />}
           </Row>
