@@ -62,6 +62,7 @@ export const staff = {
     previousAdvisor: "Was with {{name}}",
     language: { fr: "French", en: "English" },
     channel: { phone: "prefers a call", sms: "prefers SMS" },
+    emptyAction: "See the team",
     emptyTitle: "Everyone has an advisor",
     emptyMessage: "New requests appear here as soon as they arrive.",
   },

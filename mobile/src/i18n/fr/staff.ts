@@ -64,6 +64,7 @@ export const staff: typeof english = {
     previousAdvisor: "Avant : {{name}}",
     language: { fr: "français", en: "anglais" },
     channel: { phone: "préfère un appel", sms: "préfère un SMS" },
+    emptyAction: "Voir l’équipe",
     emptyTitle: "Chacun a son conseiller",
     emptyMessage: "Les nouvelles demandes apparaissent ici dès leur arrivée.",
   },

@@ -21,10 +21,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
   const [selectedId, setSelectedId] = useState<string>();
   const requests = query.data?.pages.flatMap((page) => page.items) ?? [];
   const expandedRequest = requests.find(({ id }) => id === selectedId) ?? requests[0];
-  const teamAction = {
-    label: t("staff.assignment.openTeam"),
-    onPress: () => navigation.navigate("StaffList"),
-  };
+  const openTeam = (): void => navigation.navigate("StaffList");
 
   return (
     <Screen
@@ -37,7 +34,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
                 ? t("staff.assignment.subtitle", { count: counts.unassignedCount })
                 : t("staff.assignment.order")
             }
-            trailing={<IconButton icon="person-add-outline" {...teamAction} />}
+            trailing={<IconButton icon="person-add-outline" label={t("staff.assignment.openTeam")} onPress={openTeam} />}
           />
           <StatusNotices updatedAt={query.dataUpdatedAt} />
         </>
@@ -59,7 +56,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
             icon="checkmark"
             title={t("staff.assignment.emptyTitle")}
             message={t("staff.assignment.emptyMessage")}
-            action={teamAction}
+            action={{ label: t("staff.assignment.emptyAction"), onPress: openTeam }}
           />
         }
         onRefresh={refreshRequests}

@@ -1,0 +1,67 @@
+import { screen } from "@testing-library/react-native";
+import { addUser } from "../support/api/auth";
+import { addRequest, buildBeneficiary } from "../support/api/requests";
+import { refuseRoute } from "../support/api/server";
+import { addStaffMember, staffState } from "../support/api/staff";
+import { pressControl, renderApp } from "../support/renderApp";
+
+function addAssignableRequest(fullName, overrides = {}) {
+  return addRequest({ beneficiary: buildBeneficiary({ fullName }), allowedActions: ["add_note", "assign"], ...overrides });
+}
+
+async function openAssignment() {
+  await renderApp({ user: addUser({ role: "coordinator" }) });
+  await pressControl(/^Assign/, "tab");
+}
+
+it("counts the unassigned requests on the tab", async () => {
+  staffState.counts.unassignedCount = 4;
+  await openAssignment();
+  expect(await screen.findByRole("tab", { name: "Assign, 4 waiting" })).toBeOnTheScreen();
+});
+
+it("assigns the first request to the first advisor in one tap", async () => {
+  const request = addAssignableRequest("Moussa Hamadou");
+  const advisor = addStaffMember();
+  addStaffMember({ fullName: "Paul Etoundi" });
+  await openAssignment();
+  await pressControl("Assign to Clarisse");
+  await screen.findByText("Everyone has an advisor");
+  expect(request.advisorId).toBe(advisor.id);
+});
+
+it("assigns the chosen request to the chosen advisor", async () => {
+  const requests = [addAssignableRequest("Moussa Hamadou"), addAssignableRequest("Solange Bikoi")];
+  addStaffMember();
+  const advisor = addStaffMember({ fullName: "Paul Etoundi", openRequestCount: 3 });
+  await openAssignment();
+  await pressControl(/^Solange Bikoi/);
+  await pressControl("Paul Etoundi, Well-being · 3 open", "radio");
+  await pressControl("Assign to Paul");
+  await screen.findByText("Request assigned to Paul Etoundi");
+  expect(requests.map(({ advisorId }) => advisorId)).toEqual([null, advisor.id]);
+});
+
+it("shows the fourth advisor on demand", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  for (const fullName of ["Alain", "Brenda", "Clarisse", "Denise"]) addStaffMember({ fullName });
+  await openAssignment();
+  await pressControl("See all 4 advisors");
+  expect(await screen.findByRole("radio", { name: /^Denise/ })).toBeOnTheScreen();
+});
+
+it("explains that the chosen advisor has been deactivated", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  addStaffMember();
+  refuseRoute("POST /requests/:id/assignment", 422, "validation_failed");
+  await openAssignment();
+  await pressControl("Assign to Clarisse");
+  expect(await screen.findByText(/This advisor is no longer available/)).toBeOnTheScreen();
+});
+
+it("leads to the staff form when there is no advisor", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  await openAssignment();
+  await pressControl(/Add an advisor/);
+  expect(await screen.findByText("New team member")).toBeOnTheScreen();
+});
