@@ -5,7 +5,8 @@ import { seedRequests } from "../../backend/dev/seed/requests.ts";
 import { updateUser } from "../../backend/src/modules/users/repository.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
-const LONG_NAME = "Marie-Christelle Bernadette Ngo Bassong Epse Tchoumi Nkoulou Mbarga Atangana Eto";
+const LONG_NAME =
+  "Marie-Christelle Bernadette Ngo Bassong Epse Tchoumi Nkoulou Mbarga Atangana Eto";
 
 async function seedStaffUser({ context }, accountName, locale) {
   const accounts = await seedAccounts(context);
@@ -33,17 +34,33 @@ test("an advisor's inbox", async ({ page, context, server, locale, t, openApp, c
   await captureScreen("staff-inbox-offline");
 });
 
-test("a coordinator's inbox, assignment and team", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  const formerAdvisor = await createUser(server.context, { role: "advisor", staffName: LONG_NAME, isActive: false });
+test("a coordinator's inbox, assignment and team", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const formerAdvisor = await createUser(server.context, {
+    role: "advisor",
+    staffName: LONG_NAME,
+    isActive: false,
+  });
   const owner = await createUser(server.context);
   await createProfile(server.context, owner, { fullName: LONG_NAME });
-  await createRequest(server.context, owner, { advisorId: formerAdvisor.id, createdAt: new Date(Date.now() - 60 * 3_600_000) });
+  await createRequest(server.context, owner, {
+    advisorId: formerAdvisor.id,
+    createdAt: new Date(Date.now() - 60 * 3_600_000),
+  });
   await openApp(await seedStaffUser(server, "coordinator", locale));
   await expect(page.getByText("Moussa Hamadou")).toBeVisible();
   await captureScreen("staff-inbox-coordinator");
 
   await page.getByRole("tab", { name: t("common.tabs.Assign") }).click();
-  const assignButton = page.getByRole("button", { name: t("staff.picker.assignTo", { name: "Clarisse" }) });
+  const assignButton = page.getByRole("button", {
+    name: t("staff.picker.assignTo", { name: "Clarisse" }),
+  });
   await expect(assignButton).toBeVisible();
   await captureScreen("staff-assignment");
   await assignButton.click();
@@ -61,7 +78,10 @@ test("a coordinator's inbox, assignment and team", async ({ page, server, locale
   await expect(page.getByText(t("auth.invalidPhone"))).toBeVisible();
   await captureScreen("staff-team-add-errors");
 
-  await page.getByRole("button", { name: t("common.close") }).first().click();
+  await page
+    .getByRole("button", { name: t("common.close") })
+    .first()
+    .click();
   await page.getByRole("button", { name: /^Paul Etoundi/ }).click();
   await expect(page.getByText(t("staff.form.fixedIdentifierHint"))).toBeVisible();
   await captureScreen("staff-team-edit");
@@ -69,7 +89,14 @@ test("a coordinator's inbox, assignment and team", async ({ page, server, locale
   await captureScreen("staff-team-deactivate");
 });
 
-test("loading, error and empty staff lists", async ({ page, server, locale, t, openApp, captureScreen }) => {
+test("loading, error and empty staff lists", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
   const isInboxUrl = (url) => url.pathname === "/requests";
   let releaseResponses;
   const released = new Promise((resolve) => (releaseResponses = resolve));
@@ -77,7 +104,9 @@ test("loading, error and empty staff lists", async ({ page, server, locale, t, o
     await released;
     await route.fulfill({ status: 503, json: { code: "service_unavailable" } });
   });
-  await openApp(await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }));
+  await openApp(
+    await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }),
+  );
   await expect(page.getByText(t("staff.inbox.teamWaiting_zero"))).toBeVisible();
   await captureScreen("staff-inbox-loading");
 
@@ -93,4 +122,12 @@ test("loading, error and empty staff lists", async ({ page, server, locale, t, o
   await page.getByRole("tab", { name: t("common.tabs.Assign") }).click();
   await expect(page.getByText(t("staff.assignment.emptyTitle"))).toBeVisible();
   await captureScreen("staff-assignment-empty");
+});
+
+test("the reassignment sheet", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  await openApp(await seedStaffUser(server, "coordinator", locale));
+  await page.getByRole("button", { name: "Blaise Tchoupo" }).click();
+  await page.getByRole("button", { name: t("support.staff.reassign") }).click();
+  await expect(page.getByText(t("staff.picker.assignTo", { name: "Clarisse" }))).toBeVisible();
+  await captureScreen("staff-reassign");
 });

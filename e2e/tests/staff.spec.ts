@@ -12,7 +12,12 @@ function createStaff({ context }, role, staffName) {
   return createUser(context, { role, staffName, language: "en", staffThemes: ["stability"] });
 }
 
-test("an assignment appears live in the advisor's inbox", async ({ page, secondPage, server, openApp }) => {
+test("an assignment appears live in the advisor's inbox", async ({
+  page,
+  secondPage,
+  server,
+  openApp,
+}) => {
   await createNamedRequest(server, "Moussa Hamadou");
   await openApp(await createStaff(server, "advisor", "Paul Etoundi"), secondPage);
   await expect(secondPage.getByText("1 request in your themes")).toBeVisible();
@@ -25,7 +30,12 @@ test("an assignment appears live in the advisor's inbox", async ({ page, secondP
   await expect(secondPage.getByText("1 request in your themes")).toBeHidden();
 });
 
-test("deactivation signs the advisor out and frees their request", async ({ page, secondPage, server, openApp }) => {
+test("deactivation signs the advisor out and frees their request", async ({
+  page,
+  secondPage,
+  server,
+  openApp,
+}) => {
   const advisor = await createStaff(server, "advisor", "Paul Etoundi");
   await createNamedRequest(server, "Moussa Hamadou", { advisorId: advisor.id });
   await openApp(advisor, secondPage);
@@ -48,7 +58,10 @@ test("deactivation signs the advisor out and frees their request", async ({ page
 test("an advisor scrolls through 40 requests", async ({ page, server, openApp }) => {
   const advisor = await createStaff(server, "advisor", "Paul Etoundi");
   for (let index = 1; index <= 40; index += 1) {
-    await createNamedRequest(server, `Person ${index}`, { advisorId: advisor.id, createdAt: new Date(Date.UTC(2026, 0, index)) });
+    await createNamedRequest(server, `Person ${index}`, {
+      advisorId: advisor.id,
+      createdAt: new Date(Date.UTC(2026, 0, index)),
+    });
   }
   await openApp(advisor);
   await page.getByText("Person 1", { exact: true }).hover();

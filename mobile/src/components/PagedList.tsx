@@ -10,6 +10,11 @@ interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
   renderItem: (item: Item, index: number) => ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
+  /** Shown while `query` has no data, such as cached items offline. */
+  fallbackItems?: Item[];
+  /** Shown while `query` has no data and `fallbackItems` is empty. */
+  placeholder?: ReactElement;
   /** Shown after the last page. */
   footer?: ReactElement | null;
   /** Defaults to refetching `query`. */
@@ -21,6 +26,9 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  header,
+  fallbackItems,
+  placeholder = <QueryPlaceholder query={query} />,
   footer = null,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
@@ -28,9 +36,9 @@ export function PagedList<Item extends { id: string }>({
   const isOnline = useIsOnline();
   const items = useMemo(() => {
     // An item that changed position between two page requests can be in both pages.
-    const allItems = query.data?.pages.flatMap((page) => page.items) ?? [];
+    const allItems = query.data?.pages.flatMap((page) => page.items) ?? fallbackItems ?? [];
     return [...new Map(allItems.map((item) => [item.id, item])).values()];
-  }, [query.data]);
+  }, [query.data, fallbackItems]);
 
   async function loadNextPage(): Promise<void> {
     if (!query.hasNextPage) return;
@@ -51,6 +59,17 @@ export function PagedList<Item extends { id: string }>({
     );
   }
 
+  function renderHeader(): ReactElement | null {
+    const hasRefreshFailed = query.isRefetchError && !query.isFetching && isOnline;
+    if (!header && !hasRefreshFailed) return null;
+    return (
+      <>
+        {header}
+        {hasRefreshFailed && renderError(query.refetch)}
+      </>
+    );
+  }
+
   function renderFooter(): ReactElement | null {
     if (!query.data) return null;
     if (query.isFetchNextPageError && !query.isFetching) return renderError(loadNextPage);
@@ -62,11 +81,9 @@ export function PagedList<Item extends { id: string }>({
       items={items}
       getKey={(item) => item.id}
       renderItem={renderItem}
-      header={
-        query.isRefetchError && !query.isFetching && isOnline ? renderError(query.refetch) : null
-      }
+      header={renderHeader()}
       footer={renderFooter()}
-      placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
+      placeholder={query.data ? emptyState : placeholder}
       onRefresh={onRefresh}
       onEndReached={() => void loadNextPage()}
     />

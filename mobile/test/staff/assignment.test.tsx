@@ -6,7 +6,11 @@ import { addStaffMember, staffState } from "../support/api/staff";
 import { pressControl, renderApp } from "../support/renderApp";
 
 function addAssignableRequest(fullName, overrides = {}) {
-  return addRequest({ beneficiary: buildBeneficiary({ fullName }), allowedActions: ["add_note", "assign"], ...overrides });
+  return addRequest({
+    beneficiary: buildBeneficiary({ fullName }),
+    allowedActions: ["add_note", "assign"],
+    ...overrides,
+  });
 }
 
 async function openAssignment() {
@@ -64,4 +68,20 @@ it("leads to the staff form when there is no advisor", async () => {
   await openAssignment();
   await pressControl(/Add an advisor/);
   expect(await screen.findByText("New team member")).toBeOnTheScreen();
+});
+
+it("reassigns from the request's detail, skipping the current advisor", async () => {
+  const currentAdvisor = addStaffMember();
+  const nextAdvisor = addStaffMember({ fullName: "Paul Etoundi" });
+  const request = addAssignableRequest("Moussa Hamadou", {
+    state: "assigned",
+    advisorId: currentAdvisor.id,
+    advisorName: currentAdvisor.fullName,
+  });
+  await renderApp({ user: addUser({ role: "coordinator" }) });
+  await pressControl(/^Moussa Hamadou/);
+  await pressControl(/Change advisor/);
+  await pressControl("Assign to Paul");
+  await screen.findByText("Advisor: Paul Etoundi");
+  expect(request.advisorId).toBe(nextAdvisor.id);
 });

@@ -9,7 +9,11 @@ import { pressControl, renderApp } from "../support/renderApp";
 const MINUTE_MS = 60_000;
 
 function addInboxRequest(fullName, overrides = {}) {
-  return addRequest({ state: "assigned", beneficiary: buildBeneficiary({ fullName }), ...overrides });
+  return addRequest({
+    state: "assigned",
+    beneficiary: buildBeneficiary({ fullName }),
+    ...overrides,
+  });
 }
 
 async function openInbox(user = addUser({ role: "advisor" })) {
@@ -23,14 +27,19 @@ describe("a request's card", () => {
     [200, "3 hours"],
     [3000, "2 days"],
   ])("shows a wait of %i minutes as %s", async (minutes, expectedText) => {
-    addInboxRequest("Blaise Tchoupo", { waitingSince: new Date(Date.now() - minutes * MINUTE_MS).toISOString() });
+    addInboxRequest("Blaise Tchoupo", {
+      waitingSince: new Date(Date.now() - minutes * MINUTE_MS).toISOString(),
+    });
     await openInbox();
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("marks the advisor's own last message", async () => {
     const advisor = addUser({ role: "advisor" });
-    addMessage(addInboxRequest("Grace Fon", { advisorId: advisor.id, advisorName: "Paul Etoundi" }), { body: "See you on Monday." });
+    addMessage(
+      addInboxRequest("Grace Fon", { advisorId: advisor.id, advisorName: "Paul Etoundi" }),
+      { body: "See you on Monday." },
+    );
     await openInbox(advisor);
     expect(await screen.findByText("You: See you on Monday.")).toBeOnTheScreen();
   });
@@ -110,7 +119,9 @@ describe("the list", () => {
     const requests = Array.from({ length: 21 }, (_, index) => addInboxRequest(`Person ${index}`));
     await openInbox();
     fireEvent(await screen.findByText("Person 0"), "endReached");
-    await waitFor(() => expect(getRequests("GET /requests").at(-1).query.cursor).toBe(requests[19].id));
+    await waitFor(() =>
+      expect(getRequests("GET /requests").at(-1).query.cursor).toBe(requests[19].id),
+    );
   });
 
   it("loads on retry after a failure", async () => {

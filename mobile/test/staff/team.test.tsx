@@ -26,7 +26,12 @@ describe("adding a member", () => {
     await pressControl("Stability", "checkbox");
     await pressControl("Add to the team");
     await screen.findByRole("button", { name: /^Brenda Nkeng, Advisor/ });
-    expect(getRequests("POST /coordinator/staff")[0].body).toEqual({ fullName: "Brenda Nkeng", identifier: "670000070", role: "advisor", themes: ["stability"] });
+    expect(getRequests("POST /coordinator/staff")[0].body).toEqual({
+      fullName: "Brenda Nkeng",
+      identifier: "670000070",
+      role: "advisor",
+      themes: ["stability"],
+    });
   });
 
   it("sends nothing without a name", async () => {

@@ -33,10 +33,7 @@ export const staff = {
       closed: "Closed",
       cancelled: "Cancelled",
     },
-    preview: "{{author}}: {{text}}",
     advisor: "With {{name}}",
-    unreadCount_one: "{{count}} unread message",
-    unreadCount_other: "{{count}} unread messages",
     unassigned_one: "{{count}} request in your themes is waiting for a coordinator to assign it.",
     unassigned_other:
       "{{count}} requests in your themes are waiting for a coordinator to assign them.",

@@ -35,10 +35,7 @@ export const staff: typeof english = {
       closed: "Clôturées",
       cancelled: "Annulées",
     },
-    preview: "{{author}} : {{text}}",
     advisor: "Suivie par {{name}}",
-    unreadCount_one: "{{count}} message non lu",
-    unreadCount_other: "{{count}} messages non lus",
     unassigned_one: "{{count}} demande dans vos thèmes attend qu’un coordinateur l’attribue.",
     unassigned_other:
       "{{count}} demandes dans vos thèmes attendent qu’un coordinateur les attribue.",

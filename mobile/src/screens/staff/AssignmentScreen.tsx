@@ -34,7 +34,13 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
                 ? t("staff.assignment.subtitle", { count: counts.unassignedCount })
                 : t("staff.assignment.order")
             }
-            trailing={<IconButton icon="person-add-outline" label={t("staff.assignment.openTeam")} onPress={openTeam} />}
+            trailing={
+              <IconButton
+                icon="person-add-outline"
+                label={t("staff.assignment.openTeam")}
+                onPress={openTeam}
+              />
+            }
           />
           <StatusNotices updatedAt={query.dataUpdatedAt} />
         </>

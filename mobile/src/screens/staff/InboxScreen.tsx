@@ -21,12 +21,18 @@ export function InboxScreen(): ReactElement {
   const user = useCurrentUser();
   const now = useCurrentMinute();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [resetCount, setResetCount] = useState(0);
   const query = useInbox(filters);
   const { data: counts } = useRequestCounts(filters.theme);
   const refreshRequests = useRefreshRequests();
   const isCoordinator = user.role === "coordinator";
   const isFiltered = filters.state !== DEFAULT_FILTERS.state || filters.theme !== undefined;
   const unassignedCount = counts?.unassignedCount ?? 0;
+
+  function resetFilters(): void {
+    setFilters(DEFAULT_FILTERS);
+    setResetCount(resetCount + 1);
+  }
 
   const emptyState = isFiltered ? (
     <StateMessage
@@ -36,7 +42,7 @@ export function InboxScreen(): ReactElement {
       message={t("staff.inbox.noResult.message")}
       action={{
         label: t("staff.inbox.noResult.action"),
-        onPress: () => setFilters(DEFAULT_FILTERS),
+        onPress: resetFilters,
       }}
     />
   ) : (
@@ -59,6 +65,8 @@ export function InboxScreen(): ReactElement {
       header={
         <>
           <InboxHeader
+            // A new key scrolls the chips back to the default filter.
+            key={resetCount}
             isCoordinator={isCoordinator}
             counts={counts}
             filters={filters}
@@ -72,7 +80,9 @@ export function InboxScreen(): ReactElement {
         // A new key resets the scroll position.
         key={`${filters.state}:${filters.theme}`}
         query={query}
-        renderItem={(request) => <InboxCard request={request} reader={user} now={now} />}
+        renderItem={(request) => (
+          <InboxCard request={request} isAdvisorShown={isCoordinator} now={now} />
+        )}
         emptyState={emptyState}
         footer={
           !isCoordinator && unassignedCount > 0 ? (

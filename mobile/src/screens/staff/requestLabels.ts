@@ -1,6 +1,9 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { TFunction } from "i18next";
 import type { Schemas } from "../../api/types";
+import type { Tone } from "../../design-system";
+
+const LONG_WAIT_MINUTES = 48 * 60;
 
 export function getBeneficiaryName(
   t: TFunction,
@@ -20,14 +23,6 @@ export function formatWaitingTime(t: TFunction, since: string, now: number): str
   return t("staff.duration.minutes", { minutes: Math.max(1, minutes) });
 }
 
-/** The last message with its author when that is staff, or the description when there is none. */
-export function getMessagePreview(
-  t: TFunction,
-  { lastMessage, description }: Schemas["RequestSummary"],
-  readerId: string,
-): string {
-  if (!lastMessage?.authorName) return lastMessage?.body ?? description;
-  const author =
-    lastMessage.authorId === readerId ? t("staff.you") : lastMessage.authorName.split(" ")[0];
-  return t("staff.inbox.preview", { author, text: lastMessage.body });
+export function getWaitingTone(since: string, now: number): Tone {
+  return differenceInMinutes(now, since) >= LONG_WAIT_MINUTES ? "warning" : "secondary";
 }

@@ -4,11 +4,20 @@ import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { ThemeBadge } from "../../../components/requests/RequestBadges";
 import { AdvisorPicker } from "../../../components/staff/AdvisorPicker";
-import { Badge, Card, Column, Divider, Icon, Row, Text, Touchable } from "../../../design-system";
+import {
+  Badge,
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconLabel,
+  Row,
+  Text,
+  Touchable,
+} from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
-import { formatWaitingTime, getBeneficiaryName } from "../requestLabels";
+import { formatWaitingTime, getBeneficiaryName, getWaitingTone } from "../requestLabels";
 import { BadgeRow, PersonRow } from "./PersonRow";
-import { WaitingTime } from "./WaitingTime";
 
 interface AssignmentCardProps {
   request: Schemas["RequestSummary"];
@@ -29,6 +38,7 @@ export function AssignmentCard({
   const { formatLocation } = useFormatters();
   const { beneficiary, theme, contactChannel, createdAt, advisorName } = request;
   const name = getBeneficiaryName(t, request);
+  const duration = formatWaitingTime(t, createdAt, now);
   const details = [
     beneficiary && formatLocation(beneficiary),
     beneficiary && t(`staff.assignment.language.${beneficiary.language}`),
@@ -39,14 +49,16 @@ export function AssignmentCard({
   const spokenLabel = [
     name,
     t(`enums.theme.${theme}`),
-    t("staff.waitingFor", { duration: formatWaitingTime(t, createdAt, now) }),
+    t("staff.waitingFor", { duration }),
     ...details,
     previousAdvisorLabel,
   ]
     .filter(Boolean)
     .join(", ");
 
-  const waitingTime = <WaitingTime since={createdAt} now={now} />;
+  const waitingTime = (
+    <IconLabel icon="time-outline" tone={getWaitingTone(createdAt, now)} label={duration} />
+  );
   const detailLine = (
     <Text variant="caption" tone="secondary">
       {details.join(" · ")}
