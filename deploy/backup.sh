@@ -5,6 +5,8 @@
 set -euo pipefail
 umask 077
 
+client_options=(--no-defaults --host="$MYSQL_HOST" --user="$DATABASE_USER" --default-character-set=utf8mb4)
+
 create_backup() {
   local partial_directory="$1.partial"
   [[ ! -e "$1" ]] || exit_with_error "$1 already exists."
@@ -12,7 +14,7 @@ create_backup() {
   mkdir -p "$partial_directory/photos"
   # The first copy keeps photos deleted during the dump; the second adds those uploaded meanwhile.
   cp --archive --update "$STORAGE_DIRECTORY/." "$partial_directory/photos"
-  mysqldump --no-defaults --user="$DATABASE_USER" --default-character-set=utf8mb4 \
+  mysqldump "${client_options[@]}" \
     --single-transaction --no-tablespaces "$DATABASE_NAME" | gzip >"$partial_directory/database.sql.gz"
   cp --archive --update "$STORAGE_DIRECTORY/." "$partial_directory/photos"
   sync --file-system "$partial_directory"
@@ -21,11 +23,10 @@ create_backup() {
 
 restore_backup() {
   gzip --test "$1/database.sql.gz"
-  local mysql_command=(mysql --no-defaults --user="$DATABASE_USER" --default-character-set=utf8mb4)
   # Recreated, so that no table of a later release survives to block its migration.
-  "${mysql_command[@]}" --execute="DROP DATABASE IF EXISTS \`$DATABASE_NAME\`;
+  mysql "${client_options[@]}" --execute="DROP DATABASE IF EXISTS \`$DATABASE_NAME\`;
     CREATE DATABASE \`$DATABASE_NAME\` CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci"
-  gzip --decompress --stdout "$1/database.sql.gz" | "${mysql_command[@]}" "$DATABASE_NAME"
+  gzip --decompress --stdout "$1/database.sql.gz" | mysql "${client_options[@]}" "$DATABASE_NAME"
   cp --archive "$1/photos/." "$STORAGE_DIRECTORY"
 }
 
