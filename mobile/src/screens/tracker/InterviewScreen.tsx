@@ -39,7 +39,6 @@ function InterviewForm({ application }: { application: TrackedApplication }): Re
     formState: { isDirty, isSubmitting },
   } = useForm<InterviewFormValues>({
     resolver: zodResolver(interviewFormSchema),
-    mode: "onChange",
     defaultValues: {
       date: interviewAt ? new Date(interviewAt) : null,
       location: interviewLocation ?? "",

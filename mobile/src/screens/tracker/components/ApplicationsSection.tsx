@@ -6,6 +6,7 @@ import { Button, List, Screen, StateMessage } from "../../../design-system";
 import { sortApplications } from "../../../hooks/applications/applicationSchedule";
 import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
 import { useApplications } from "../../../hooks/applications/useApplications";
+import { useRefetchOnFocus } from "../useRefetchOnFocus";
 import { ApplicationCard } from "./ApplicationCard";
 import type { SectionProps } from "./sectionProps";
 import { StatusFilter } from "./StatusFilter";
@@ -18,6 +19,7 @@ function renderApplication(application: TrackedApplication, index: number): Reac
 export function ApplicationsSection({ children, emptyAction }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { applications, query } = useApplications();
+  useRefetchOnFocus(query);
   const [group, setGroup] = useState<StatusGroup | null>(null);
   const visibleApplications = useMemo(
     () => sortApplications(group ? filterByStatusGroup(applications, group) : applications),

@@ -6,6 +6,7 @@ import { StatusNotices } from "../../../components/StatusNotices";
 import { WriteStatusBadge } from "../../../components/WriteStatusBadge";
 import { List, Screen, StateMessage } from "../../../design-system";
 import { useFavourites, type TrackedFavourite } from "../../../hooks/favourites/useFavourites";
+import { useRefetchOnFocus } from "../useRefetchOnFocus";
 import type { SectionProps } from "./sectionProps";
 
 function renderFavourite({ opportunity, writeStatus }: TrackedFavourite): ReactElement {
@@ -19,6 +20,7 @@ function renderFavourite({ opportunity, writeStatus }: TrackedFavourite): ReactE
 export function FavouritesSection({ children, emptyAction }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { favourites, query } = useFavourites();
+  useRefetchOnFocus(query);
   const emptyState = (
     <StateMessage
       shape="cards"

@@ -1,0 +1,170 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { addUser } from "../support/api/auth";
+import { addOpportunity } from "../support/api/opportunities";
+import { refuseRoute, setOnline } from "../support/api/server";
+import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
+import { pressControl, renderApp } from "../support/renderApp";
+import {
+  backgroundAndResumeApp,
+  getRelativeDate,
+  markAsApplied,
+  openFavourites,
+  openTracker,
+  pressCard,
+  waitUntilPersisted,
+  waitUntilQueueIsEmpty,
+} from "./trackerSupport";
+
+/** The cards are titled "Job 0", "Job 1" and so on, in the order of `applications`. */
+async function renderList(applications) {
+  const user = addUser();
+  applications.forEach((fields, index) =>
+    addApplication(user, addOpportunity({ titleEn: `Job ${index}` }), fields),
+  );
+  await renderApp({ user });
+  await openTracker();
+}
+
+async function listTitles() {
+  return (await screen.findAllByText(/^Job \d+$/)).map(({ props }) => props.children);
+}
+
+describe("marking as applied", () => {
+  async function renderHome() {
+    const opportunity = addOpportunity({ titleEn: "Welder", contactEmail: "jobs@wouri.example" });
+    await renderApp({ user: addUser() });
+    return opportunity;
+  }
+
+  async function contactOrganiserAndReturn() {
+    Linking.openURL.mockResolvedValue(true);
+    await pressControl(/jobs@wouri\.example/);
+    await waitUntilPersisted();
+    backgroundAndResumeApp();
+  }
+
+  it("creates one application", async () => {
+    const opportunity = await renderHome();
+    await markAsApplied("Welder");
+    await waitUntilQueueIsEmpty();
+    expect(trackerState.applications).toMatchObject([{ opportunity, status: "applied" }]);
+  });
+
+  it("shows the status on the opportunity's card", async () => {
+    await renderHome();
+    await markAsApplied("Welder");
+    await pressControl("Back");
+    await screen.findByRole("tab", { name: "Home" });
+    expect(screen.getByText("Applied")).toBeOnTheScreen();
+  });
+
+  it("is reverted by undo", async () => {
+    await renderHome();
+    await markAsApplied("Welder");
+    await pressControl("Undo");
+    await waitUntilQueueIsEmpty();
+    expect(trackerState.applications).toEqual([]);
+    expect(await screen.findByText("Mark as applied")).toBeOnTheScreen();
+  });
+
+  it("is disabled, with the reason, on a closed opportunity", async () => {
+    const user = addUser();
+    addFavourite(user, addOpportunity({ titleEn: "Welder", status: "closed" }));
+    await renderApp({ user });
+    await openFavourites();
+    await pressCard("Welder");
+    expect(await screen.findByRole("button", { name: "Mark as applied" })).toBeDisabled();
+    expect(screen.getByText("Applications have closed.")).toBeOnTheScreen();
+  });
+
+  it("is offered when the user returns from contacting the organiser", async () => {
+    await renderHome();
+    await pressCard("Welder");
+    await contactOrganiserAndReturn();
+    await pressControl("Yes, I applied");
+    await waitFor(() => expect(trackerState.applications).toHaveLength(1));
+  });
+
+  it("is offered only once", async () => {
+    await renderHome();
+    await pressCard("Welder");
+    await contactOrganiserAndReturn();
+    await pressControl("Not yet");
+    await contactOrganiserAndReturn();
+    expect(screen.queryByText("Did you apply?")).not.toBeOnTheScreen();
+  });
+
+  it("is not offered on a return without a contact", async () => {
+    await renderHome();
+    await pressCard("Welder");
+    await screen.findByText("Mark as applied");
+    backgroundAndResumeApp();
+    expect(screen.queryByText("Did you apply?")).not.toBeOnTheScreen();
+  });
+});
+
+describe("my applications", () => {
+  it("links to Home when empty", async () => {
+    await renderList([]);
+    await pressControl("See my matches");
+    expect(await screen.findByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+  });
+
+  it("filters by the pressed count", async () => {
+    await renderList([{ status: "applied" }, { status: "rejected" }, { status: "withdrawn" }]);
+    await pressControl("Ended: 2", "checkbox");
+    expect((await listTitles()).sort()).toEqual(["Job 1", "Job 2"]);
+  });
+
+  it("offers to clear a filter that has no result", async () => {
+    await renderList([{ status: "applied" }]);
+    await pressControl("Accepted: 0", "checkbox");
+    await pressControl("Show all applications");
+    expect(await listTitles()).toEqual(["Job 0"]);
+  });
+
+  it("puts the next interview on top", async () => {
+    const buildInterview = (dayOffset) => ({
+      status: "interview",
+      interviewAt: getRelativeDate(dayOffset),
+      createdAt: getRelativeDate(-9),
+    });
+    await renderList([
+      { status: "applied" },
+      buildInterview(-2),
+      buildInterview(6),
+      buildInterview(3),
+    ]);
+    expect(await listTitles()).toEqual(["Job 3", "Job 2", "Job 0", "Job 1"]);
+  });
+
+  it("asks for news from the fourteenth day at applied", async () => {
+    await renderList([
+      { createdAt: getRelativeDate(-13) },
+      { createdAt: getRelativeDate(-14) },
+      { createdAt: getRelativeDate(-20), status: "accepted" },
+    ]);
+    expect(await screen.findByText(/Any news/)).toHaveTextContent("14 days ago. Any news?");
+  });
+
+  it("mounts only the visible part of 500 applications", async () => {
+    await renderList(Array(500).fill({}));
+    await screen.findByRole("checkbox", { name: "Applied: 500" });
+    expect((await listTitles()).length).toBeLessThan(30);
+  });
+
+  it("shows an error, not the empty state, when the list does not load", async () => {
+    refuseRoute("GET /me/applications", 500, "internal_error");
+    await renderList([]);
+    expect(await screen.findByText("This did not load")).toBeOnTheScreen();
+    expect(screen.queryByText("No applications yet")).not.toBeOnTheScreen();
+  });
+
+  it("gives the time of the data when offline", async () => {
+    await renderList([{}]);
+    await listTitles();
+    setOnline(false);
+    expect(await screen.findByText(/You are offline\. Last updated/)).toBeOnTheScreen();
+  });
+});
