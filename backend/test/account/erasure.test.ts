@@ -17,8 +17,12 @@ async function runQuery(statement, parameters = []) {
 
 /** Reads the table list from the database, so a new table is searched without a change here. */
 async function readAllTables() {
-  const tables = await runQuery("select table_name as name from information_schema.tables where table_schema = database()");
-  return Promise.all(tables.map(async ({ name }) => ({ name, rows: await runQuery("select * from ??", [name]) })));
+  const tables = await runQuery(
+    "select table_name as name from information_schema.tables where table_schema = database()",
+  );
+  return Promise.all(
+    tables.map(async ({ name }) => ({ name, rows: await runQuery("select * from ??", [name]) })),
+  );
 }
 
 function findValues(content, values) {
@@ -47,7 +51,9 @@ describe("erasure", () => {
   it("leaves the id, name, identifier and typed text in no column of any table", async () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
-    expect(findValues(await readAllTables(), [account.user.id, ...Object.values(account.values)])).toEqual([]);
+    expect(
+      findValues(await readAllTables(), [account.user.id, ...Object.values(account.values)]),
+    ).toEqual([]);
   });
 
   it("leaves the name, identifier and typed text in no log line", async () => {
@@ -69,7 +75,9 @@ describe("erasure", () => {
   it("has the scheduled jobs remove the files that were not deleted after the commit", async () => {
     const otherUsersFiles = await listStoredFiles();
     const account = await createPopulatedAccount(server);
-    const deleteFile = vi.spyOn(server.context.photoStorage, "deleteFile").mockRejectedValue(new Error("EIO"));
+    const deleteFile = vi
+      .spyOn(server.context.photoStorage, "deleteFile")
+      .mockRejectedValue(new Error("EIO"));
     await eraseAccount(account);
     deleteFile.mockRestore();
     server.clock.advanceTime(HOUR_MS);
@@ -84,7 +92,9 @@ describe("erasure", () => {
     await client.post("/me/deletion").expect(200);
     const { exportedAt, ...expectedData } = (await client.get("/me/export")).body;
     const expectedFiles = await listStoredFiles();
-    await runQuery("create table user_references (user_id char(36) character set ascii collate ascii_bin primary key, foreign key (user_id) references users (id))");
+    await runQuery(
+      "create table user_references (user_id char(36) character set ascii collate ascii_bin primary key, foreign key (user_id) references users (id))",
+    );
     onTestFinished(() => runQuery("drop table user_references"));
     await runQuery("insert into user_references values (?)", [user.id]);
 
@@ -104,35 +114,63 @@ describe("erasure", () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
     const { body } = await account.advisor.client.get(`/requests/${account.requestId}`).expect(200);
-    expect(body).toMatchObject({ theme: "wellbeing", state: "closed", beneficiary: null, description: "", contactPhone: null, photos: [] });
-    expect(body.events.at(-1)).toMatchObject({ fromState: "in_progress", toState: "closed", actorId: null });
+    expect(body).toMatchObject({
+      theme: "wellbeing",
+      state: "closed",
+      beneficiary: null,
+      description: "",
+      contactPhone: null,
+      photos: [],
+    });
+    expect(body.events.at(-1)).toMatchObject({
+      fromState: "in_progress",
+      toState: "closed",
+      actorId: null,
+    });
   });
 
   it("keeps the state and dates of a request that had ended", async () => {
     const account = await createPopulatedAccount(server);
     const createdAt = "2026-03-02T08:00:00.000Z";
-    const request = await createRequest(server.context, account.user, { state: "cancelled", createdAt: new Date(createdAt) });
+    const request = await createRequest(server.context, account.user, {
+      state: "cancelled",
+      createdAt: new Date(createdAt),
+    });
     await eraseAccount(account);
     const { body } = await account.coordinator.client.get(`/requests/${request.id}`).expect(200);
-    expect(body).toMatchObject({ state: "cancelled", createdAt, updatedAt: createdAt, description: "" });
+    expect(body).toMatchObject({
+      state: "cancelled",
+      createdAt,
+      updatedAt: createdAt,
+      description: "",
+    });
   });
 
   it("answers the access token with account_erased", async () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
-    expect(await account.client.get("/me")).toMatchObject({ status: 401, body: { code: "account_erased" } });
+    expect(await account.client.get("/me")).toMatchObject({
+      status: 401,
+      body: { code: "account_erased" },
+    });
   });
 
   it("answers the refresh token with account_erased", async () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
-    const response = await createAnonymousClient(server).post("/auth/refresh").send({ refreshToken: account.refreshToken });
+    const response = await createAnonymousClient(server)
+      .post("/auth/refresh")
+      .send({ refreshToken: account.refreshToken });
     expect(response).toMatchObject({ status: 401, body: { code: "account_erased" } });
   });
 
   it("disconnects the user's socket", async () => {
     const account = await createPopulatedAccount(server);
-    const socket = io(server.url, { auth: { token: account.accessToken }, transports: ["websocket"], reconnection: false });
+    const socket = io(server.url, {
+      auth: { token: account.accessToken },
+      transports: ["websocket"],
+      reconnection: false,
+    });
     await once(socket, "connect");
     const disconnection = once(socket, "disconnect");
     await eraseAccount(account);
@@ -147,10 +185,21 @@ describe("erasure", () => {
     await client.post("/auth/request-code").send(credentials).expect(202);
     const code = getLastCode(server, credentials.identifier);
 
-    const { body: session } = await client.post("/auth/verify").send({ ...credentials, code, privacyConsent: true }).expect(200);
+    const { body: session } = await client
+      .post("/auth/verify")
+      .send({ ...credentials, code, privacyConsent: true })
+      .expect(200);
 
     const { body } = await client.get("/me/export").auth(session.accessToken, { type: "bearer" });
     expect(body.account.id).not.toBe(account.user.id);
-    expect(body).toMatchObject({ profile: null, favourites: [], applications: [], questionnaireResults: [], requests: [], photos: [], accessLog: [] });
+    expect(body).toMatchObject({
+      profile: null,
+      favourites: [],
+      applications: [],
+      questionnaireResults: [],
+      requests: [],
+      photos: [],
+      accessLog: [],
+    });
   });
 });

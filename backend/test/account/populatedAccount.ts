@@ -32,7 +32,11 @@ async function addTrackerRecords(server, client, values) {
   await client.post("/me/applications").send({ opportunityId }).expect(201);
   await client
     .patch(`/me/applications/${opportunityId}`)
-    .send({ status: "interview", note: values.applicationNote, interviewLocation: values.interviewLocation })
+    .send({
+      status: "interview",
+      note: values.applicationNote,
+      interviewLocation: values.interviewLocation,
+    })
     .expect(200);
 }
 
@@ -40,13 +44,25 @@ async function addRequestWithThread({ client, advisor, coordinator, values }) {
   const requestId = randomUUID();
   const path = `/requests/${requestId}`;
   const { description, contactPhone } = values;
-  await client.post("/requests").send({ id: requestId, theme: "wellbeing", contactChannel: "phone", description, contactPhone }).expect(201);
-  await coordinator.client.post(`${path}/assignment`).send({ advisorId: advisor.user.id }).expect(200);
+  await client
+    .post("/requests")
+    .send({ id: requestId, theme: "wellbeing", contactChannel: "phone", description, contactPhone })
+    .expect(201);
+  await coordinator.client
+    .post(`${path}/assignment`)
+    .send({ advisorId: advisor.user.id })
+    .expect(200);
   const reply = { id: randomUUID(), body: values.reply };
   await advisor.client.post(`${path}/messages`).send(reply).expect(201);
-  await advisor.client.post(`${path}/messages`).send({ id: randomUUID(), body: values.internalNote, internal: true }).expect(201);
+  await advisor.client
+    .post(`${path}/messages`)
+    .send({ id: randomUUID(), body: values.internalNote, internal: true })
+    .expect(201);
   await client.put(`${path}/read-marker`).send({ messageId: reply.id }).expect(204);
-  await client.post(`${path}/messages`).send({ id: randomUUID(), body: values.message }).expect(201);
+  await client
+    .post(`${path}/messages`)
+    .send({ id: randomUUID(), body: values.message })
+    .expect(201);
   await advisor.client.get(path).expect(200);
   return requestId;
 }
@@ -58,12 +74,24 @@ export async function createPopulatedAccount(server) {
   const coordinator = await createActor(server, { role: "coordinator" });
   const { user, client } = await createActor(server, { authId: values.identifier });
   const { accessToken, refreshToken } = await createSession(server.context, user);
-  await createAnonymousClient(server).post("/auth/request-code").send({ identifier: values.identifier, language: "fr" }).expect(202);
-  await createProfile(server.context, user, { fullName: values.fullName, town: values.town, skills: [values.customSkill] });
+  await createAnonymousClient(server)
+    .post("/auth/request-code")
+    .send({ identifier: values.identifier, language: "fr" })
+    .expect(202);
+  await createProfile(server.context, user, {
+    fullName: values.fullName,
+    town: values.town,
+    skills: [values.customSkill],
+  });
   await addTrackerRecords(server, client, values);
   await client
     .post("/me/questionnaire-results")
-    .send({ id: randomUUID(), kind: "wellbeing", answers: Array(10).fill(2), healthDataConsent: true })
+    .send({
+      id: randomUUID(),
+      kind: "wellbeing",
+      answers: Array(10).fill(2),
+      healthDataConsent: true,
+    })
     .expect(201);
   const requestId = await addRequestWithThread({ client, advisor, coordinator, values });
   await createPhoto(server.context, user, null);

@@ -17,17 +17,22 @@ const ALLOWED_WRITES = [
   "delete /me/deletion",
 ];
 
-const refusedRoutes = routes.filter(({ method, path }) => method !== "get" && !ALLOWED_WRITES.includes(`${method} ${path}`));
+const refusedRoutes = routes.filter(
+  ({ method, path }) => method !== "get" && !ALLOWED_WRITES.includes(`${method} ${path}`),
+);
 
 function createReadOnlyActor(role = "beneficiary") {
   return createActor(server, { role, deletionRequestedAt: new Date() });
 }
 
-it.each(refusedRoutes)("refuses $method $path with account_read_only", async ({ method, path, roles }) => {
-  const { client } = await createReadOnlyActor(roles?.[0]);
-  const response = await client[method](path.replace(/:\w+/g, () => randomUUID()));
-  expect([response.status, response.body.code]).toEqual([409, "account_read_only"]);
-});
+it.each(refusedRoutes)(
+  "refuses $method $path with account_read_only",
+  async ({ method, path, roles }) => {
+    const { client } = await createReadOnlyActor(roles?.[0]);
+    const response = await client[method](path.replace(/:\w+/g, () => randomUUID()));
+    expect([response.status, response.body.code]).toEqual([409, "account_read_only"]);
+  },
+);
 
 it("refuses a change of the personalisation setting", async () => {
   const { client } = await createReadOnlyActor();

@@ -12,14 +12,13 @@ import { DataRightsSection } from "./DataRightsSection";
 import { LanguageRow } from "./LanguageRow";
 import { PersonalisationRow } from "./PersonalisationRow";
 import { SignOutRow } from "./SignOutRow";
-import { UnsavedSettingNotice } from "./UnsavedSettingNotice";
 
 export function SettingsSections(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { identifier, role } = useCurrentUser();
   const hasPin = usePinStatus()?.hasPin;
-  const [oldestWrite] = useQueuedWrites(updateUserWrite);
+  const pendingWrites = useQueuedWrites(updateUserWrite, ({ status }) => status === "pending");
   const isBeneficiary = role === "beneficiary";
   const isEmail = identifier.includes("@");
   return (
@@ -27,9 +26,8 @@ export function SettingsSections(): ReactElement {
       <Column gap="md">
         <SectionTitle
           title={t("settings.sections.settings")}
-          trailing={oldestWrite?.status === "pending" && <WriteStatusBadge status="pending" />}
+          trailing={pendingWrites.length > 0 && <WriteStatusBadge status="pending" />}
         />
-        {oldestWrite && <UnsavedSettingNotice write={oldestWrite} />}
         <ListGroup>
           <LanguageRow />
           {isBeneficiary && <PersonalisationRow />}

@@ -8,25 +8,31 @@ import type { Schemas } from "../../api/types";
 
 /** What one staff member opened on one day. */
 export interface StaffVisit {
-  key: string;
+  id: string;
   staff: Schemas["AccessLogEntry"]["staff"];
   lastReadAt: string;
   entries: Schemas["AccessLogEntry"][];
 }
 
-function groupEntries({ pages }: InfiniteData<Schemas["AccessLogPage"]>): StaffVisit[] {
+type StaffVisitPages = InfiniteData<{ items: StaffVisit[] }>;
+
+/** Returns a single page, because the entries of one visit can span two server pages. */
+function groupEntries({
+  pages,
+  pageParams,
+}: InfiniteData<Schemas["AccessLogPage"]>): StaffVisitPages {
   const visits = new Map<string, StaffVisit>();
   for (const entry of pages.flatMap((page) => page.items)) {
     const { staff, lastReadAt } = entry;
-    const key = `${staff.id}:${new Date(lastReadAt).toDateString()}`;
-    const visit = visits.get(key) ?? { key, staff, lastReadAt, entries: [] };
+    const id = `${staff.id}:${new Date(lastReadAt).toDateString()}`;
+    const visit = visits.get(id) ?? { id, staff, lastReadAt, entries: [] };
     visit.entries.push(entry);
-    visits.set(key, visit);
+    visits.set(id, visit);
   }
-  return [...visits.values()];
+  return { pages: [{ items: [...visits.values()] }], pageParams };
 }
 
-export function useAccessLog(): UseInfiniteQueryResult<StaffVisit[]> {
+export function useAccessLog(): UseInfiniteQueryResult<StaffVisitPages> {
   return useInfiniteQuery({
     queryKey: ["accessLog"],
     queryFn: ({ pageParam }) => getAccessLog(pageParam),

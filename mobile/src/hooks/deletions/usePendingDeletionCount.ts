@@ -1,5 +1,5 @@
 import { usePendingDeletions } from "./usePendingDeletions";
 
 export function usePendingDeletionCount(): number {
-  return usePendingDeletions().data?.totalCount ?? 0;
+  return usePendingDeletions().data?.pages[0]?.totalCount ?? 0;
 }

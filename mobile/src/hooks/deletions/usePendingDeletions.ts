@@ -12,10 +12,22 @@ import type { Schemas } from "../../api/types";
 /** No socket event announces a deletion request. */
 const REFETCH_INTERVAL_MS = 5 * 60_000;
 
-type PendingDeletions = Omit<Schemas["PendingDeletionPage"], "nextCursor">;
+type PendingDeletions = InfiniteData<{
+  items: (Schemas["PendingDeletion"] & { id: string })[];
+  totalCount: number;
+}>;
 
-function mergePages({ pages }: InfiniteData<Schemas["PendingDeletionPage"]>): PendingDeletions {
-  return { items: pages.flatMap((page) => page.items), totalCount: pages[0]?.totalCount ?? 0 };
+function addItemIds({
+  pages,
+  pageParams,
+}: InfiniteData<Schemas["PendingDeletionPage"]>): PendingDeletions {
+  return {
+    pageParams,
+    pages: pages.map(({ items, totalCount }) => ({
+      totalCount,
+      items: items.map((item) => ({ ...item, id: item.userId })),
+    })),
+  };
 }
 
 export function usePendingDeletions(): UseInfiniteQueryResult<PendingDeletions> {
@@ -24,7 +36,7 @@ export function usePendingDeletions(): UseInfiniteQueryResult<PendingDeletions> 
     queryFn: ({ pageParam }) => getPendingDeletions(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: mergePages,
+    select: addItemIds,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
 }

@@ -6,7 +6,6 @@ export const settings = {
     on: "Sorted to suit your profile",
     off: "Newest first, with no score",
   },
-  unsavedChange: "A setting was not saved. {{reason}}",
   signOut: {
     action: "Sign out",
     title: "Sign out of this phone?",
@@ -32,7 +31,7 @@ export const settings = {
   },
   accessLog: {
     title: "Who has seen my file",
-    introduction: "Only your advisor and the coordinators can open your file. Each visit is here.",
+    explanation: "Only your advisor and the coordinators can open your file. Each visit is here.",
     emptyTitle: "Nobody has opened your file",
     emptyMessage: "When you ask for support, you will see here who opened what, and when.",
     emptyAction: "Who can see my data?",

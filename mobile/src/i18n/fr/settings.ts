@@ -8,7 +8,6 @@ export const settings: typeof english = {
     on: "Triées selon votre profil",
     off: "Les plus récentes, sans score",
   },
-  unsavedChange: "Un paramètre n’a pas été enregistré. {{reason}}",
   signOut: {
     action: "Me déconnecter",
     title: "Vous déconnecter de ce téléphone ?",
@@ -34,7 +33,7 @@ export const settings: typeof english = {
   },
   accessLog: {
     title: "Qui a vu mon dossier",
-    introduction:
+    explanation:
       "Seuls votre conseiller et les coordinateurs peuvent ouvrir votre dossier. Chaque visite est notée ici.",
     emptyTitle: "Personne n’a ouvert votre dossier",
     emptyMessage: "Après une demande de soutien, vous verrez ici qui a ouvert quoi, et quand.",

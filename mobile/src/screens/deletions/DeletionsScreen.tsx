@@ -3,9 +3,10 @@ import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
 import type { Schemas } from "../../api/types";
-import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { PagedList } from "../../components/PagedList";
 import { StatusNotices } from "../../components/StatusNotices";
-import { List, Screen, StateMessage, TabHeader } from "../../design-system";
+import { Screen, StateMessage, TabHeader } from "../../design-system";
+import { usePendingDeletionCount } from "../../hooks/deletions/usePendingDeletionCount";
 import { usePendingDeletions } from "../../hooks/deletions/usePendingDeletions";
 import { DeletionCard } from "./components/DeletionCard";
 import { ErasureSheet } from "./components/ErasureSheet";
@@ -13,7 +14,8 @@ import { ErasureSheet } from "./components/ErasureSheet";
 export function DeletionsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePendingDeletions();
-  const { data, refetch } = query;
+  const { refetch } = query;
+  const count = usePendingDeletionCount();
   const [selectedDeletion, setSelectedDeletion] = useState<Schemas["PendingDeletion"] | null>(null);
 
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -41,26 +43,13 @@ export function DeletionsScreen(): ReactElement {
         <>
           <TabHeader
             title={t("deletions.list.title")}
-            subtitle={
-              data?.totalCount
-                ? t("deletions.list.subtitle", { count: data.totalCount })
-                : undefined
-            }
+            subtitle={count > 0 ? t("deletions.list.subtitle", { count }) : undefined}
           />
           <StatusNotices updatedAt={query.dataUpdatedAt} />
         </>
       }
     >
-      <List
-        items={data?.items ?? []}
-        getKey={(deletion) => deletion.userId}
-        renderItem={renderDeletion}
-        placeholder={data ? emptyState : <QueryPlaceholder query={query} />}
-        onRefresh={refetch}
-        onEndReached={
-          query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined
-        }
-      />
+      <PagedList query={query} renderItem={renderDeletion} emptyState={emptyState} />
       {selectedDeletion && (
         <ErasureSheet deletion={selectedDeletion} onClose={() => setSelectedDeletion(null)} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryPlaceholder } from "../../components/QueryPlaceholder";
-import { List, Notice, Screen, StateMessage } from "../../design-system";
+import { PagedList } from "../../components/PagedList";
+import { Notice, Screen, StateMessage } from "../../design-system";
 import { useAccessLog, type StaffVisit } from "../../hooks/account/useAccessLog";
 import type { ScreenProps } from "../../navigation/types";
 import { SettingsHeader } from "./components/SettingsHeader";
@@ -14,7 +14,7 @@ function renderVisit(visit: StaffVisit): ReactElement {
 export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): ReactElement {
   const { t } = useTranslation();
   const query = useAccessLog();
-  const visits = query.data ?? [];
+  const hasVisits = query.data?.pages.some((page) => page.items.length > 0);
   const emptyState = (
     <StateMessage
       shape="shield"
@@ -33,22 +33,14 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
         <SettingsHeader title={t("settings.accessLog.title")} updatedAt={query.dataUpdatedAt} />
       }
     >
-      <List
-        items={visits}
-        getKey={(visit) => visit.key}
+      <PagedList
+        query={query}
         renderItem={renderVisit}
-        header={
-          visits.length > 0 ? (
-            <Notice
-              icon="shield-checkmark-outline"
-              message={t("settings.accessLog.introduction")}
-            />
+        emptyState={emptyState}
+        footer={
+          hasVisits ? (
+            <Notice icon="shield-checkmark-outline" message={t("settings.accessLog.explanation")} />
           ) : null
-        }
-        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
-        onRefresh={query.refetch}
-        onEndReached={
-          query.hasNextPage ? () => void query.fetchNextPage({ cancelRefetch: false }) : undefined
         }
       />
     </Screen>

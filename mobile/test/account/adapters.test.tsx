@@ -1,0 +1,99 @@
+import * as ScreenCapture from "expo-screen-capture";
+import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+import { expoScreenPrivacyAdapter } from "../../src/device/expo/screenPrivacy";
+import { expoSharingAdapter } from "../../src/device/expo/sharing";
+import { isSystemActivityOpen } from "../../src/device/systemActivity";
+
+const mockContentsByUri = new Map();
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-screen-capture", () => ({
+  preventScreenCaptureAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  disableAppSwitcherProtectionAsync: jest.fn(),
+}));
+jest.mock("expo-file-system", () => {
+  class Entry {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+  }
+  class File extends Entry {
+    create() {
+      this.write("");
+    }
+    write(content) {
+      mockContentsByUri.set(this.uri, content);
+    }
+  }
+  class Directory extends Entry {
+    get fileUris() {
+      return [...mockContentsByUri.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+    }
+    get exists() {
+      return this.fileUris.length > 0;
+    }
+    delete() {
+      if (!this.exists) throw new Error(`Directory ${this.uri} does not exist.`);
+      for (const uri of this.fileUris) mockContentsByUri.delete(uri);
+    }
+  }
+  return { Directory, File, Paths: { cache: { uri: "file:///cache" } } };
+});
+
+beforeEach(() => mockContentsByUri.clear());
+
+describe("sharing adapter", () => {
+  const file = { fileName: "sanaga.json", json: '{"fullName":"Aïcha"}' };
+
+  it("shares a file that holds the JSON", async () => {
+    let sharedContent;
+    shareAsync.mockImplementationOnce(async (uri) => (sharedContent = mockContentsByUri.get(uri)));
+    await expoSharingAdapter.shareJsonFile(file);
+    expect(sharedContent).toBe(file.json);
+  });
+
+  it("marks the share sheet as a system activity", async () => {
+    let wasActivityOpen;
+    shareAsync.mockImplementationOnce(async () => (wasActivityOpen = isSystemActivityOpen()));
+    await expoSharingAdapter.shareJsonFile(file);
+    expect(wasActivityOpen).toBe(true);
+  });
+
+  it("deletes the file when the share sheet closes", async () => {
+    await expoSharingAdapter.shareJsonFile(file);
+    expect(mockContentsByUri.size).toBe(0);
+  });
+
+  it("deletes the file when sharing fails", async () => {
+    shareAsync.mockRejectedValueOnce(new Error("No activity"));
+    await expect(expoSharingAdapter.shareJsonFile(file)).rejects.toThrow("No activity");
+    expect(mockContentsByUri.size).toBe(0);
+  });
+
+  it("deletes the export of a killed process and no other cached file", () => {
+    mockContentsByUri
+      .set("file:///cache/exports/sanaga.json", "{}")
+      .set("file:///cache/photo.jpg", "");
+    expoSharingAdapter.deleteTemporaryFiles();
+    expect([...mockContentsByUri.keys()]).toEqual(["file:///cache/photo.jpg"]);
+  });
+});
+
+describe("screen privacy adapter", () => {
+  const isIos = Platform.OS === "ios";
+
+  it("prevents capture, and blurs the app switcher on iOS only", async () => {
+    await expoScreenPrivacyAdapter.enableProtection();
+    expect(ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalledTimes(1);
+    expect(ScreenCapture.enableAppSwitcherProtectionAsync.mock.calls).toEqual(isIos ? [[1]] : []);
+  });
+
+  it("allows capture again, and removes the blur on iOS only", async () => {
+    await expoScreenPrivacyAdapter.disableProtection();
+    expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(1);
+    expect(ScreenCapture.disableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(isIos ? 1 : 0);
+  });
+});
