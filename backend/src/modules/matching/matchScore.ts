@@ -2,14 +2,18 @@ import type { OpportunityRow } from "../../db/tables/opportunities.ts";
 import type { ProfileRow } from "../../db/tables/profiles.ts";
 import {
   EDUCATION_LEVELS,
+  OPPORTUNITY_TYPES,
+  REGIONS,
   type EducationLevel,
-  type OpportunityType,
-  type Region,
 } from "../../domain/enums.ts";
 import { normaliseSearchText } from "../../domain/text.ts";
+import { CATALOG } from "../catalog/catalog.ts";
 import type { Match, MatchPoints } from "./schemas.ts";
 
 const MAX_POINTS: MatchPoints = { type: 30, region: 25, skills: 30, sector: 10, education: 5 };
+
+const SECTOR_IDS = CATALOG.sectors.map((sector) => sector.id);
+const KEYS_BY_SKILL_ID = new Map(CATALOG.skills.map(({ id }) => [id, normaliseSearchText(id)]));
 
 export type MatchProfile = Pick<
   ProfileRow,
@@ -21,29 +25,34 @@ type MatchOpportunity = Pick<
   "type" | "region" | "skills" | "sectors" | "minEducation"
 >;
 
-/** A profile with its skills normalised, built once for each request. */
+/** A profile as lookup tables, built once for each request. */
 export interface ScoringProfile {
-  homeRegion: Region;
-  /** `homeRegion` and the preferred regions. */
-  regions: Set<Region | null>;
-  preferredTypes: Set<OpportunityType>;
+  homeRegionIndex: number;
+  /** Indexed like `REGIONS`; true for the home region and the preferred ones. */
+  regionFlags: boolean[];
+  /** Indexed like `OPPORTUNITY_TYPES`. */
+  typeFlags: boolean[];
+  /** Indexed like `SECTOR_IDS`. */
+  sectorFlags: boolean[];
   skillKeys: Set<string>;
-  sectors: Set<string>;
   educationRank: number | null;
 }
 
-/** An opportunity with its skills normalised, built once for each version of the opportunity set. */
+/**
+ * An opportunity as keys into those tables, built once for each version of the opportunity set.
+ * A request scores every open opportunity, and comparing strings would dominate its time.
+ */
 export interface ScoringOpportunity {
-  type: OpportunityType;
-  region: Region | null;
+  typeIndex: number;
+  regionIndex: number;
+  sectorIndexes: number[];
   skillKeys: string[];
-  sectors: string[];
   minEducationRank: number | null;
 }
 
 /** Custom skills are compared without case or accents. */
 export function getSkillKey(skill: string): string {
-  return normaliseSearchText(skill);
+  return KEYS_BY_SKILL_ID.get(skill) ?? normaliseSearchText(skill);
 }
 
 function getEducationRank(level: EducationLevel | null): number | null {
@@ -52,44 +61,46 @@ function getEducationRank(level: EducationLevel | null): number | null {
 
 export function createScoringProfile(profile: MatchProfile): ScoringProfile {
   return {
-    homeRegion: profile.region,
-    regions: new Set([profile.region, ...profile.preferredRegions]),
-    preferredTypes: new Set(profile.preferredTypes),
+    homeRegionIndex: REGIONS.indexOf(profile.region),
+    regionFlags: REGIONS.map(
+      (region) => region === profile.region || profile.preferredRegions.includes(region),
+    ),
+    typeFlags: OPPORTUNITY_TYPES.map((type) => profile.preferredTypes.includes(type)),
+    sectorFlags: SECTOR_IDS.map((sector) => profile.sectors.includes(sector)),
     skillKeys: new Set(profile.skills.map(getSkillKey)),
-    sectors: new Set(profile.sectors),
     educationRank: getEducationRank(profile.educationLevel),
   };
 }
 
 export function createScoringOpportunity(opportunity: MatchOpportunity): ScoringOpportunity {
   return {
-    type: opportunity.type,
-    region: opportunity.region,
+    typeIndex: OPPORTUNITY_TYPES.indexOf(opportunity.type),
+    regionIndex: REGIONS.findIndex((region) => region === opportunity.region),
+    sectorIndexes: opportunity.sectors.map((sector) => SECTOR_IDS.indexOf(sector)),
     skillKeys: [...new Set(opportunity.skills.map(getSkillKey))],
-    sectors: opportunity.sectors,
     minEducationRank: getEducationRank(opportunity.minEducation),
   };
 }
 
-function countSharedValues(values: string[], otherValues: Set<string>): number {
+function countSharedSkills(profile: ScoringProfile, opportunity: ScoringOpportunity): number {
   let sharedCount = 0;
-  for (const value of values) if (otherValues.has(value)) sharedCount += 1;
+  for (const key of opportunity.skillKeys) if (profile.skillKeys.has(key)) sharedCount += 1;
   return sharedCount;
 }
 
 function computePoints(profile: ScoringProfile, opportunity: ScoringOpportunity): MatchPoints {
-  const { type, region, skillKeys, sectors, minEducationRank } = opportunity;
-  const sharedSkillCount = countSharedValues(skillKeys, profile.skillKeys);
+  const { typeIndex, regionIndex, sectorIndexes, skillKeys, minEducationRank } = opportunity;
+  const sharedSkillCount = countSharedSkills(profile, opportunity);
   const meetsMinEducation =
     profile.educationRank !== null &&
     minEducationRank !== null &&
     profile.educationRank >= minEducationRank;
   return {
-    type: profile.preferredTypes.has(type) ? MAX_POINTS.type : 0,
-    region: profile.regions.has(region) ? MAX_POINTS.region : 0,
+    type: profile.typeFlags[typeIndex] ? MAX_POINTS.type : 0,
+    region: profile.regionFlags[regionIndex] ? MAX_POINTS.region : 0,
     // The only fractional factor, so rounding it also rounds the sum.
     skills: Math.round((MAX_POINTS.skills * sharedSkillCount) / Math.max(1, skillKeys.length)),
-    sector: countSharedValues(sectors, profile.sectors) > 0 ? MAX_POINTS.sector : 0,
+    sector: sectorIndexes.some((index) => profile.sectorFlags[index]) ? MAX_POINTS.sector : 0,
     education: meetsMinEducation ? MAX_POINTS.education : 0,
   };
 }
@@ -109,8 +120,8 @@ export function explainMatch(profile: ScoringProfile, opportunity: ScoringOpport
     score: computeMatchScore(profile, opportunity),
     points: computePoints(profile, opportunity),
     maxPoints: MAX_POINTS,
-    isHomeRegion: opportunity.region === profile.homeRegion,
-    sharedSkillCount: countSharedValues(opportunity.skillKeys, profile.skillKeys),
+    isHomeRegion: opportunity.regionIndex === profile.homeRegionIndex,
+    sharedSkillCount: countSharedSkills(profile, opportunity),
     skillCount: opportunity.skillKeys.length,
   };
 }

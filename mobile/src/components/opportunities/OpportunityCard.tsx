@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import {
   Badge,
@@ -24,12 +24,17 @@ import { FavouriteButton } from "../favourites/FavouriteButton";
 import { MatchReasons } from "./MatchReasons";
 import { useDeadlineLabel } from "./useDeadlineLabel";
 
+// Past either limit, the column between the icon and the score is too narrow for the title.
+const MAX_INLINE_TITLE_LENGTH = 56;
+const MIN_INLINE_WINDOW_WIDTH = 340;
+
 interface OpportunityCardProps {
   opportunity: Schemas["OpportunityCard"];
   /** How much of the match to show. */
   matchDetail?: "reasons" | "score" | "none";
   isHighlighted?: boolean;
-  /** Extra labels for the bottom line, such as a distance. */
+  distanceLabel?: string;
+  /** Extra badges for the bottom line. */
   children?: ReactNode;
 }
 
@@ -37,11 +42,13 @@ export const OpportunityCard = memo(function OpportunityCard({
   opportunity,
   matchDetail = "reasons",
   isHighlighted,
+  distanceLabel,
   children,
 }: OpportunityCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText, formatLocation } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const deadline = useDeadlineLabel(opportunity);
   const { tone, icon } = OPPORTUNITY_TYPE_APPEARANCES[opportunity.type];
   const typeLabel = t(`enums.opportunityType.${opportunity.type}`);
@@ -56,10 +63,21 @@ export const OpportunityCard = memo(function OpportunityCard({
     typeLabel,
     opportunity.organiser,
     location,
+    distanceLabel,
     deadline?.label,
     scoreLabel,
     closedLabel,
   ];
+  const isTitleInline =
+    title.length <= MAX_INLINE_TITLE_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const titleBlock = (
+    <Column>
+      <Text variant="heading">{title}</Text>
+      <Text variant="caption" tone="secondary">
+        {opportunity.organiser}
+      </Text>
+    </Column>
+  );
 
   return (
     <View>
@@ -68,20 +86,18 @@ export const OpportunityCard = memo(function OpportunityCard({
         onPress={() => navigation.navigate("OpportunityDetail", { opportunityId: opportunity.id })}
       >
         <Card isHighlighted={isHighlighted}>
-          <Row gap="md" align="flex-start">
+          <Row gap="md" align={isTitleInline ? "flex-start" : "center"}>
             <IconTile name={icon} tone={tone} />
             <Column fill>
               <Text variant="captionMedium" tone={tone}>
                 {typeLabel}
               </Text>
-              <Text variant="heading">{title}</Text>
-              <Text variant="caption" tone="secondary">
-                {opportunity.organiser}
-              </Text>
+              {isTitleInline && titleBlock}
             </Column>
             {match && <ScoreRing score={match.score} label={scoreLabel} />}
             {isClosed && <Badge icon="lock-closed" tone="danger" label={closedLabel} />}
           </Row>
+          {!isTitleInline && titleBlock}
           {match && matchDetail === "reasons" && <MatchReasons match={match} />}
           <Divider />
           <Row wrap gap="sm" style={styles.bottomLine}>
@@ -89,6 +105,9 @@ export const OpportunityCard = memo(function OpportunityCard({
             {deadline && (
               <IconLabel icon="time-outline" tone={deadline.tone} label={deadline.label} />
             )}
+            {distanceLabel ? (
+              <IconLabel icon="navigate" tone="accent" label={distanceLabel} />
+            ) : null}
             {children}
             <OpportunityApplicationBadge opportunityId={opportunity.id} />
           </Row>
@@ -103,6 +122,6 @@ export const OpportunityCard = memo(function OpportunityCard({
 });
 
 const styles = StyleSheet.create({
-  bottomLine: { minHeight: 22, paddingRight: spacing.xxl },
+  bottomLine: { minHeight: 22, paddingRight: spacing.xl },
   favourite: { position: "absolute", right: 6, bottom: 6 },
 });

@@ -15,9 +15,11 @@ interface RecommendationsState {
 /** Until the list of `type` has loaded, as when offline, `cards` is that part of the unfiltered list. */
 export function useRecommendations(
   type: Schemas["OpportunityType"] | undefined,
+  isScreenFocused: boolean,
 ): RecommendationsState {
   const unfilteredQuery = useQuery(createRecommendationsQuery(undefined));
-  const query = useQuery(createRecommendationsQuery(type));
+  // A tab stays mounted. Enabling the query again on focus revalidates a stale list.
+  const query = useQuery({ ...createRecommendationsQuery(type), enabled: isScreenFocused });
   const { data, dataUpdatedAt } = query.data ? query : unfilteredQuery;
   const cards = (data?.items ?? []).filter(
     (card) => (!type || card.type === type) && !isOpportunityClosed(card),

@@ -46,9 +46,9 @@ export const opportunities: typeof english = {
     },
   },
   match: {
-    strong: "Très proche de votre profil",
-    partial: "Assez proche de votre profil",
-    weak: "Plus loin de votre profil",
+    strong: "Vous correspond bien",
+    partial: "Vous correspond en partie",
+    weak: "Vous correspond peu",
     subtitle: "Le détail de votre score",
     factor: "{{reason}}, {{points}} sur {{maxPoints}} points",
     preferredType: {

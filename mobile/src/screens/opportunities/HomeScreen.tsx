@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
@@ -17,7 +18,7 @@ import { ProfilePrompt } from "./components/ProfilePrompt";
 export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
   const [type, setType] = useState<Schemas["OpportunityType"]>();
-  const { query, cards, isPersonalised, updatedAt } = useRecommendations(type);
+  const { query, cards, isPersonalised, updatedAt } = useRecommendations(type, useIsFocused());
   // The setting can be switched off offline, while the cached list still holds scores.
   const hasScores = useCurrentUser().personalisationEnabled && isPersonalised === true;
   // Caches the skill and sector labels that a prefetched detail needs offline.

@@ -2,29 +2,16 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../api/constants";
 import type { Schemas } from "../../api/types";
-import { OpportunityCard } from "../../components/opportunities/OpportunityCard";
+import { PagedCardList } from "../../components/opportunities/PagedCardList";
 import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
-import {
-  List,
-  Notice,
-  Screen,
-  SelectField,
-  SkeletonCards,
-  StackHeader,
-  StateMessage,
-  Text,
-} from "../../design-system";
+import { Screen, SelectField, StackHeader, StateMessage, Text } from "../../design-system";
 import { useOpportunitySearch } from "../../hooks/opportunities/useOpportunitySearch";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { ScreenProps } from "../../navigation/types";
 import { SearchField } from "./components/SearchField";
-
-function renderCard(card: Schemas["OpportunityCard"]): ReactElement {
-  return <OpportunityCard opportunity={card} matchDetail="score" />;
-}
 
 export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
@@ -43,24 +30,6 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
     setText("");
     setType(undefined);
     setRegion(null);
-  }
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <SkeletonCards count={1} />;
-    if (!query.isFetchNextPageError) return null;
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t("opportunities.search.loadMoreFailed")}
-        action={{ label: t("common.retry"), onPress: loadNextPage }}
-      />
-    );
   }
 
   const filters = (
@@ -105,17 +74,14 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         </>
       }
     >
-      <List
+      <PagedCardList
         // Remounting resets the scroll offset, so the results of a new text start at the top.
         key={searchText}
-        items={cards}
-        getKey={(card) => card.id}
-        renderItem={renderCard}
+        query={query}
+        cards={cards}
         header={filters}
-        footer={renderFooter()}
         placeholder={query.data || !isOnline ? emptyState : <QueryPlaceholder query={query} />}
         onRefresh={query.refetch}
-        onEndReached={loadNextPage}
       />
     </Screen>
   );
