@@ -102,3 +102,27 @@ test("loading, error and empty states", async ({ page, t, openMap, captureScreen
   await expect(page.getByRole("heading", { name: t("map.noResult.title") })).toBeVisible();
   await captureScreen("map-list-no-result");
 });
+
+test("the location fields of the offer form", async ({ page, server, locale, t, openApp, captureScreen }) => {
+  await openApp(await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }));
+  await page.getByRole("tab", { name: t("common.tabs.Offers") }).click();
+  await page.getByRole("button", { name: t("offers.add") }).click();
+  const address = page.getByLabel(t("map.location.address"), { exact: true });
+
+  async function captureFields(name, expectedTextKey) {
+    await expect(page.getByText(t(expectedTextKey))).toBeVisible();
+    await page.getByText(t("map.location.address"), { exact: true }).evaluate((label) => label.scrollIntoView());
+    await captureScreen(name);
+  }
+
+  await address.fill("Derrière la pharmacie");
+  await captureFields("location-unknown", "map.location.notFound");
+  await address.fill("Marché Mokolo");
+  await captureFields("location-choice", "map.location.choose");
+  await address.fill("Carrefour Mvog-Mbi, Yaounde");
+  await captureFields("location-found", "map.location.approximate");
+  await page.getByLabel(t("map.location.lat")).fill("2,9");
+  await captureFields("location-outside-region", "map.location.outsideRegion");
+  await page.getByLabel(t("map.location.lat")).fill("9,2");
+  await captureFields("location-outside-cameroon", "map.location.outsideCameroon");
+});

@@ -74,3 +74,30 @@ test("sorts by distance without sending the position", async ({
   await expect(page.getByText(/km away/)).toHaveText(["10 km away", "802 km away"]);
   expect(requestTexts.join()).not.toMatch(/10\.5|14\.3/);
 });
+
+test.describe("the coordinator's pin", () => {
+  test.beforeEach(async ({ page, server, openApp }) => {
+    await openApp(await createUser(server.context, { role: "coordinator", language: "en" }));
+    await page.getByRole("tab", { name: "Offers" }).click();
+    await page.getByRole("button", { name: "New offer" }).click();
+    await page.getByLabel("Address", { exact: true }).fill("Carrefour Mvog-Mbi, Yaounde");
+    await expect(page.getByLabel("Longitude")).toHaveValue("11.521");
+  });
+
+  test("moves east when it is dragged to the right", async ({ page }) => {
+    const pin = page.getByRole("img", { name: "Pin of the opportunity" });
+    await pin.hover();
+    const { x, y, width, height } = await pin.boundingBox();
+
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 + 50, y + height / 2);
+    await page.mouse.up();
+
+    await expect(page.getByLabel("Longitude")).toHaveValue(/^11\.53/);
+  });
+
+  test("is pointed out when its coordinates are in Nigeria", async ({ page }) => {
+    await page.getByLabel("Latitude").fill("9,2");
+    await expect(page.getByText("This pin is outside Cameroon.")).toBeVisible();
+  });
+});

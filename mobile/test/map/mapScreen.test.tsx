@@ -52,6 +52,21 @@ describe("map", () => {
     expect(screen.queryByText("Pastry course")).toBeNull();
   });
 
+  it("closes the card with its close button", async () => {
+    addTwoOpportunities();
+    await openMapTab();
+    await pressControl("Pin: Training, Centre");
+    await screen.findByText("Pastry course");
+    await pressControl("Close");
+    expect(screen.queryByText("Pastry course")).toBeNull();
+  });
+
+  it("zooms in with the zoom button", async () => {
+    await openMapTab();
+    await pressControl("Zoom in");
+    expect(screen.getByTestId("map").props.targetBounds.lngSpan).toBe(computeRegionBounds().lngSpan / 2);
+  });
+
   it("says that a pin's opportunity has closed meanwhile", async () => {
     const [training] = addTwoOpportunities();
     await openMapTab();

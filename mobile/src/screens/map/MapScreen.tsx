@@ -74,7 +74,8 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
           <Row gap="sm">
             <RegionFilter
               value={filters.region}
-              opportunityCount={query.data && pins.length}
+              // Offline, the list holds only the cached opportunities, so the total would not match it.
+opportunityCount={availability.status === "offline" ? undefined : query.data && pins.length}
               onChange={(region) => changeFiltersAndFitRegion({ ...filters, region })}
             />
             {isMapVisible && (
@@ -108,7 +109,7 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
           // Remounting resets the scroll offset, so that new results start at the top.
           key={`${filters.type}:${filters.region}`}
           filters={filters}
-          pins={query.data && pins}
+          pins={pins}
           nearMe={{ ...nearMe, clearPosition: showList }}
           notice={<MapUnavailableNotice availability={availability} />}
           onClearFilters={clearFilters}

@@ -109,8 +109,7 @@ function NearbyList({
 
 interface OpportunityListProps extends ListActions {
   filters: MapFilters;
-  /** Undefined until the markers, which the distance sort needs, have loaded. */
-  pins: Schemas["OpportunityMarker"][] | undefined;
+  pins: Schemas["OpportunityMarker"][];
   nearMe: NearMe;
   notice: ReactElement;
 }
@@ -131,13 +130,13 @@ export function OpportunityList({
         <Text variant="heading" role="heading">
           {t(position ? "map.nearMe.nearestFirst" : "map.nearMe.defaultOrder")}
         </Text>
-        {pins && <NearMeButton nearMe={nearMe} />}
+        {pins.length > 0 && <NearMeButton nearMe={nearMe} />}
       </Row>
       {position && <IconLabel icon="lock-closed-outline" label={t("map.nearMe.privacy")} />}
       <NearMeNotice nearMe={nearMe} />
     </>
   );
-  return pins && position ? (
+  return position ? (
     <NearbyList {...actions} pins={pins} position={position} header={header} />
   ) : (
     <RankedList {...actions} filters={filters} header={header} />

@@ -17,7 +17,6 @@ import {
 interface RegionFilterProps {
   /** Undefined selects all regions. */
   value: Schemas["Region"] | undefined;
-  /** Undefined until the markers have loaded. */
   opportunityCount: number | undefined;
   onChange: (region: Schemas["Region"] | undefined) => void;
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { getErrorCode } from "../../../api/errors";
 import { OpportunityCard } from "../../../components/opportunities/OpportunityCard";
 import {
@@ -28,6 +28,7 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== "android") return undefined;
       const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
         onClose();
         return true;
@@ -53,13 +54,13 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 
   if (ids.length === 1) {
     return (
-      <View style={styles.panel}>
-        {cards[0] ? (
-          <OpportunityCard opportunity={cards[0]} matchDetail="score" />
-        ) : (
-          renderPlaceholder()
-        )}
-      </View>
+<>
+<View style={styles.closeButton}><IconButton icon="close" label={t("common.close")} onPress={onClose} /></View>
+{/* With large text, the card can be taller than the map. */}
+<ScrollView alwaysBounceVertical={false} style={styles.panel}>
+{cards[0] ? <OpportunityCard opportunity={cards[0]} matchDetail="score" /> : renderPlaceholder()}
+</ScrollView>
+</>
     );
   }
   return (
@@ -78,7 +79,8 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radii.card, backgroundColor: colors.sheet },
+  closeButton: { alignSelf: "flex-end", borderRadius: radii.full, backgroundColor: colors.sheet },
+  panel: { flexGrow: 0, borderRadius: radii.card, backgroundColor: colors.sheet },
   listPanel: {
     height: "72%",
     marginHorizontal: -spacing.sm,
