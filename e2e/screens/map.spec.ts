@@ -103,15 +103,26 @@ test("loading, error and empty states", async ({ page, t, openMap, captureScreen
   await captureScreen("map-list-no-result");
 });
 
-test("the location fields of the offer form", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  await openApp(await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }));
+test("the location fields of the offer form", async ({
+  page,
+  server,
+  locale,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp(
+    await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }),
+  );
   await page.getByRole("tab", { name: t("common.tabs.Offers") }).click();
   await page.getByRole("button", { name: t("offers.add") }).click();
   const address = page.getByLabel(t("map.location.address"), { exact: true });
 
   async function captureFields(name, expectedTextKey) {
     await expect(page.getByText(t(expectedTextKey))).toBeVisible();
-    await page.getByText(t("map.location.address"), { exact: true }).evaluate((label) => label.scrollIntoView());
+    await page
+      .getByText(t("map.location.address"), { exact: true })
+      .evaluate((label) => label.scrollIntoView());
     await captureScreen(name);
   }
 

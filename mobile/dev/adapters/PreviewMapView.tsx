@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState, type CSSProperties, type ReactElement } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
+import { colors } from "../../src/design-system";
 import { mapColors } from "../../src/design-system/mapStyle";
 import type { MapMarker, MapViewProps } from "../../src/device/map";
 import { zoomBounds } from "../../src/domain/mapCamera";
@@ -29,6 +30,19 @@ function PreviewMarker({ marker, point, onDrop }: PreviewMarkerProps): ReactElem
       {marker.content}
     </button>
   );
+}
+
+/** Without tiles, only this grid shows movement inside a region. Its cells are 32 to 64 pixels wide. */
+function createGridStyle(origin: Point, pixelsPerDegree: number): CSSProperties {
+  const cellSize = 32 * 2 ** (Math.log2(pixelsPerDegree) % 1);
+  const line = `${colors.surface} 1px, transparent 1px`;
+  return {
+    ...frameStyle,
+    opacity: 0.6,
+    backgroundImage: `linear-gradient(${line}), linear-gradient(90deg, ${line})`,
+    backgroundSize: `${cellSize}px ${cellSize}px`,
+    backgroundPosition: `${origin.x % cellSize}px ${origin.y % cellSize}px`,
+  };
 }
 
 function RegionMap({
@@ -89,6 +103,7 @@ function RegionMap({
             ))}
           </g>
         </svg>
+        <div style={createGridStyle(origin, pixelsPerDegree)} />
       </div>
       {markers.map((marker) => (
         <PreviewMarker

@@ -64,7 +64,9 @@ describe("map", () => {
   it("zooms in with the zoom button", async () => {
     await openMapTab();
     await pressControl("Zoom in");
-    expect(screen.getByTestId("map").props.targetBounds.lngSpan).toBe(computeRegionBounds().lngSpan / 2);
+    expect(screen.getByTestId("map").props.targetBounds.lngSpan).toBe(
+      computeRegionBounds().lngSpan / 2,
+    );
   });
 
   it("says that a pin's opportunity has closed meanwhile", async () => {

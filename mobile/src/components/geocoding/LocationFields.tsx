@@ -56,6 +56,7 @@ export function LocationFields({
         <PinMap
           pin={pin}
           region={value.region}
+          town={value.town}
           opportunityType={opportunityType}
           onChange={updateValue}
         />

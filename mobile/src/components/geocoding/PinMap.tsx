@@ -2,13 +2,14 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
-import { colors, IconLabel, radii, spacing } from "../../design-system";
+import { colors, IconLabel, radii, spacing, Text } from "../../design-system";
 import type { MapMarker } from "../../device/map";
 import { createSquareBounds, type Bounds, type Coordinates } from "../../domain/geometry";
 import { TOWN_SPAN_DEGREES } from "../../domain/mapCamera";
 import { computeRegionBounds, isNearCameroon } from "../../domain/regionBounds";
 import { useMapAvailability } from "../../hooks/map/useMapAvailability";
 import { useMapCamera } from "../../hooks/map/useMapCamera";
+import { useFormatters } from "../../i18n/useFormatters";
 import { MapCanvas } from "../map/MapCanvas";
 import { MapUnavailableNotice } from "../map/MapUnavailableNotice";
 import { PinIcon } from "../map/MarkerIcons";
@@ -20,6 +21,7 @@ interface PinMapProps {
   /** The camera follows each new object, so the caller memoises it. */
   pin: Coordinates | null;
   region: Schemas["Region"] | null;
+  town: string;
   opportunityType: Schemas["OpportunityType"];
   onChange: (pin: Coordinates) => void;
 }
@@ -30,8 +32,15 @@ function computeCameraBounds(pin: Coordinates | null, region: Schemas["Region"] 
     : computeRegionBounds(region);
 }
 
-export function PinMap({ pin, region, opportunityType, onChange }: PinMapProps): ReactElement {
+export function PinMap({
+  pin,
+  region,
+  town,
+  opportunityType,
+  onChange,
+}: PinMapProps): ReactElement {
   const { t } = useTranslation();
+  const locationLabel = useFormatters().formatLocation({ town, region });
   const availability = useMapAvailability();
   const camera = useMapCamera(() => computeCameraBounds(pin, region));
   const { moveCamera } = camera;
@@ -74,6 +83,7 @@ export function PinMap({ pin, region, opportunityType, onChange }: PinMapProps):
         />
       </View>
       <View style={styles.caption}>
+        {locationLabel ? <Text variant="captionMedium">{locationLabel}</Text> : null}
         <IconLabel
           icon={pin ? "move" : "hand-left-outline"}
           label={t(pin ? "map.location.movePin" : "map.location.placePin")}
@@ -91,5 +101,10 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   map: { height: 200 },
-  caption: { paddingHorizontal: spacing.lg, paddingVertical: 10, backgroundColor: colors.footer },
+  caption: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    backgroundColor: colors.footer,
+  },
 });

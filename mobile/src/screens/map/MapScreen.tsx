@@ -75,7 +75,9 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
             <RegionFilter
               value={filters.region}
               // Offline, the list holds only the cached opportunities, so the total would not match it.
-opportunityCount={availability.status === "offline" ? undefined : query.data && pins.length}
+              opportunityCount={
+                availability.status === "offline" ? undefined : query.data && pins.length
+              }
               onChange={(region) => changeFiltersAndFitRegion({ ...filters, region })}
             />
             {isMapVisible && (

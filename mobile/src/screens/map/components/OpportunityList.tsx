@@ -126,8 +126,8 @@ export function OpportunityList({
   const header = (
     <>
       {notice}
-      <Row wrap gap="sm" justify="space-between">
-        <Text variant="heading" role="heading">
+      <Row gap="sm">
+        <Text variant="heading" role="heading" fill>
           {t(position ? "map.nearMe.nearestFirst" : "map.nearMe.defaultOrder")}
         </Text>
         {pins.length > 0 && <NearMeButton nearMe={nearMe} />}

@@ -54,13 +54,19 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 
   if (ids.length === 1) {
     return (
-<>
-<View style={styles.closeButton}><IconButton icon="close" label={t("common.close")} onPress={onClose} /></View>
-{/* With large text, the card can be taller than the map. */}
-<ScrollView alwaysBounceVertical={false} style={styles.panel}>
-{cards[0] ? <OpportunityCard opportunity={cards[0]} matchDetail="score" /> : renderPlaceholder()}
-</ScrollView>
-</>
+      <>
+        <View style={styles.closeButton}>
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        </View>
+        {/* With large text, the card can be taller than the map. */}
+        <ScrollView alwaysBounceVertical={false} style={styles.panel}>
+          {cards[0] ? (
+            <OpportunityCard opportunity={cards[0]} matchDetail="score" />
+          ) : (
+            renderPlaceholder()
+          )}
+        </ScrollView>
+      </>
     );
   }
   return (
@@ -83,7 +89,8 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 0, borderRadius: radii.card, backgroundColor: colors.sheet },
   listPanel: {
     height: "72%",
-    marginHorizontal: -spacing.sm,
+    // Cancels the overlay's padding, so that the cards are as wide as in other lists.
+    marginHorizontal: -spacing.lg,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     overflow: "hidden",
