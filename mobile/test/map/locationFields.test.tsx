@@ -125,6 +125,19 @@ describe("pin", () => {
     expect(form.value).toMatchObject({ lat: 3.12346, lng: 11.5 });
   });
 
+  it("does not move the map when it is placed by a tap", async () => {
+    await renderFields();
+    const { targetBounds } = screen.getByTestId("map").props;
+    fireEvent.press(screen.getByTestId("map"), { lat: 3.87, lng: 11.54 });
+    expect(screen.getByTestId("map")).toHaveProp("targetBounds", targetBounds);
+  });
+
+  it("centres the map when its coordinates are typed", async () => {
+    await renderFields(ADJUSTED_VALUE);
+    await typeText("Latitude", "4.2");
+    expect(screen.getByTestId("map").props.targetBounds.centre).toEqual({ lat: 4.2, lng: 11.53 });
+  });
+
   it("updates the coordinate fields when dragged", async () => {
     await renderFields(ADJUSTED_VALUE);
     fireEvent(screen.getByLabelText("Pin of the opportunity"), "dragEnd", {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
@@ -44,13 +44,14 @@ export function PinMap({
   const availability = useMapAvailability();
   const camera = useMapCamera(() => computeCameraBounds(pin, region));
   const { moveCamera } = camera;
-  const lastPlacedPin = useRef<Coordinates | null>(null);
+  const [lastPlacedPin, setLastPlacedPin] = useState<Coordinates | null>(null);
 
+  // The map stays still under a pin that the user has just placed on it.
+  const isPlacedOnMap = useEffectEvent(
+    ({ lat, lng }: Coordinates) => lat === lastPlacedPin?.lat && lng === lastPlacedPin.lng,
+  );
   useEffect(() => {
-    // The map stays still under a pin that the user has just placed on it.
-    const isPlacedOnMap =
-      pin && pin.lat === lastPlacedPin.current?.lat && pin.lng === lastPlacedPin.current.lng;
-    if (!isPlacedOnMap) moveCamera(computeCameraBounds(pin, region));
+    if (!pin || !isPlacedOnMap(pin)) moveCamera(computeCameraBounds(pin, region));
   }, [moveCamera, pin, region]);
 
   function placePin({ lat, lng }: Coordinates): void {
@@ -58,7 +59,7 @@ export function PinMap({
       lat: Number(lat.toFixed(DECIMAL_COUNT)),
       lng: Number(lng.toFixed(DECIMAL_COUNT)),
     };
-    lastPlacedPin.current = roundedPin;
+    setLastPlacedPin(roundedPin);
     onChange(roundedPin);
   }
 

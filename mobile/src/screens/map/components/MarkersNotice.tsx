@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorCode } from "../../../api/errors";
+import { RetryNotice } from "../../../components/RetryNotice";
 import { Notice } from "../../../design-system";
 import type { MarkersQuery } from "../../../hooks/map/useMarkers";
 
@@ -14,15 +14,7 @@ interface MarkersNoticeProps {
 export function MarkersNotice({ query, onClearFilters }: MarkersNoticeProps): ReactElement {
   const { t } = useTranslation();
   if (!query.data && query.isError && !query.isFetching) {
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t(`errors.${getErrorCode(query.error)}`)}
-        action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
-      />
-    );
+    return <RetryNotice error={query.error} onRetry={query.refetch} />;
   }
   if (!query.data)
     return <Notice icon="hourglass-outline" tone="info" message={t("map.loading")} />;

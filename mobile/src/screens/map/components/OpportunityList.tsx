@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { OpportunityCard } from "../../../components/opportunities/OpportunityCard";
+import { PagedCardList } from "../../../components/opportunities/PagedCardList";
 import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
 import { IconLabel, List, Row, StateMessage, Text } from "../../../design-system";
 import type { Coordinates } from "../../../domain/geometry";
@@ -13,7 +14,6 @@ import { useOpportunitySearch } from "../../../hooks/opportunities/useOpportunit
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { NearMeButton } from "./NearMeButton";
 import { NearMeNotice } from "./NearMeNotice";
-import { PagedCardList } from "./PagedCardList";
 
 /** Android's coarse location is no more precise than this. */
 const MIN_DISTANCE_KM = 2;
@@ -74,11 +74,7 @@ function NearbyCardRow({ card }: { card: NearbyCard }): ReactElement {
     card.distanceKm < MIN_DISTANCE_KM
       ? t("map.nearMe.shortDistance", { distance: MIN_DISTANCE_KM })
       : t("map.nearMe.distance", { distance: Math.round(card.distanceKm) });
-  return (
-    <OpportunityCard opportunity={card} matchDetail="score">
-      <IconLabel icon="navigate" tone="accent" label={label} />
-    </OpportunityCard>
-  );
+  return <OpportunityCard opportunity={card} matchDetail="score" distanceLabel={label} />;
 }
 
 interface NearbyListProps extends ListActions {

@@ -2,8 +2,9 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
-import { getErrorCode } from "../../../api/errors";
+import { RetryNotice } from "../../../components/RetryNotice";
 import { OpportunityCard } from "../../../components/opportunities/OpportunityCard";
+import { PagedCardList } from "../../../components/opportunities/PagedCardList";
 import {
   colors,
   IconButton,
@@ -14,7 +15,6 @@ import {
   spacing,
 } from "../../../design-system";
 import { useCardsByIds } from "../../../hooks/map/useCardsByIds";
-import { PagedCardList } from "./PagedCardList";
 
 interface SelectionPanelProps {
   ids: string[];
@@ -41,15 +41,7 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
     if (query.isFetching) return <SkeletonCards count={1} />;
     if (!query.isError)
       return <Notice isAlert icon="lock-closed-outline" tone="info" message={t("map.notOnMap")} />;
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t(`errors.${getErrorCode(query.error)}`)}
-        action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
-      />
-    );
+    return <RetryNotice error={query.error} onRetry={query.refetch} />;
   }
 
   if (ids.length === 1) {
