@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
+import { errors } from "../../src/i18n/en/errors";
 import { addUser } from "../support/api/auth";
 import { addOpportunity, buildMatch } from "../support/api/opportunities";
 import { EMPTY_PROFILE_FIELDS, setProfile } from "../support/api/profile";
@@ -20,6 +21,10 @@ function getCardTitles() {
 
 async function expectCardTitles(expectedTitles) {
   await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
+}
+
+function pullToRefresh() {
+  act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
 async function openSearch() {
@@ -111,9 +116,20 @@ describe("Home", () => {
     await screen.findByText("No opportunities yet");
     addOpportunity({ titleEn: "Cook" });
 
-    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    pullToRefresh();
 
     await expectCardTitles(["Cook"]);
+  });
+
+  it("reports a pull to refresh that fails", async () => {
+    addOpportunity({ titleEn: "Cook" });
+    await renderApp({ user: addUser() });
+    await findCard("Cook");
+    refuseRoute("GET /me/recommendations", 500, "internal_error");
+
+    pullToRefresh();
+
+    expect(await screen.findByText(errors.internal_error)).toBeOnTheScreen();
   });
 
   it("loads on retry after a server error", async () => {

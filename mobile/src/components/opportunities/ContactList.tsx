@@ -59,7 +59,7 @@ export function ContactList({ opportunity, onOpen }: ContactListProps): ReactEle
           icon="mail-outline"
           label={t("opportunities.contact.email")}
           value={contactEmail}
-          url={`mailto:${contactEmail}?subject=${encodeURIComponent(subject)}`}
+          url={`mailto:${encodeURI(contactEmail)}?subject=${encodeURIComponent(subject)}`}
           onOpen={onOpen}
         />
       ) : null}

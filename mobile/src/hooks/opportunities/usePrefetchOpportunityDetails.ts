@@ -41,9 +41,15 @@ async function prefetchDetails(
   queryClient.setQueryDefaults(DETAIL_QUERY_KEY_PREFIX, { meta: { persistence: "evictable" } });
   const remainingIds = selectOutdatedIds(queryClient, ids);
   while (remainingIds.length > 0 && !signal.aborted) {
+    const requestedAt = Date.now();
     const { items } = await listOpportunityDetails(remainingIds.splice(0, BATCH_SIZE));
-    for (const detail of items)
-      queryClient.setQueryData(createOpportunityDetailQuery(detail.id).queryKey, detail);
+    for (const detail of items) {
+      const { queryKey } = createOpportunityDetailQuery(detail.id);
+      // The detail screen may have fetched a newer copy while this batch was in flight.
+      const cachedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      if (cachedAt <= requestedAt)
+        queryClient.setQueryData(queryKey, detail, { updatedAt: requestedAt });
+    }
   }
 }
 

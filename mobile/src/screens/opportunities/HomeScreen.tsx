@@ -2,12 +2,13 @@ import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
+import { getErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import { OpportunityCard } from "../../components/opportunities/OpportunityCard";
 import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
-import { Button, List, Screen, SectionTitle, StateMessage } from "../../design-system";
+import { Button, List, Screen, SectionTitle, showToast, StateMessage } from "../../design-system";
 import { useCatalog } from "../../hooks/catalog/useCatalog";
 import { useRecommendations } from "../../hooks/opportunities/useRecommendations";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
@@ -37,6 +38,11 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
     [hasScores],
   );
 
+  async function refreshCards(): Promise<void> {
+    const { error, isRefetchError } = await query.refetch();
+    if (isRefetchError) showToast({ kind: "error", message: t(`errors.${getErrorCode(error)}`) });
+  }
+
   const emptyKey = type ? "emptyType" : "empty";
   const emptyState = (
     <StateMessage
@@ -46,7 +52,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
       message={t(`opportunities.home.${emptyKey}.message`)}
       action={{
         label: t(`opportunities.home.${emptyKey}.action`),
-        onPress: () => (type ? setType(undefined) : void query.refetch()),
+        onPress: () => (type ? setType(undefined) : void refreshCards()),
       }}
     />
   );
@@ -57,7 +63,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
         items={cards}
         getKey={(card) => card.id}
         renderItem={renderCard}
-        onRefresh={query.refetch}
+        onRefresh={refreshCards}
         header={
           <>
             <HomeHeader hasScores={hasScores} />

@@ -18,6 +18,7 @@ import {
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
 import { useOpportunityDetail } from "../../hooks/opportunities/useOpportunityDetail";
+import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
 import { DetailSkeleton } from "./components/DetailSkeleton";
 import { MatchBreakdown } from "./components/MatchBreakdown";
@@ -34,6 +35,7 @@ export function OpportunityDetailScreen({
   const { t } = useTranslation();
   const { opportunityId } = route.params;
   const { query, card, isUnavailable } = useOpportunityDetail(opportunityId);
+  const { personalisationEnabled } = useCurrentUser();
   const [contactOpenedAt, setContactOpenedAt] = useState<number | null>(null);
 
   if (isUnavailable) {
@@ -55,7 +57,7 @@ export function OpportunityDetailScreen({
 
   const detail = query.data;
   const isOpen = card !== undefined && !isOpportunityClosed(card);
-  const match = isOpen ? card.match : null;
+  const match = isOpen && personalisationEnabled ? card.match : null;
 
   function showOnMap(): void {
     navigation.popTo("Tabs", { screen: "Map", params: { focusedOpportunityId: opportunityId } });
