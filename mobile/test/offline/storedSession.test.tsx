@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { addDays } from "date-fns/addDays";
 import { signIn, signOut } from "../../src/session/sessionLifecycle";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser, authState, createSession } from "../support/api/auth";
@@ -9,6 +8,7 @@ import { getRequests, refuseRoute, serverState, setOnline } from "../support/api
 import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
 import { pressControl, renderApp, restartApp } from "../support/renderApp";
 import {
+  advanceCalendarDays,
   getRelativeDate,
   markAsApplied,
   openFavourites,
@@ -45,11 +45,9 @@ describe("a cold start with no network, a week later", () => {
   beforeEach(async () => {
     const { adapters } = await renderEstablishedUser();
     setOnline(false);
-    jest.spyOn(Date, "now").mockImplementation(() => addDays(new Date(), 7).getTime());
+    advanceCalendarDays(7);
     await restartApp(adapters);
   });
-
-  afterEach(() => Date.now.mockRestore());
 
   it("shows the recommendations and their details", async () => {
     await pressCard("Welder");

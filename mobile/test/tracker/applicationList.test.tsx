@@ -6,6 +6,7 @@ import { refuseRoute, setOnline } from "../support/api/server";
 import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
 import { pressControl, renderApp } from "../support/renderApp";
 import {
+  advanceCalendarDays,
   backgroundAndResumeApp,
   getRelativeDate,
   markAsApplied,
@@ -137,6 +138,14 @@ describe("my applications", () => {
       buildInterview(3),
     ]);
     expect(await listTitles()).toEqual(["Job 3", "Job 2", "Job 0", "Job 1"]);
+  });
+
+  it("updates the interview's day when the app resumes the next morning", async () => {
+    await renderList([{ status: "interview", interviewAt: getRelativeDate(1) }]);
+    await screen.findByText("Interview tomorrow, 09:30");
+    advanceCalendarDays(1);
+    backgroundAndResumeApp();
+    expect(await screen.findByText("Interview today, 09:30")).toBeOnTheScreen();
   });
 
   it("asks for news from the fourteenth day at applied", async () => {

@@ -1,20 +1,31 @@
-import { NavigationContainer } from "@react-navigation/native";
-import { QueryClientProvider } from "@tanstack/react-query";
-import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Profiler } from "react";
-import { OpportunityCard } from "../../src/components/opportunities/OpportunityCard";
-import { SessionContext } from "../../src/hooks/useSession";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { addUser } from "../support/api/auth";
 import { addOpportunity } from "../support/api/opportunities";
 import { refuseRoute, setOnline } from "../support/api/server";
-import { addFavourite, trackerState } from "../support/api/tracker";
-import { getSession, pressControl, renderApp } from "../support/renderApp";
+import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
+import { pressControl, renderApp } from "../support/renderApp";
 import {
   openFavourites,
   pressCard,
   waitUntilPersisted,
   waitUntilQueueIsEmpty,
 } from "./trackerSupport";
+
+const mockRenderedCardIds = new Set();
+
+// Wraps the real card in a Profiler, which reports a render anywhere inside it.
+jest.mock("../../src/components/opportunities/OpportunityCard", () => {
+  const { memo, Profiler } = require("react");
+  const { OpportunityCard } = jest.requireActual("../../src/components/opportunities/OpportunityCard");
+  function ProfiledCard(props) {
+    return (
+      <Profiler id={props.opportunity.id} onRender={(id) => mockRenderedCardIds.add(id)}>
+        <OpportunityCard {...props} />
+      </Profiler>
+    );
+  }
+  return { OpportunityCard: memo(ProfiledCard) };
+});
 
 async function renderHome() {
   const opportunity = addOpportunity({ titleEn: "Welder" });
@@ -87,32 +98,19 @@ it("reverts the toggle when the server refuses it", async () => {
   expect(screen.getByRole("button", { name: "Add to favourites" })).toBeOnTheScreen();
 });
 
-it("re-renders only the toggled card", async () => {
-  const opportunities = [await renderHome(), addOpportunity(), addOpportunity()];
-  const session = getSession();
-  const renderedIds = new Set();
-  screen.unmount();
-  render(
-    <SessionContext value={session}>
-      <QueryClientProvider client={session.queryClient}>
-        <NavigationContainer>
-          {opportunities.map((opportunity) => (
-            <Profiler
-              key={opportunity.id}
-              id={opportunity.id}
-              onRender={(id) => renderedIds.add(id)}
-            >
-              <OpportunityCard opportunity={opportunity} />
-            </Profiler>
-          ))}
-        </NavigationContainer>
-      </QueryClientProvider>
-    </SessionContext>,
-  );
+it("re-renders only the toggled card on Home, with 500 applications", async () => {
+  const user = addUser();
+  const applications = Array.from({ length: 500 }, () => addApplication(user, addOpportunity()));
+  await renderApp({ user });
+  await screen.findAllByText("Applied");
+  await waitUntilPersisted();
   const [firstButton] = await screen.findAllByRole("button", { name: "Add to favourites" });
-  renderedIds.clear();
+  expect(mockRenderedCardIds.size).toBeGreaterThan(1);
+  mockRenderedCardIds.clear();
+
   fireEvent.press(firstButton);
   await waitUntilQueueIsEmpty();
   await waitUntilPersisted();
-  expect([...renderedIds]).toEqual([opportunities[0].id]);
+
+  expect([...mockRenderedCardIds]).toEqual([applications[0].opportunity.id]);
 });

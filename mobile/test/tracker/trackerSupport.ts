@@ -17,6 +17,15 @@ beforeEach(() => {
   });
 });
 
+afterEach(() => {
+  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
+});
+
+/** Offsets `Date.now` only: timers stay real, which the mock API needs. */
+export function advanceCalendarDays(dayCount) {
+  jest.spyOn(Date, "now").mockImplementation(() => addDays(new Date(), dayCount).getTime());
+}
+
 export function backgroundAndResumeApp() {
   for (const state of ["background", "active"]) {
     act(() => [...appStateListeners].forEach((listener) => listener(state)));

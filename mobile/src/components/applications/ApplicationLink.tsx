@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.borderStrong,

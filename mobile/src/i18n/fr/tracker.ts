@@ -93,9 +93,9 @@ export const tracker: typeof english = {
     noDate: "Pas encore de date",
     today: "Entretien aujourd’hui",
     tomorrow: "Entretien demain",
-    inDays: "Entretien dans {{dayCount}} jours",
+    inDays: "Entretien dans {{dayCount}} jours",
     past: "Comment s’est passé l’entretien ?",
-    dayAndTime: "{{day}} à {{time}}",
+    dayAndTime: "Le {{day}} à {{time}}",
     headlineWithTime: "{{headline}}, {{time}}",
   },
   reminder: {

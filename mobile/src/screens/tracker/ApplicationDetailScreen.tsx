@@ -20,12 +20,14 @@ import { OrganiserContacts } from "./components/OrganiserContacts";
 import { RejectedSection } from "./components/RejectedSection";
 import { RemoveAction } from "./components/RemoveAction";
 import { StatusAction } from "./components/StatusAction";
+import { useLocalDay } from "./useLocalDay";
 
 export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetail">): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(applicationsQuery);
   const application = useApplication(route.params.opportunityId);
   const isReadOnly = useIsReadOnly();
+  const localDay = useLocalDay();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   if (!application) return <MissingApplication />;
 
@@ -64,7 +66,7 @@ export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetai
         />
       )}
       {status === "interview" && (
-        <InterviewCard application={application} isEditable={isEditable} />
+        <InterviewCard key={localDay} application={application} isEditable={isEditable} />
       )}
       {status === "accepted" && <AcceptedCard />}
       {status === "rejected" && <RejectedSection />}

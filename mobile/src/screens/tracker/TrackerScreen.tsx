@@ -4,15 +4,17 @@ import { SegmentedControl, TabHeader } from "../../design-system";
 import type { TabScreenProps } from "../../navigation/types";
 import { ApplicationsSection } from "./components/ApplicationsSection";
 import { FavouritesSection } from "./components/FavouritesSection";
+import { useLocalDay } from "./useLocalDay";
 
 const SECTIONS = ["applications", "favourites"] as const;
 
 export function TrackerScreen({ navigation, route }: TabScreenProps<"Tracker">): ReactElement {
   const { t } = useTranslation();
+  const localDay = useLocalDay();
   const section = route.params?.section ?? "applications";
   const Section = section === "applications" ? ApplicationsSection : FavouritesSection;
   return (
-    <Section
+    <Section key={localDay}
       emptyAction={{ label: t("tracker.seeMatches"), onPress: () => navigation.navigate("Home") }}
     >
       <TabHeader title={t("common.tabs.Tracker")} subtitle={t("tracker.subtitle")} />

@@ -41,7 +41,7 @@ export function InterviewCard({ application, isEditable }: InterviewCardProps): 
           <Text variant="caption" tone="secondary">
             {interviewAt
               ? t("tracker.interview.dayAndTime", {
-                  day: formatDate(interviewAt, "EEEE"),
+                  day: formatDate(interviewAt, "EEEE d"),
                   time: formatTime(interviewAt),
                 })
               : t("tracker.interview.noDate")}
