@@ -14,6 +14,7 @@ import {
   waitUntilQueueIsEmpty,
   waitUntilTextIsAbsent,
 } from "../tracker/trackerSupport";
+import { buildWrite } from "./queueSupport";
 
 const CREATE_ROUTE = "POST /me/applications";
 
@@ -124,6 +125,21 @@ it("refreshes a token that expired while offline, then sends the write", async (
   authState.usersByAccessToken.clear();
   setOnline(true);
   await expectOneConfirmedApplication();
+});
+
+it("lists an advisor's refused message with its text", async () => {
+  await renderApp({ user: addUser({ role: "advisor" }) });
+  await getSession().queue.enqueueWrite(
+    buildWrite("reply", {
+      type: "request.sendMessage",
+      payload: { body: "Come on Monday." },
+      status: "refused",
+      errorCode: "not_found",
+    }),
+  );
+  await pressControl(/See why/);
+  expect(await screen.findByText("A message")).toBeOnTheScreen();
+  expect(screen.getByText("Come on Monday.")).toBeOnTheScreen();
 });
 
 describe("a queued application whose opportunity has closed", () => {

@@ -16,7 +16,9 @@ const mockRenderedCardIds = new Set();
 // Wraps the real card in a Profiler, which reports a render anywhere inside it.
 jest.mock("../../src/components/opportunities/OpportunityCard", () => {
   const { memo, Profiler } = require("react");
-  const { OpportunityCard } = jest.requireActual("../../src/components/opportunities/OpportunityCard");
+  const { OpportunityCard } = jest.requireActual(
+    "../../src/components/opportunities/OpportunityCard",
+  );
   function ProfiledCard(props) {
     return (
       <Profiler id={props.opportunity.id} onRender={(id) => mockRenderedCardIds.add(id)}>

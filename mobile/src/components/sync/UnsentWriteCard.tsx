@@ -6,17 +6,17 @@ import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 import { UnsentWriteActions } from "./UnsentWriteActions";
 
-/** `name` is the part of a write's `type` before the dot. */
+/** A write belongs to the first category whose `typePrefix` starts its `type`. */
 const WRITE_CATEGORIES = [
-  { name: "user", icon: "settings" },
-  { name: "profile", icon: "person" },
-  { name: "profilePhoto", icon: "person-circle" },
-  { name: "favourite", icon: "heart" },
-  { name: "application", icon: "paper-plane" },
-  { name: "request", icon: "help-buoy" },
-  { name: "message", icon: "chatbubble" },
-  { name: "photo", icon: "image" },
-  { name: "questionnaire", icon: "clipboard" },
+  { typePrefix: "user.", name: "user", icon: "settings" },
+  { typePrefix: "profile.", name: "profile", icon: "person" },
+  { typePrefix: "profilePhoto.", name: "profilePhoto", icon: "person-circle" },
+  { typePrefix: "favourite.", name: "favourite", icon: "heart" },
+  { typePrefix: "application.", name: "application", icon: "paper-plane" },
+  { typePrefix: "request.sendMessage", name: "message", icon: "chatbubble" },
+  { typePrefix: "request.", name: "request", icon: "help-buoy" },
+  { typePrefix: "photo.", name: "photo", icon: "image" },
+  { typePrefix: "questionnaire.", name: "questionnaire", icon: "clipboard" },
 ] as const;
 const FALLBACK_CATEGORY = { name: "other", icon: "create" } as const;
 
@@ -32,7 +32,8 @@ export function UnsentWriteCard({ write }: { write: QueuedWrite }): ReactElement
   const { t } = useTranslation();
   const { pickText } = useFormatters();
   const category =
-    WRITE_CATEGORIES.find(({ name }) => write.type.startsWith(`${name}.`)) ?? FALLBACK_CATEGORY;
+    WRITE_CATEGORIES.find(({ typePrefix }) => write.type.startsWith(typePrefix)) ??
+    FALLBACK_CATEGORY;
   const { opportunity, changes, description, body } =
     summarySchema.safeParse(write.payload).data ?? {};
   const typedText = changes?.note ?? description ?? body;

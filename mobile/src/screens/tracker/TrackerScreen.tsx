@@ -14,7 +14,8 @@ export function TrackerScreen({ navigation, route }: TabScreenProps<"Tracker">):
   const section = route.params?.section ?? "applications";
   const Section = section === "applications" ? ApplicationsSection : FavouritesSection;
   return (
-    <Section key={localDay}
+    <Section
+      key={localDay}
       emptyAction={{ label: t("tracker.seeMatches"), onPress: () => navigation.navigate("Home") }}
     >
       <TabHeader title={t("common.tabs.Tracker")} subtitle={t("tracker.subtitle")} />
