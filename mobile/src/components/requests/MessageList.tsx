@@ -93,6 +93,8 @@ export function MessageList({
           minIndexForVisible: 0,
           autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD,
         }}
+        // On Android, the text of a clipped row can no longer be selected.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
