@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { readdir, rename, rm, writeFile } from "node:fs/promises";
+import { readdir, rename, rm, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
+import { createUser } from "../../dev/factories.ts";
 import { deleteOrphanPhotoFiles } from "../../src/modules/photos/jobs.ts";
 import { setUpTestServer } from "../support/testServer.ts";
 import { createRequestOwner, expectFilesToMatchRows, getRefusal, SAMPLE_JPEG } from "./support.ts";
@@ -79,7 +80,31 @@ describe("photo storage", () => {
   });
 });
 
+describe("deleteOrphanPhotoFiles on a new database", () => {
+  const emptyServer = setUpTestServer();
+
+  it("keeps every file while there is no user", async () => {
+    const path = await writeStrayFile();
+    emptyServer.clock.advanceTime(HOUR_MS);
+    await deleteOrphanPhotoFiles({
+      ...emptyServer.context,
+      photoStorage: server.context.photoStorage,
+    });
+    expect(existsSync(path)).toBe(true);
+  });
+});
+
 describe("deleteOrphanPhotoFiles", () => {
+  beforeAll(() => createUser(server.context, { createdAt: new Date(Date.now() - HOUR_MS) }));
+
+  it("keeps a file that is older than every user", async () => {
+    const path = await writeStrayFile();
+    const modifiedAt = new Date(Date.now() - 2 * HOUR_MS);
+    await utimes(path, modifiedAt, modifiedAt);
+    await deleteOrphanPhotoFiles(server.context);
+    expect(existsSync(path)).toBe(true);
+  });
+
   it("deletes more than one batch of old orphans and keeps the files that have a row", async () => {
     await (await createRequestOwner(server)).uploadPhoto();
     await Promise.all(Array.from({ length: 510 }, () => writeStrayFile()));

@@ -1,8 +1,8 @@
 import { LIMITS } from "../api/constants";
 import type { Bitmap, Size } from "../device/photos";
 
-/** Descending. Above 0.95 a JPEG doubles in size with no visible gain. */
-const JPEG_QUALITIES = [0.95, 0.9, 0.85, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
+/** Descending, from the quality at which the server stores a photo: more would only cost mobile data. */
+const JPEG_QUALITIES = [0.9, 0.85, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
 
 export interface CompressedPhoto extends Size {
   jpeg: Uint8Array;

@@ -3,8 +3,18 @@ import { isSystemActivityOpen } from "../../src/device/systemActivity";
 import { signOut } from "../../src/session/sessionLifecycle";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser } from "../support/api/auth";
+import { addRequest } from "../support/api/requests";
 import { getSession, pressControl, renderApp, restartApp } from "../support/renderApp";
-import { addPhotos, pickFromGallery, renderForm, stubPick, waitForImages } from "./support";
+import {
+  addPhotos,
+  DESCRIPTION,
+  openRequest,
+  pickFromGallery,
+  renderForm,
+  stubPick,
+  waitForImages,
+  waitForUploads,
+} from "./support";
 
 async function pressTakePhoto() {
   await pressControl("Add a photo");
@@ -164,15 +174,30 @@ describe("files", () => {
 });
 
 describe("after Android killed the app during a pick", () => {
-  it("reopens the form with the photo", async () => {
-    const adapters = await renderForm();
+  /** Expects the source sheet to be open. */
+  async function killAppWhileTakingPhoto(adapters, name) {
     const { photos } = adapters;
     photos.pickImages.mockReturnValueOnce(new Promise(() => undefined));
-    await pressTakePhoto();
+    await pressControl("Take a photo");
     await waitFor(() => expect(photos.pickImages).toHaveBeenCalled());
-    photos.takePendingImages.mockResolvedValueOnce([photos.createTemporaryImage("letter")]);
+    photos.takePendingImages.mockResolvedValueOnce([photos.createTemporaryImage(name)]);
     await restartApp(adapters);
+  }
+
+  it("reopens the form with the photo", async () => {
+    const adapters = await renderForm();
+    await pressControl("Add a photo");
+    await killAppWhileTakingPhoto(adapters, "letter");
     await waitForImages(["letter"]);
+  });
+
+  it("uploads the photo to the request that it was taken for", async () => {
+    addRequest({ description: DESCRIPTION });
+    const adapters = await renderApp({ user: addUser() });
+    await openRequest();
+    await pressControl("Add a photo");
+    await killAppWhileTakingPhoto(adapters, "letter");
+    await waitForUploads(["letter"]);
   });
 
   it("deletes a photo that another account took", async () => {

@@ -7,7 +7,7 @@ const MAX_INPUT_PIXELS = 25_000_000;
 const THUMBNAIL_SIDE_PIXELS = 320;
 const THUMBNAIL_QUALITY = 70;
 /** Descending; the first whose output fits is used. */
-const JPEG_QUALITIES = [85, 70, 50, 30, 15];
+const JPEG_QUALITIES = [90, 80, 70, 50, 30, 15];
 
 export interface ProcessedImage {
   contents: Record<PhotoSize, Buffer>;

@@ -1,7 +1,8 @@
-import { and, desc, eq, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, min, type SQL } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
 import { photos, type PhotoRow } from "../../db/tables/photos.ts";
 import { supportRequests } from "../../db/tables/requests.ts";
+import { users } from "../../db/tables/users.ts";
 
 function selectPhotos(executor: Executor, condition: SQL | undefined): Promise<PhotoRow[]> {
   return executor.select().from(photos).where(condition).orderBy(photos.createdAt, photos.id);
@@ -96,4 +97,10 @@ export async function findReferencedStorageKeys(
     .from(photos)
     .where(inArray(photos.storageKey, storageKeys));
   return new Set(rows.map(({ storageKey }) => storageKey));
+}
+
+/** Returns null when there is no user. */
+export async function findOldestUserCreationTime(executor: Executor): Promise<Date | null> {
+  const [row] = await executor.select({ createdAt: min(users.createdAt) }).from(users);
+  return row?.createdAt ?? null;
 }

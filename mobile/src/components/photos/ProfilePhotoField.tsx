@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Button, colors, Column, getTint, Icon, radii, Text, Touchable } from "../../design-system";
+import { Button, colors, getTint, Icon, radii, Row, Text, Touchable } from "../../design-system";
 import type { PhotoTarget } from "../../hooks/photos/photoTarget";
 import { usePhotoEditor } from "../../hooks/photos/usePhotoEditor";
 import { useActiveImports } from "../../hooks/photos/usePhotoImport";
@@ -14,6 +14,7 @@ import { PhotoWriteNotice } from "./PhotoWriteNotice";
 
 const TARGET: PhotoTarget = { kind: "profile" };
 const DIAMETER = 76;
+const STATUS_ICONS = { pending: "cloud-upload", failed: "alert", refused: "alert" } as const;
 
 export function ProfilePhotoField(): ReactElement {
   const { t } = useTranslation();
@@ -22,12 +23,14 @@ export function ProfilePhotoField(): ReactElement {
   const isReadOnly = useIsReadOnly();
   const isPreparing = useActiveImports(TARGET).length > 0;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasFailed = write !== undefined && write.status !== "pending";
   const label = t(photo ? "photos.profile.change" : "photos.profile.add");
 
   return (
-    <Column gap="xs" align="center">
+    <>
       <Touchable
         label={label}
+        accessibilityHint={write && t(`common.writeStatus.${hasFailed ? "failed" : "pending"}`)}
         aria-busy={isPreparing}
         disabled={isReadOnly}
         onPress={() => setIsPickerOpen(true)}
@@ -42,19 +45,23 @@ export function ProfilePhotoField(): ReactElement {
             <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
           )}
         </View>
-        {photo && (
-          <View style={styles.editBadge}>
-            <Icon name="camera" size={14} tone="onAccent" />
+        {(photo ?? write) && (
+          <View style={[styles.badge, hasFailed && styles.failedBadge]}>
+            <Icon name={write ? STATUS_ICONS[write.status] : "camera"} size={14} tone="onAccent" />
           </View>
         )}
       </Touchable>
-      {write && <WriteStatusBadge status={write.status === "pending" ? "pending" : "failed"} />}
       <PhotoPicker
         isVisible={isPickerOpen}
         title={label}
         options={{ target: TARGET, maxCount: 1 }}
         onClose={() => setIsPickerOpen(false)}
       >
+        {write?.status === "pending" && (
+          <Row>
+            <WriteStatusBadge status="pending" />
+          </Row>
+        )}
         {write && <PhotoWriteNotice write={write} message={t("photos.profile.notSaved")} />}
         {photo && (
           <Button
@@ -68,7 +75,7 @@ export function ProfilePhotoField(): ReactElement {
           />
         )}
       </PhotoPicker>
-    </Column>
+    </>
   );
 }
 
@@ -85,7 +92,7 @@ const styles = StyleSheet.create({
   },
   empty: { borderStyle: "dashed" },
   spinner: { position: "absolute", inset: 0, backgroundColor: colors.sheet },
-  editBadge: {
+  badge: {
     position: "absolute",
     right: 0,
     bottom: 0,
@@ -96,4 +103,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.accent,
   },
+  failedBadge: { backgroundColor: colors.danger },
 });

@@ -22,7 +22,9 @@ export const profilePhotoQuery = createCachedQuery(["profilePhoto"], getProfileP
 function encodeDataUri(jpeg: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < jpeg.length; offset += BASE64_CHUNK_SIZE) {
-    chunks.push(String.fromCharCode(...jpeg.subarray(offset, offset + BASE64_CHUNK_SIZE)));
+    const bytes = jpeg.subarray(offset, offset + BASE64_CHUNK_SIZE);
+    // A spread would run the iterator protocol for each of up to a million bytes.
+    chunks.push(Reflect.apply(String.fromCharCode, null, bytes));
   }
   return `data:image/jpeg;base64,${btoa(chunks.join(""))}`;
 }

@@ -21,8 +21,7 @@ export const newRequest = {
   photos: {
     label: "Photos (optional)",
     counter: "{{photoCount}} of {{maxCount}} · {{size}}",
-    privacy:
-      "Only you, your advisor and the coordinators can see these photos. Their location is removed.",
+    hint: "The location is removed from each photo.",
   },
   contact: {
     label: "How should we reach you?",
@@ -32,7 +31,7 @@ export const newRequest = {
     smsHint: "We text you when there is a reply, without your name or what it is about.",
   },
   visibility:
-    "Your advisor will see this request, your profile and your latest questionnaire results. Coordinators see only the request and your profile.",
+    "Only your advisor and the coordinators will see this request, its photos and your profile. Your advisor also sees your questionnaire results.",
   limit: {
     title: "You have {{maxCount}} open requests",
     message:

@@ -23,8 +23,7 @@ export const newRequest: typeof english = {
   photos: {
     label: "Photos (facultatif)",
     counter: "{{photoCount}} sur {{maxCount}} · {{size}}",
-    privacy:
-      "Seuls vous, votre conseiller et les coordinateurs voyez ces photos. Leur position GPS est effacée.",
+    hint: "Leur position GPS est effacée.",
   },
   contact: {
     label: "Comment vous joindre ?",
@@ -34,7 +33,7 @@ export const newRequest: typeof english = {
     smsHint: "Un SMS vous prévient quand il y a une réponse, sans votre nom ni le sujet.",
   },
   visibility:
-    "Votre conseiller verra cette demande, votre profil et vos derniers résultats aux questionnaires. Les coordinateurs voient seulement la demande et votre profil.",
+    "Seuls votre conseiller et les coordinateurs verront cette demande, ses photos et votre profil. Votre conseiller voit aussi vos résultats aux questionnaires.",
   limit: {
     title: "Vous avez {{maxCount}} demandes ouvertes",
     message:

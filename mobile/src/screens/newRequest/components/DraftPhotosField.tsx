@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../api/constants";
 import { formatByteCount } from "../../../components/photos/formatByteCount";
 import { PhotoGrid } from "../../../components/photos/PhotoGrid";
-import { Field, Notice } from "../../../design-system";
+import { Field } from "../../../design-system";
 import type { LocalPhoto } from "../../../store/localPhotos";
 
 interface DraftPhotosFieldProps {
@@ -19,15 +19,16 @@ export function DraftPhotosField({ photos, isEditable }: DraftPhotosFieldProps):
     size: formatByteCount(photos.reduce((total, { byteCount }) => total + byteCount, 0)),
   });
   return (
-    <>
-      <Field label={t("newRequest.photos.label")} counter={photos.length > 0 ? counter : undefined}>
-        <PhotoGrid
-          target={{ kind: "draft" }}
-          items={photos.map((photo) => ({ photo }))}
-          isEditable={isEditable}
-        />
-      </Field>
-      <Notice icon="lock-closed-outline" message={t("newRequest.photos.privacy")} />
-    </>
+    <Field
+      label={t("newRequest.photos.label")}
+      counter={photos.length > 0 ? counter : undefined}
+      hint={t("newRequest.photos.hint")}
+    >
+      <PhotoGrid
+        target={{ kind: "draft" }}
+        items={photos.map((photo) => ({ photo }))}
+        isEditable={isEditable}
+      />
+    </Field>
   );
 }

@@ -92,13 +92,13 @@ export function RequestForm({
       )}
       <SubjectFields control={control} />
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
+      <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
       <Column
         gap="lg"
         onLayout={({ nativeEvent }) => (contactFieldsOffset.current = nativeEvent.layout.y)}
       >
         <ContactFields control={control} />
       </Column>
-      <Notice icon="eye-outline" tone="info" message={t("newRequest.visibility")} />
       <PinOffer />
       {hasContent && <DiscardDraftButton onConfirm={() => void clearDraft().then(onDiscarded)} />}
     </ScrollScreen>

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { Controller, useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES, LIMITS } from "../../../api/constants";
-import { THEME_APPEARANCES } from "../../../components/appearances";
 import { Chip, Field, Row, TextField } from "../../../design-system";
 import { countCharacters } from "../../../domain/text";
 import type { RequestFields } from "../../../hooks/newRequest/useRequestDraft";
@@ -38,7 +37,6 @@ export function SubjectFields({ control }: SubjectFieldsProps): ReactElement {
             <Chip
               key={theme}
               label={t(`enums.theme.${theme}`)}
-              icon={theme === selectedTheme ? THEME_APPEARANCES[theme].icon : undefined}
               isSelected={theme === selectedTheme}
               onPress={() => themeField.onChange(theme)}
             />
