@@ -123,6 +123,17 @@ describe("identifier change", () => {
     expect(getRequests("PUT /me/identifier")).toHaveLength(1);
   });
 
+  it("forgets an incorrect code when another number is entered", async () => {
+    await submitNewNumber();
+    await typeText("Six-digit code", "999999");
+    await screen.findByText(/That code is not right/);
+    await pressControl("Back");
+    await typeText("Phone number", "650635000");
+    await pressControl("Send my code");
+    await screen.findByText("Enter your code");
+    expect(screen.queryByText(/That code is not right/)).toBeNull();
+  });
+
   it.each([
     [422, "validation_failed", /nine digits and starts with 6/],
     [409, "identifier_in_use", /You already sign in with this one/],

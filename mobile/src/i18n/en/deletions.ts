@@ -3,7 +3,7 @@ export const deletions = {
     title: "Delete my account",
     heading: "Before you decide",
     message:
-      "We erase your account within {{dayCount}} days, by {{day}} at the latest. Until then you can read and export your data, or change your mind.",
+      "We erase your account within {{dayCount}} days, at any time up to {{day}}. You can change your mind until it is erased.",
     erasedTitle: "What is erased",
     erased: {
       profile: "Your profile and your number or e-mail",
@@ -14,7 +14,7 @@ export const deletions = {
     },
     keptTitle: "What stays",
     kept: "The theme, state and dates of your requests, without your name. Open requests are closed.",
-    exportFirst: "Keep a copy of my data",
+    exportFirst: "Export a copy first",
     action: "Ask for deletion",
     confirmTitle: "Delete your account?",
     confirmMessage:
@@ -26,7 +26,7 @@ export const deletions = {
     hint: "See or withdraw the request",
     heading: "We have your request",
     message:
-      "Your account will be erased by {{day}} at the latest. Until then you can read and export your data, or keep your account.",
+      "Your account will be erased by {{day}}, and maybe sooner. Until it is, you can read and export your data, or change your mind.",
     withdraw: "Keep my account",
     withdrawn: "Your request is withdrawn. Your account stays.",
   },

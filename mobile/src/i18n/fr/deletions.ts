@@ -5,18 +5,18 @@ export const deletions: typeof english = {
     title: "Supprimer mon compte",
     heading: "Avant de décider",
     message:
-      "Nous effaçons votre compte sous {{dayCount}} jours, le {{day}} au plus tard. D’ici là, vous pouvez lire et exporter vos données, ou changer d’avis.",
+      "Nous effaçons votre compte sous {{dayCount}} jours, à tout moment d’ici le {{day}}. Vous pouvez changer d’avis tant qu’il n’est pas effacé.",
     erasedTitle: "Ce qui est effacé",
     erased: {
-      profile: "Votre profil et votre numéro ou e-mail",
+      profile: "Votre profil et vos coordonnées",
       applications: "Vos favoris et vos candidatures",
       questionnaires: "Vos réponses et résultats aux questionnaires",
       requests: "Vos photos, vos messages et le texte de vos demandes",
-      accessLog: "La liste de qui a vu votre dossier",
+      accessLog: "La liste des visites de votre dossier",
     },
     keptTitle: "Ce qui reste",
     kept: "Le thème, l’état et les dates de vos demandes, sans votre nom. Les demandes en cours sont clôturées.",
-    exportFirst: "Garder une copie de mes données",
+    exportFirst: "Exporter une copie avant",
     action: "Demander la suppression",
     confirmTitle: "Supprimer votre compte ?",
     confirmMessage:
@@ -28,7 +28,7 @@ export const deletions: typeof english = {
     hint: "Voir ou retirer la demande",
     heading: "Demande bien reçue",
     message:
-      "Votre compte sera effacé le {{day}} au plus tard. D’ici là, vous pouvez lire et exporter vos données, ou garder votre compte.",
+      "Votre compte sera effacé le {{day}} au plus tard, peut-être avant. Tant qu’il ne l’est pas, vous pouvez lire et exporter vos données, ou changer d’avis.",
     withdraw: "Garder mon compte",
     withdrawn: "Votre demande est retirée. Vous gardez votre compte.",
   },

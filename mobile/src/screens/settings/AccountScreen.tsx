@@ -31,7 +31,7 @@ export function AccountScreen(): ReactElement {
         <Row gap="lg">
           <InitialsAvatar name={staffName} size={60} />
           <Column fill>
-            <Text variant="title">{staffName}</Text>
+            <Text variant="heading">{staffName}</Text>
             <Text variant="caption" tone="secondary">
               {t(`enums.role.${role}`)}
             </Text>

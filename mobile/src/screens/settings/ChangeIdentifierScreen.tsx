@@ -39,16 +39,17 @@ export function ChangeIdentifierScreen({
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  function returnToForm(): void {
+    verification.reset();
+    codeRequest.reset();
+    saveDraft(undefined);
+  }
+
   if (!pendingChange) return <NewIdentifierForm codeRequest={codeRequest} />;
   return (
     <CodeForm
       {...pendingChange}
-      header={
-        <SettingsHeader
-          title={t("settings.identifier.title")}
-          onBack={() => saveDraft(undefined)}
-        />
-      }
+      header={<SettingsHeader title={t("settings.identifier.title")} onBack={returnToForm} />}
       submitLabel={t("settings.identifier.confirm")}
       verification={verification}
       codeRequest={codeRequest}

@@ -1,0 +1,222 @@
+import { createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createRequest } from "../../backend/dev/requestFactories.ts";
+import { seedDeletions } from "../../backend/dev/seed/deletions.ts";
+import { DAY_MS } from "../../backend/src/domain/calendar.ts";
+import { insertAccessLogEntries } from "../../backend/src/modules/accessLog/repository.ts";
+import { enterPin } from "../support/pin.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
+import { expect, test as screenTest } from "../support/screenFixtures.ts";
+
+const LONG_NAME =
+  "Marie-Bernadette Ngo Mbock Essomba Tchoumbou Abdoulaye Nkoulou Mballa Etoundi Ze";
+
+const test = screenTest.extend({
+  /** `pressButton(key)` presses the last button whose name holds the translation of `key`. */
+  async pressButton({ page, t }, provideFixture) {
+    await provideFixture((key) =>
+      page
+        .getByRole("button", { name: t(key) })
+        .last()
+        .click(),
+    );
+  },
+
+  /** `captureWhenVisible(text, name)` waits for `text`, scrolls to it, then captures the screen. */
+  async captureWhenVisible({ page, captureScreen }, provideFixture) {
+    await provideFixture(async (text, name) => {
+      await page.getByText(text).last().scrollIntoViewIfNeeded();
+      await captureScreen(name);
+    });
+  },
+
+  /** `openProfileTab()` creates a beneficiary, opens their Profile tab and returns them. */
+  async openProfileTab({ page, server, t, openApp }, provideFixture) {
+    await provideFixture(async () => {
+      const user = await createBeneficiary(server, {}, { authId: "+237671234567" });
+      await openApp(user);
+      await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+      return user;
+    });
+  },
+});
+
+test("settings, language, about and sign-out", async ({
+  page,
+  context,
+  t,
+  openProfileTab,
+  pressButton,
+  captureWhenVisible,
+}) => {
+  await openProfileTab();
+  await page.getByText(t("settings.sections.settings")).evaluate((title) => title.scrollIntoView());
+  await captureWhenVisible(t("settings.sections.data"), "settings-sections");
+  await pressButton("settings.language.title");
+  await captureWhenVisible(t("settings.language.message"), "settings-language");
+  await pressButton("common.close");
+  await pressButton("settings.about.title");
+  await captureWhenVisible(t("settings.about.credits"), "settings-about");
+  await pressButton("common.back");
+  await pressButton("settings.signOut.action");
+  await captureWhenVisible(t("settings.signOut.title"), "settings-sign-out");
+  await pressButton("settings.signOut.cancel");
+
+  await context.setOffline(true);
+  await page.getByRole("switch").click();
+  await captureWhenVisible(t("common.writeStatus.pending"), "settings-pending");
+  await pressButton("settings.signOut.action");
+  await captureWhenVisible(t("settings.signOut.unsentTitle"), "settings-sign-out-unsent");
+});
+
+test("identifier change", async ({ page, t, openProfileTab, pressButton, captureWhenVisible }) => {
+  await openProfileTab();
+  await pressButton("settings.identifier.phone");
+  const phoneInput = page.getByRole("textbox", { name: t("auth.phoneNumber") });
+  await phoneInput.fill("99 88 77 66");
+  await pressButton("auth.signIn.sendCode");
+  await captureWhenVisible(t("auth.invalidPhone"), "settings-identifier-invalid");
+  await phoneInput.fill("6 99 88 77 66");
+  await pressButton("auth.signIn.sendCode");
+  await captureWhenVisible(t("auth.code.title"), "settings-identifier-code");
+});
+
+test("staff account", async ({ page, server, t, openApp, captureWhenVisible }) => {
+  const staffThemes = ["wellbeing", "stability", "soft_skills"];
+  const authId = "marie-bernadette.ngombock.essomba@partenaire.sanaga.example";
+  await openApp(
+    await createUser(server.context, {
+      role: "advisor",
+      staffName: LONG_NAME,
+      staffThemes,
+      authId,
+    }),
+  );
+  await page.getByRole("tab", { name: t("common.tabs.Account") }).click();
+  await captureWhenVisible(LONG_NAME, "settings-staff-account");
+});
+
+test("access log", async ({ page, server, t, openProfileTab, pressButton, captureWhenVisible }) => {
+  const user = await openProfileTab();
+  await page.route("**/me/access-log*", (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await pressButton("settings.accessLog.title");
+  await captureWhenVisible(t("common.loadFailed"), "data-access-log-error");
+  await pressButton("common.retry");
+  await captureWhenVisible(t("settings.accessLog.emptyTitle"), "data-access-log-empty");
+  await pressButton("common.back");
+
+  const advisor = await createUser(server.context, { role: "advisor" });
+  const coordinator = await createUser(server.context, {
+    role: "coordinator",
+    staffName: LONG_NAME,
+  });
+  const request = await createRequest(server.context, user, { advisorId: advisor.id });
+  const read = {
+    beneficiaryId: user.id,
+    requestId: request.id,
+    staffId: advisor.id,
+    at: new Date(),
+  };
+  await insertAccessLogEntries(server.context.database, [
+    { ...read, staffId: coordinator.id, resource: "request", at: new Date(Date.now() - DAY_MS) },
+    ...["photo", "questionnaire_results", "profile", ...Array(12).fill("request")].map(
+      (resource) => ({ ...read, resource }),
+    ),
+  ]);
+  await pressButton("settings.accessLog.title");
+  await captureWhenVisible(advisor.staffName, "data-access-log");
+});
+
+test("export and deletion request", async ({
+  context,
+  t,
+  openProfileTab,
+  pressButton,
+  captureWhenVisible,
+}) => {
+  await openProfileTab();
+  await pressButton("settings.export.title");
+  await captureWhenVisible(t("settings.export.heading"), "data-export");
+  await pressButton("common.back");
+  await pressButton("deletions.request.title");
+  await captureWhenVisible(t("deletions.request.heading"), "data-deletion");
+  await pressButton("deletions.request.action");
+  await captureWhenVisible(t("deletions.request.confirmTitle"), "data-deletion-confirm");
+  await pressButton("deletions.request.confirm");
+  await captureWhenVisible(t("deletions.pending.heading"), "data-deletion-pending");
+  await pressButton("common.back");
+  await captureWhenVisible(t("deletions.pending.hint"), "data-read-only");
+
+  await pressButton("settings.export.title");
+  await context.setOffline(true);
+  await pressButton("settings.export.action");
+  await captureWhenVisible(t("errors.network_error"), "data-export-offline");
+});
+
+test("PIN offer, choice and lock", async ({
+  page,
+  t,
+  openProfileTab,
+  pressButton,
+  captureWhenVisible,
+}) => {
+  await openProfileTab();
+  await page.getByRole("tab", { name: t("common.tabs.Support") }).click();
+  await pressButton("support.newRequest");
+  await captureWhenVisible(t("pin.offer.title"), "pin-offer");
+  await pressButton("pin.offer.accept");
+  await enterPin(page, "25");
+  await captureWhenVisible(t("pin.choose.message"), "pin-choose");
+  await enterPin(page, "80");
+  await enterPin(page, "2580");
+  await expect(page.getByText(t("pin.saved"))).toBeVisible();
+
+  await page.reload();
+  await enterPin(page, "1111");
+  await captureWhenVisible(t("pin.incorrect", { count: 4 }), "pin-lock-incorrect");
+  await pressButton("pin.forgotten.action");
+  await captureWhenVisible(t("pin.forgotten.title"), "pin-forgotten");
+  await pressButton("common.back");
+  await enterPin(page, "2580");
+  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await pressButton("pin.title");
+  await enterPin(page, "2580");
+  await captureWhenVisible(t("pin.manage.title"), "pin-manage");
+});
+
+test("Deletions tab", async ({
+  page,
+  context,
+  server,
+  t,
+  openApp,
+  pressButton,
+  captureWhenVisible,
+}) => {
+  const heldRoutes = [];
+  await page.route("**/coordinator/deletions", (route) => heldRoutes.push(route));
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await page.getByRole("tab", { name: t("common.tabs.Deletions") }).click();
+  await captureWhenVisible(t("deletions.list.title"), "deletions-loading");
+  for (const route of heldRoutes) await route.fulfill({ status: 503 });
+  await captureWhenVisible(t("common.loadFailed"), "deletions-error");
+  await page.unrouteAll();
+  await pressButton("common.retry");
+  await captureWhenVisible(t("deletions.list.emptyTitle"), "deletions-empty");
+
+  await seedDeletions(server.context);
+  const user = await createUser(server.context, {
+    deletionRequestedAt: new Date(Date.now() - 29 * DAY_MS),
+  });
+  await createProfile(server.context, user, { fullName: LONG_NAME });
+  await createRequest(server.context, user);
+  await pressButton("deletions.list.refresh");
+  await captureWhenVisible("Hervé Nkoulou", "deletions-list");
+  await page
+    .getByRole("button", { name: t("deletions.list.erase") })
+    .first()
+    .click();
+  await captureWhenVisible(t("deletions.list.confirmTitle"), "deletions-confirm");
+  await context.setOffline(true);
+  await pressButton("deletions.list.confirm");
+  await captureWhenVisible(t("errors.network_error"), "deletions-offline");
+});
