@@ -49,6 +49,9 @@ export const supportRequests = mysqlTable(
     index("support_requests_rank").on(table.inboxRank),
     index("support_requests_state_rank").on(table.state, table.inboxRank),
     index("support_requests_advisor_rank").on(table.advisorId, table.inboxRank),
+    // Covering indexes for the counts, which every staff client refetches on each change.
+    index("support_requests_state_counts").on(table.state, table.theme, table.waitingSince),
+    index("support_requests_unassigned_counts").on(table.advisorId, table.state, table.theme),
   ],
 );
 

@@ -1,0 +1,2 @@
+CREATE INDEX `support_requests_state_counts` ON `support_requests` (`state`,`theme`,`waiting_since`);--> statement-breakpoint
+CREATE INDEX `support_requests_unassigned_counts` ON `support_requests` (`advisor_id`,`state`,`theme`);
