@@ -77,7 +77,7 @@ export async function startTemporaryServer(
     logLines,
     storageDirectory,
     async stop() {
-      await app.close();
+      await app.close(0);
       await database.$client.end();
       await dropDatabase(databaseUrl);
       await rm(storageDirectory, { recursive: true, force: true });

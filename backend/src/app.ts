@@ -22,8 +22,8 @@ export interface App {
   context: AppContext;
   /** Resolves to the bound port, which differs from `port` when that is 0. */
   listen(port: number, host: string): Promise<number>;
-  /** Disconnects sockets, stops listening and waits for requests in progress. */
-  close(): Promise<void>;
+  /** Disconnects sockets, stops listening, and gives requests in progress `gracePeriodMs` to finish. */
+close(gracePeriodMs: number): Promise<void>;
 }
 
 function createExpressApp(context: AppContext): Express {
@@ -72,6 +72,10 @@ export function createApp(dependencies: Dependencies): App {
       await once(httpServer.listen(port, host), "listening");
       return (httpServer.address() as AddressInfo).port;
     },
-    close: () => context.socketServer.close(),
+    async close(gracePeriodMs) {
+const timer = setTimeout(() => httpServer.closeAllConnections(), gracePeriodMs);
+await context.socketServer.close();
+clearTimeout(timer);
+},
   };
 }

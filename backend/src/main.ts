@@ -12,6 +12,7 @@ import { SmtpEmailSender } from "./messaging/smtpEmailSender.ts";
 import { createDiskPhotoStorage } from "./modules/photos/photoStorage.ts";
 import { connectRedisAdapter } from "./redisAdapter.ts";
 
+const GRACE_PERIOD_MS = 15_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 const environment = loadEnvironment(serverEnvironmentSchema);
@@ -59,7 +60,7 @@ async function stopServer(signal: NodeJS.Signals): Promise<void> {
     SHUTDOWN_TIMEOUT_MS,
   ).unref();
   stopJobs();
-  await app.close();
+  await app.close(GRACE_PERIOD_MS);
   disconnectRedis?.();
   await database.$client.end();
 }
