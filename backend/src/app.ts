@@ -23,7 +23,7 @@ export interface App {
   /** Resolves to the bound port, which differs from `port` when that is 0. */
   listen(port: number, host: string): Promise<number>;
   /** Disconnects sockets, stops listening, and gives requests in progress `gracePeriodMs` to finish. */
-close(gracePeriodMs: number): Promise<void>;
+  close(gracePeriodMs: number): Promise<void>;
 }
 
 function createExpressApp(context: AppContext): Express {
@@ -73,9 +73,9 @@ export function createApp(dependencies: Dependencies): App {
       return (httpServer.address() as AddressInfo).port;
     },
     async close(gracePeriodMs) {
-const timer = setTimeout(() => httpServer.closeAllConnections(), gracePeriodMs);
-await context.socketServer.close();
-clearTimeout(timer);
-},
+      const timer = setTimeout(() => httpServer.closeAllConnections(), gracePeriodMs);
+      await context.socketServer.close();
+      clearTimeout(timer);
+    },
   };
 }
