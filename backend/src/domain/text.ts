@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { Range } from "./limits.ts";
 
 /** Counts Unicode code points, as MySQL does for VARCHAR and the app does in its counters. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
