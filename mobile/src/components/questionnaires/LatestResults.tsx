@@ -34,7 +34,7 @@ function ResultRing({
         </Text>
         <Text variant="small" tone="secondary" align="center">
           {result
-            ? `${t(`enums.scoreBand.${result.band}`)} · ${formatDay(result.takenAt)}`
+            ? `${t(`enums.scoreBand.${result.band}`)}\n${formatDay(result.takenAt)}`
             : notTaken}
         </Text>
       </Column>

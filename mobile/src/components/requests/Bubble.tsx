@@ -50,7 +50,8 @@ export function Bubble({
         <IconLabel icon="lock-closed" tone="violet" label={t("support.thread.noteLabel")} />
       )}
       {children}
-      <DeliveryStatus {...delivery} />
+      {/* "Sent" on a note would suggest that the beneficiary received it. */}
+      <DeliveryStatus {...delivery} isOwn={delivery.isOwn && !isNote} />
     </Column>
   );
 }

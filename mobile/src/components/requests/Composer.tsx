@@ -68,7 +68,7 @@ export function Composer({ requestId, isNote, onQueued }: ComposerProps): ReactE
           style={[styles.sendButton, isNote && styles.noteButton]}
         >
           {!isNote && <Gradient name="accent" style={StyleSheet.absoluteFill} />}
-          <Icon name={isNote ? "lock-closed" : "send"} tone="onAccent" />
+          <Icon name="send" tone="onAccent" />
         </Touchable>
       </Row>
     </>

@@ -3,7 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { openDialler } from "../../../components/requests/openDialler";
-import { Button, Card, Divider, IconLabel, Notice, Row, spacing } from "../../../design-system";
+import { RequestTimeline } from "../../../components/requests/RequestTimeline";
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconLabel,
+  Notice,
+  Row,
+  spacing,
+} from "../../../design-system";
 import { useSession } from "../../../hooks/useSession";
 import { BeneficiaryFacts } from "./BeneficiaryFacts";
 
@@ -23,7 +33,10 @@ export function BeneficiarySummary({
   const { advisorName, allowedActions, beneficiary, contactPhone } = request;
   if (!beneficiary)
     return (
-      <Notice icon="trash-outline" tone="secondary" message={t("support.staff.erasedMessage")} />
+      <Column gap="sm">
+        <Notice icon="trash-outline" tone="secondary" message={t("support.staff.erasedMessage")} />
+        <RequestTimeline request={request} />
+      </Column>
     );
 
   return (
