@@ -2,17 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  colors,
-  Column,
-  Icon,
-  radii,
-  Row,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from "../../design-system";
+import { colors, Icon, radii, Row, sizes, spacing, Text, Touchable } from "../../design-system";
 import type { TrackedApplication } from "../../hooks/applications/trackedApplication";
 import { ApplicationBadges } from "./ApplicationBadges";
 import { describeBadges } from "./describeBadges";
@@ -37,13 +27,15 @@ export function ApplicationLink({
       }
       style={styles.link}
     >
-      <Column fill gap="xs">
-        <Text variant="labelBold">{t("tracker.apply.open")}</Text>
-        <Row wrap gap="xs">
-          <ApplicationBadges application={application} />
-        </Row>
-      </Column>
-      <Icon name="chevron-forward" tone="accent" />
+      <Row>
+        <Text fill variant="labelBold">
+          {t("tracker.apply.open")}
+        </Text>
+        <Icon name="chevron-forward" size={16} tone="accent" />
+      </Row>
+      <Row wrap gap="xs">
+        <ApplicationBadges application={application} />
+      </Row>
     </Touchable>
   );
 }
@@ -51,8 +43,8 @@ export function ApplicationLink({
 const styles = StyleSheet.create({
   link: {
     flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
