@@ -16,7 +16,7 @@ export async function createScenario(server, requestOverrides = {}, ownerOverrid
   return { owner, advisor, coordinator, request, path: `/requests/${request.id}` };
 }
 
-export function buildRequestBody(overrides = {}) {
+function buildRequestBody(overrides = {}) {
   return {
     id: randomUUID(),
     theme: "stability",

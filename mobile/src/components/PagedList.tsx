@@ -1,10 +1,9 @@
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { getErrorCode } from "../api/errors";
-import { List, Notice, SkeletonCards } from "../design-system";
+import { List, SkeletonCards } from "../design-system";
 import { useIsOnline } from "../hooks/useIsOnline";
 import { QueryPlaceholder } from "./QueryPlaceholder";
+import { RetryNotice } from "./RetryNotice";
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -32,7 +31,6 @@ export function PagedList<Item extends { id: string }>({
   footer = null,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const items = useMemo(() => {
     // An item that changed position between two page requests can be in both pages.
@@ -47,32 +45,21 @@ export function PagedList<Item extends { id: string }>({
     await query.fetchNextPage({ cancelRefetch: false });
   }
 
-  function renderError(retry: () => Promise<unknown>): ReactElement {
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t(`errors.${getErrorCode(query.error)}`)}
-        action={{ label: t("common.retry"), onPress: () => void retry() }}
-      />
-    );
-  }
-
   function renderHeader(): ReactElement | null {
     const hasRefreshFailed = query.isRefetchError && !query.isFetching && isOnline;
     if (!header && !hasRefreshFailed) return null;
     return (
       <>
         {header}
-        {hasRefreshFailed && renderError(query.refetch)}
+        {hasRefreshFailed && <RetryNotice error={query.error} onRetry={query.refetch} />}
       </>
     );
   }
 
   function renderFooter(): ReactElement | null {
     if (!query.data) return null;
-    if (query.isFetchNextPageError && !query.isFetching) return renderError(loadNextPage);
+    if (query.isFetchNextPageError && !query.isFetching)
+      return <RetryNotice error={query.error} onRetry={loadNextPage} />;
     return query.hasNextPage ? <SkeletonCards count={1} /> : footer;
   }
 

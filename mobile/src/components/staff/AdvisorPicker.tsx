@@ -15,6 +15,7 @@ import {
 } from "../../design-system";
 import { useAssignRequest } from "../../hooks/staff/useAssignRequest";
 import { useAdvisors } from "../../hooks/staff/useStaff";
+import { RetryNotice } from "../RetryNotice";
 import { describeAdvisor } from "./describeAdvisor";
 
 const COLLAPSED_ADVISOR_COUNT = 3;
@@ -45,15 +46,7 @@ export function AdvisorPicker({
   });
 
   if (query.isLoadingError && !query.isFetching) {
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t(`errors.${getErrorCode(query.error)}`)}
-        action={{ label: t("common.retry"), onPress: () => void query.refetch() }}
-      />
-    );
+    return <RetryNotice error={query.error} onRetry={query.refetch} />;
   }
   if (!query.data) {
     return (
