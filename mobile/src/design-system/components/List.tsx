@@ -40,6 +40,7 @@ export function List<Item>({
   );
   return (
     <FlashList
+      tabIndex={0}
       data={items}
       keyExtractor={getKey}
       renderItem={renderRow}
