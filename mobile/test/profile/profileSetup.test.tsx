@@ -60,6 +60,12 @@ describe("start-up", () => {
     expect(await findHomeTab()).toBeOnTheScreen();
   });
 
+  it("opens Home when the first profile request stalls", async () => {
+    overrideRoute("GET /me/profile", () => new Promise(() => undefined));
+    await renderApp({ user: addUser() });
+    expect(await findHomeTab()).toBeOnTheScreen();
+  });
+
   it("opens Home offline with nothing cached", async () => {
     setOnline(false);
     await renderApp({ user: addUser() });

@@ -9,6 +9,8 @@ import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
 import { useFormatters } from "../../../i18n/useFormatters";
 
 export const AVATAR_SIZE = 72;
+/** A longer name gets smaller type, which keeps the steps in view on a small screen. */
+const MAX_TITLE_LENGTH = 32;
 
 export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
     <Row gap="lg">
       <ProfileAvatar name={profile.fullName} size={AVATAR_SIZE} />
       <Column gap="xs" fill>
-        <Text variant="title" role="heading">
+        <Text variant={profile.fullName.length > MAX_TITLE_LENGTH ? "heading" : "title"} role="heading">
           {profile.fullName}
         </Text>
         <Text variant="caption" tone="secondary">
