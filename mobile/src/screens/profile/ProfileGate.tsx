@@ -8,7 +8,7 @@ import { useIsOnline } from "../../hooks/useIsOnline";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
 
 /** After this time Home opens without the profile; its prompt also leads to the setup. */
-const PROFILE_TIMEOUT_MS = 8000;
+const PROFILE_TIMEOUT_MS = 5000;
 
 const SETUP_STATE: InitialState = { routes: [{ name: "Tabs" }, { name: "ProfileSetup" }] };
 

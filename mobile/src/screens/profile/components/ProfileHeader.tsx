@@ -20,7 +20,10 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactElement {
     <Row gap="lg">
       <ProfileAvatar name={profile.fullName} size={AVATAR_SIZE} />
       <Column gap="xs" fill>
-        <Text variant={profile.fullName.length > MAX_TITLE_LENGTH ? "heading" : "title"} role="heading">
+        <Text
+          variant={profile.fullName.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+          role="heading"
+        >
           {profile.fullName}
         </Text>
         <Text variant="caption" tone="secondary">
