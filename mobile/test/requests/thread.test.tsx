@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { addMessage, requestsState, setRequestState } from "../support/api/requests";
 import { getRequests, refuseRoute, setOnline } from "../support/api/server";
 import {
@@ -166,6 +167,20 @@ describe("writing", () => {
     addAssignedRequest();
     await renderThread({ deletionRequestedAt: "2027-01-05T09:00:00.000Z" });
     expect(screen.queryByLabelText("Message")).not.toBeOnTheScreen();
+  });
+});
+
+describe("with the keyboard open", () => {
+  const closedKeyboardImplementation = useKeyboardState.getMockImplementation();
+  beforeEach(() => {
+    useKeyboardState.mockImplementation((selector) => selector({ isVisible: true, height: 300 }));
+  });
+  afterEach(() => useKeyboardState.mockImplementation(closedKeyboardImplementation));
+
+  it("hides the timeline to leave room for the composer", async () => {
+    await renderLiveThread();
+    expect(screen.getByLabelText("Message")).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^State: /)).not.toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 export const support = {
-  subtitle: "An advisor is here for you",
+  subtitle: "We are here for you",
   newRequest: "New request",
   diallerUnavailable: "This device cannot make calls. Dial {{number}} on a phone.",
   list: {

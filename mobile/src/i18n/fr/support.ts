@@ -1,7 +1,7 @@
 import type { support as english } from "../en/support";
 
 export const support: typeof english = {
-  subtitle: "Un conseiller vous écoute",
+  subtitle: "À votre écoute",
   newRequest: "Nouvelle demande",
   diallerUnavailable: "Cet appareil ne peut pas appeler. Composez le {{number}} sur un téléphone.",
   list: {

@@ -22,23 +22,24 @@ export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactE
       header={<StatusNotices updatedAt={requestsQuery.dataUpdatedAt} />}
       onRefresh={() => Promise.all([requestsQuery.refetch(), resultsQuery.refetch()])}
     >
-      <Column gap="xs">
-        <Row gap="sm" justify="space-between" wrap>
+      {/* Unlike in TabHeader, the button wraps below the title when both do not fit. */}
+      <Row gap="sm" justify="space-between" wrap>
+        <Column>
           <Text variant="display" role="heading">
             {t("common.tabs.Support")}
           </Text>
-          <Button
-            isCompact
-            icon="add"
-            label={t("support.newRequest")}
-            isDisabled={isReadOnly}
-            onPress={() => navigation.navigate("NewRequest")}
-          />
-        </Row>
-        <Text variant="caption" tone="secondary">
-          {t("support.subtitle")}
-        </Text>
-      </Column>
+          <Text variant="caption" tone="secondary">
+            {t("support.subtitle")}
+          </Text>
+        </Column>
+        <Button
+          isCompact
+          icon="add"
+          label={t("support.newRequest")}
+          isDisabled={isReadOnly}
+          onPress={() => navigation.navigate("NewRequest")}
+        />
+      </Row>
       <EmergencyNumbers />
       <OwnRequestList />
       <QuestionnaireList />

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
@@ -20,6 +20,9 @@ import {
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
 import type { QuestionnaireDraft } from "../../../hooks/questionnaires/useQuestionnaireDraft";
 import { AnswerOptions } from "./AnswerOptions";
+
+/** In a shorter window the statement takes less space, so that all five answers stay visible. */
+const MIN_REGULAR_HEIGHT = 680;
 
 interface ItemStepProps {
   kind: Schemas["Theme"];
@@ -40,6 +43,7 @@ export function ItemStep({
 }: ItemStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
   const { answers, itemIndex } = draft;
@@ -95,12 +99,18 @@ export function ItemStep({
         </Row>
       }
     >
-      <Row>
-        <ThemeBadge theme={kind} />
-      </Row>
+      {!isCompact && (
+        <Row>
+          <ThemeBadge theme={kind} />
+        </Row>
+      )}
       <Column gap="sm">
         <Text tone="secondary">{t(`questionnaires.kinds.${kind}.period`)}</Text>
-        <Text variant="display" role="heading" style={styles.statement}>
+        <Text
+          variant={isCompact ? "heading" : "display"}
+          role="heading"
+          style={!isCompact && styles.statement}
+        >
           {statement}
         </Text>
       </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
-import { Card, Column, SectionTitle, Sheet, Text } from "../../../design-system";
+import { Button, Card, Column, SectionTitle, Sheet, Text } from "../../../design-system";
 import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
 import { BeneficiaryFacts, type BeneficiaryProps } from "./BeneficiaryFacts";
 
@@ -57,6 +57,7 @@ export function BeneficiarySheet({
       <BackgroundCard beneficiary={beneficiary} />
       <SectionTitle title={t("support.staff.history")} />
       <RequestTimeline request={request} />
+      <Button variant="secondary" label={t("common.close")} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }
