@@ -60,6 +60,10 @@ test("settings, language, about and sign-out", async ({
   await pressButton("settings.signOut.action");
   await captureWhenVisible(t("settings.signOut.title"), "settings-sign-out");
   await pressButton("settings.signOut.cancel");
+  // In a browser, a sheet holds the focus until it has closed, then scrolls back to its row.
+  await expect(
+    page.getByRole("button", { name: t("settings.signOut.action"), exact: true }),
+  ).toBeFocused();
 
   await context.setOffline(true);
   await page.getByRole("switch").click();

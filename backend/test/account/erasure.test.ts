@@ -63,6 +63,14 @@ describe("erasure", () => {
     expect(findValues(server.logLines, Object.values(account.values))).toEqual([]);
   });
 
+  it("logs the id of the erased account", async () => {
+    const account = await createPopulatedAccount(server);
+    await eraseAccount(account);
+    expect(server.logLines.map((line) => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({ msg: "Account erased", userId: account.user.id }),
+    );
+  });
+
   it("leaves no stored file of the user", async () => {
     await createPopulatedAccount(server);
     const otherUsersFiles = await listStoredFiles();

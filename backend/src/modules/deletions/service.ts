@@ -77,6 +77,8 @@ export async function eraseAccount(context: AppContext, userId: string): Promise
     },
   );
 
+  // After a restore from backup, this line identifies the accounts to erase again.
+  context.logger.info({ userId }, "Account erased");
   disconnectUserSockets(context, userId);
   for (const change of requestChanges) publishRequestChange(context, change);
   // Staff lists also show the name on the requests whose state did not change.

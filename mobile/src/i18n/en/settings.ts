@@ -34,7 +34,7 @@ export const settings = {
     explanation: "Only your advisor and the coordinators can open your file. Each visit is here.",
     emptyTitle: "Nobody has opened your file",
     emptyMessage: "When you ask for support, you will see here who opened what, and when.",
-    emptyAction: "Who can see my data?",
+    privacyAction: "Who can see my data?",
     resource: {
       request: "Your request",
       profile: "Your profile summary",

@@ -4,9 +4,9 @@ export const pin: typeof english = {
   title: "Code PIN",
   status: { on: "Activé", off: "Désactivé" },
   offer: {
-    title: "Ce téléphone est partagé ?",
+    title: "Téléphone partagé ?",
     message: "Un code PIN à quatre chiffres protège ce que vous écrivez ici.",
-    accept: "Choisir un PIN",
+    accept: "Créer un PIN",
     decline: "Non, merci",
     declined: "Vous pourrez choisir un PIN plus tard, dans Profil.",
   },

@@ -37,7 +37,7 @@ export const settings: typeof english = {
       "Seuls votre conseiller et les coordinateurs peuvent ouvrir votre dossier. Chaque visite est notée ici.",
     emptyTitle: "Personne n’a ouvert votre dossier",
     emptyMessage: "Après une demande de soutien, vous verrez ici qui a ouvert quoi, et quand.",
-    emptyAction: "Qui peut voir mes données ?",
+    privacyAction: "Qui peut voir mes données ?",
     resource: {
       request: "Votre demande",
       profile: "Le résumé de votre profil",

@@ -15,16 +15,17 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
   const { t } = useTranslation();
   const query = useAccessLog();
   const hasVisits = query.data?.pages.some((page) => page.items.length > 0);
+  const privacyAction = {
+    label: t("settings.accessLog.privacyAction"),
+    onPress: () => navigation.navigate("PrivacyNotice"),
+  };
   const emptyState = (
     <StateMessage
       shape="shield"
       icon="eye-off"
       title={t("settings.accessLog.emptyTitle")}
       message={t("settings.accessLog.emptyMessage")}
-      action={{
-        label: t("settings.accessLog.emptyAction"),
-        onPress: () => navigation.navigate("PrivacyNotice"),
-      }}
+      action={privacyAction}
     />
   );
   return (
@@ -39,7 +40,11 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
         emptyState={emptyState}
         footer={
           hasVisits ? (
-            <Notice icon="shield-checkmark-outline" message={t("settings.accessLog.explanation")} />
+            <Notice
+              icon="shield-checkmark-outline"
+              message={t("settings.accessLog.explanation")}
+              action={privacyAction}
+            />
           ) : null
         }
       />

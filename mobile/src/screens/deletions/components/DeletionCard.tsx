@@ -79,11 +79,11 @@ export function DeletionCard({ deletion, onErase }: DeletionCardProps): ReactEle
             style={[styles.bar, { width: `${elapsedPercent}%`, backgroundColor: colors[tone] }]}
           />
         </View>
-        <Row gap="sm" justify="space-between">
+        <Row gap="xs" justify="space-between" wrap>
           <Text variant="caption" tone="secondary">
             {t("deletions.list.requestedOn", { day: formatDay(deletion.requestedAt) })}
           </Text>
-          <Text variant="caption" tone="secondary" align="right">
+          <Text variant="caption" tone="secondary">
             {t("deletions.list.dueOn", { day: formatDay(deletion.deadline) })}
           </Text>
         </Row>
