@@ -14,6 +14,14 @@ async function openDetail(user = addUser()) {
   await pressControl(CARD_NAME);
 }
 
+/** Returns the function that releases the responses of `route`. */
+function holdResponses(route) {
+  let releaseResponses;
+  const responsesReleased = new Promise((resolve) => (releaseResponses = resolve));
+  overrideRoute(route, (runHandler) => responsesReleased.then(runHandler));
+  return releaseResponses;
+}
+
 function addJobWithMissingSkill(trainings = []) {
   return addOpportunity({
     skills: ["welding", "masonry"],
@@ -40,9 +48,7 @@ describe("opportunity detail", () => {
 
   it("shows the cached card's title and score before the detail arrives", async () => {
     addOpportunity({ match: buildMatch() });
-    let releaseResponses;
-    const responsesReleased = new Promise((resolve) => (releaseResponses = resolve));
-    overrideRoute("GET /opportunities/:id", (runHandler) => responsesReleased.then(runHandler));
+    const releaseResponses = holdResponses("GET /opportunities/:id");
 
     await openDetail();
 
@@ -187,6 +193,19 @@ describe("missing skills", () => {
     await pressControl("I have this skill");
 
     expect(await screen.findByText("Pending")).toBeOnTheScreen();
+  });
+
+  it("says on Home that the matches are updating until the change is confirmed", async () => {
+    addJobWithMissingSkill();
+    const releaseResponses = holdResponses("PATCH /me/profile");
+    await openDetail();
+    await pressControl("I have this skill");
+
+    await pressControl("Back");
+
+    await screen.findByText("Updating your matches…");
+    releaseResponses();
+    await waitFor(() => expect(screen.queryByText("Updating your matches…")).not.toBeOnTheScreen());
   });
 
   it("refuses a 16th skill with an explanation", async () => {

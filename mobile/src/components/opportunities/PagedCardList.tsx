@@ -1,13 +1,17 @@
-import type { UseInfiniteQueryResult } from "@tanstack/react-query";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { List, Notice, SkeletonCards } from "../../design-system";
+import { PagedList } from "../PagedList";
 import { OpportunityCard } from "./OpportunityCard";
 
+type CardPagesQuery = UseInfiniteQueryResult<InfiniteData<Schemas["OpportunityCardPage"]>>;
+
 interface PagedCardListProps {
+  /** An infinite query over `searchOpportunities`. */
   query: UseInfiniteQueryResult;
+  /** Shown while `query` has no data. */
   cards: Schemas["OpportunityCard"][];
+  /** Shown whenever there is no card: the loading, error or empty state. */
   placeholder: ReactElement;
   header?: ReactElement;
   onRefresh?: () => Promise<unknown>;
@@ -18,35 +22,13 @@ function renderCard(card: Schemas["OpportunityCard"]): ReactElement {
 }
 
 export function PagedCardList({ query, cards, ...listProps }: PagedCardListProps): ReactElement {
-  const { t } = useTranslation();
-
-  function loadNextPage(): void {
-    // Cancels a refetch in progress, because the list reports its end only once.
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  function renderFooter(): ReactElement | null {
-    if (query.isFetchingNextPage) return <SkeletonCards count={1} />;
-    if (!query.isFetchNextPageError) return null;
-    return (
-      <Notice
-        isAlert
-        icon="alert-circle-outline"
-        tone="danger"
-        message={t("opportunities.search.loadMoreFailed")}
-        action={{ label: t("common.retry"), onPress: loadNextPage }}
-      />
-    );
-  }
-
   return (
-    <List
+    <PagedList
       {...listProps}
-      items={cards}
-      getKey={(card) => card.id}
+      query={query as CardPagesQuery}
+      fallbackItems={cards}
       renderItem={renderCard}
-      footer={renderFooter()}
-      onEndReached={loadNextPage}
+      emptyState={listProps.placeholder}
     />
   );
 }

@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQueryClient,
+  type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
@@ -19,7 +20,7 @@ interface SearchFilters {
 }
 
 interface SearchState {
-  query: UseInfiniteQueryResult;
+  query: UseInfiniteQueryResult<InfiniteData<Schemas["OpportunityCardPage"]>>;
   cards: Schemas["OpportunityCard"][];
 }
 
@@ -53,8 +54,5 @@ export function useOpportunitySearch(filters: SearchFilters): SearchState {
     gcTime: 0,
   });
   if (!query.data) return { query, cards: isOnline ? [] : searchCachedCards(queryClient, filters) };
-
-  // An opportunity that was edited between two page requests can be in both pages.
-  const cards = query.data.pages.flatMap((page) => page.items);
-  return { query, cards: [...new Map(cards.map((card) => [card.id, card])).values()] };
+  return { query, cards: query.data.pages.flatMap((page) => page.items) };
 }

@@ -9,6 +9,7 @@ export const opportunities = {
     browseAll: "See all opportunities",
     personalisationOff: "Personalised recommendations are off.",
     changePersonalisation: "Change this in your profile",
+    updatingMatches: "Updating your matches…",
     profilePending: "Your profile is saved on this phone. Your matches update once it is sent.",
     empty: {
       title: "No opportunities yet",
@@ -35,7 +36,6 @@ export const opportunities = {
     region: "Region",
     allRegions: "All regions",
     savedOnly: "Only the opportunities saved on this phone are shown.",
-    loadMoreFailed: "The next results did not load.",
     empty: {
       title: "Nothing found",
       message: "Try another word, or look in all types and regions.",

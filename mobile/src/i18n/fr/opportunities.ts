@@ -11,6 +11,7 @@ export const opportunities: typeof english = {
     browseAll: "Voir toutes les offres",
     personalisationOff: "Les recommandations personnalisées sont désactivées.",
     changePersonalisation: "Changer cela dans votre profil",
+    updatingMatches: "Mise à jour de vos offres…",
     profilePending:
       "Votre profil est gardé sur ce téléphone. Vos offres seront mises à jour après son envoi.",
     empty: {
@@ -38,7 +39,6 @@ export const opportunities: typeof english = {
     region: "Région",
     allRegions: "Toutes les régions",
     savedOnly: "Seules les offres gardées sur ce téléphone sont affichées.",
-    loadMoreFailed: "Les résultats suivants ne sont pas arrivés.",
     empty: {
       title: "Aucun résultat",
       message: "Essayez un autre mot, ou cherchez dans tous les types et toutes les régions.",

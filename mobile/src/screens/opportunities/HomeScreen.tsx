@@ -9,7 +9,6 @@ import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
 import { Button, List, Screen, SectionTitle, showToast, StateMessage } from "../../design-system";
-import { useCatalog } from "../../hooks/catalog/useCatalog";
 import { useRecommendations } from "../../hooks/opportunities/useRecommendations";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { TabScreenProps } from "../../navigation/types";
@@ -22,8 +21,6 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
   const { query, cards, isPersonalised, updatedAt } = useRecommendations(type, useIsFocused());
   // The setting can be switched off offline, while the cached list still holds scores.
   const hasScores = useCurrentUser().personalisationEnabled && isPersonalised === true;
-  // Caches the skill and sector labels that a prefetched detail needs offline.
-  useCatalog();
 
   const renderCard = useCallback(
     (card: Schemas["OpportunityCard"], index: number) => (
@@ -67,7 +64,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
         header={
           <>
             <HomeHeader hasScores={hasScores} />
-            <ProfilePrompt isPersonalised={isPersonalised} />
+            <ProfilePrompt isPersonalised={isPersonalised} listQuery={query} />
             {isPersonalised === false && <SectionTitle title={t("opportunities.home.newest")} />}
             <TypeFilter value={type} onChange={setType} />
           </>

@@ -41,19 +41,28 @@ function EmptyProfileCard(): ReactElement {
   );
 }
 
+interface ProfilePromptProps {
+  isPersonalised: boolean | undefined;
+  listQuery: { isRefetching: boolean; dataUpdatedAt: number };
+}
+
 /** Says why Home has no scores or incomplete ones, and what to do about it. */
 export function ProfilePrompt({
   isPersonalised,
-}: {
-  isPersonalised: boolean | undefined;
-}): ReactElement | null {
+  listQuery,
+}: ProfilePromptProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { personalisationEnabled } = useCurrentUser();
-  const { profile } = useProfile();
+  const { profile, query: profileQuery } = useProfile();
   const isReadOnly = useIsReadOnly();
   const isOnline = useIsOnline();
   const pendingWrites = useQueuedWrites(updateProfileWrite, (write) => write.status === "pending");
+  const confirmedProfile = profileQuery.data?.profile;
+  const isReranking =
+    listQuery.isRefetching &&
+    confirmedProfile &&
+    Date.parse(confirmedProfile.updatedAt) > listQuery.dataUpdatedAt;
 
   if (isReadOnly) return null;
   if (!personalisationEnabled) {
@@ -69,12 +78,12 @@ export function ProfilePrompt({
       />
     );
   }
-  if (!isOnline && pendingWrites.length > 0)
+  if (pendingWrites.length > 0 || isReranking)
     return (
       <Notice
         icon="cloud-upload-outline"
         tone="info"
-        message={t("opportunities.home.profilePending")}
+        message={t(`opportunities.home.${isOnline ? "updatingMatches" : "profilePending"}`)}
       />
     );
   if (isPersonalised === false) return <EmptyProfileCard />;
