@@ -2,16 +2,13 @@ import { createUser } from "../../backend/dev/factories.ts";
 import { createPhoto } from "../../backend/dev/photoFactories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
 import { drawJpeg } from "../../backend/dev/sampleImages.ts";
-import { chooseImages, createBeneficiary, denyCamera } from "../support/photos.ts";
+import { chooseImages, denyCamera, getButton } from "../support/photos.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
 const DESCRIPTION =
   "Mon bailleur nous demande de partir à la fin du mois. J’ai deux enfants et je cherche une chambre.";
 const UPLOAD_URL = "**/requests/*/photos/*";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
 
 function waitForSheetsToClose(page) {
   return expect(page.locator("[aria-modal]")).toHaveCount(0);

@@ -1,9 +1,5 @@
-import { createProfile, createUser } from "../../backend/dev/factories.ts";
-
-export async function createBeneficiary(server, overrides = {}) {
-  const user = await createUser(server.context, overrides);
-  await createProfile(server.context, user);
-  return user;
+export function getButton(page, name) {
+  return page.getByRole("button", { name });
 }
 
 /** Clicks `sourceButton` and gives the file chooser that it opens one file for each of `contents`. */

@@ -11,13 +11,10 @@ import { photos } from "../../backend/src/db/tables/photos.ts";
 import { supportRequests } from "../../backend/src/db/tables/requests.ts";
 import { readPhotoFile } from "../../backend/src/modules/photos/photoFiles.ts";
 import { expect, test } from "../support/fixtures.ts";
-import { chooseImages, createBeneficiary, denyCamera } from "../support/photos.ts";
+import { chooseImages, denyCamera, getButton } from "../support/photos.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
 const DESCRIPTION = "My landlord has asked us to leave by the end of the month.";
-
-function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
 
 async function openForm(page) {
   await page.getByRole("tab", { name: "Support" }).click();
@@ -63,7 +60,7 @@ test("acceptance 7: a fourth open request is refused and nothing is created", as
   server,
   openApp,
 }) => {
-  const user = await createBeneficiary(server, { language: "en" });
+  const user = await createBeneficiary(server);
   await createRequest(server.context, user);
   await createRequest(server.context, user);
   // Without the socket, the app does not learn of the third request, sent from another phone.
@@ -83,7 +80,7 @@ test("acceptance 7: at three open requests the limit is shown before any typing"
   server,
   openApp,
 }) => {
-  const user = await createBeneficiary(server, { language: "en" });
+  const user = await createBeneficiary(server);
   for (let count = 0; count < 3; count += 1) await createRequest(server.context, user);
   await openApp(user);
   await page.getByRole("tab", { name: "Support" }).click();
@@ -100,7 +97,7 @@ test("acceptance 11: with the camera denied, the request still sends without a p
   openApp,
 }) => {
   await denyCamera(page);
-  await openApp(await createBeneficiary(server, { language: "en" }));
+  await openApp(await createBeneficiary(server));
   await fillForm(page);
   await getButton(page, "Add a photo").click();
   await getButton(page, "Take a photo").click();
@@ -120,7 +117,7 @@ test("a JPEG with orientation 6 and GPS tags leaves and arrives upright with no 
 }) => {
   const original = await drawCameraJpeg("house", 2400);
   expect(await inspectImage(original)).toMatchObject({ width: 1800, height: 2400, hasExif: true });
-  await openApp(await createBeneficiary(server, { language: "en" }));
+  await openApp(await createBeneficiary(server));
   await fillForm(page);
   await addPhoto(page, original);
 
@@ -138,7 +135,7 @@ test("a detailed PNG leaves as a JPEG under 1 MB, not enlarged", async ({
   server,
   openApp,
 }) => {
-  await openApp(await createBeneficiary(server, { language: "en" }));
+  await openApp(await createBeneficiary(server));
   await fillForm(page);
   await addPhoto(page, await createNoiseImage(1400).png().toBuffer(), "image/png");
 
@@ -149,7 +146,7 @@ test("a detailed PNG leaves as a JPEG under 1 MB, not enlarged", async ({
 });
 
 test("a photo whose upload is cut is sent after a restart", async ({ page, server, openApp }) => {
-  await openApp(await createBeneficiary(server, { language: "en" }));
+  await openApp(await createBeneficiary(server));
   await fillForm(page);
   await addPhoto(page, await drawJpeg("letter"));
   await page.route("**/requests/*/photos/*", (route) => route.abort());

@@ -90,6 +90,7 @@ export function RequestForm({
           message={t("errors.request_limit")}
         />
       )}
+      <PinOffer />
       <SubjectFields control={control} />
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
       <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
@@ -99,7 +100,6 @@ export function RequestForm({
       >
         <ContactFields control={control} />
       </Column>
-      <PinOffer />
       {hasContent && <DiscardDraftButton onConfirm={() => void clearDraft().then(onDiscarded)} />}
     </ScrollScreen>
   );
