@@ -20,7 +20,7 @@ interface ThreadLayoutProps {
   request: RequestDetail;
   fetchedAt: number;
   header: ReactNode;
-  /** The card above the messages. */
+  /** The card above the messages; hidden while the keyboard is open. */
   summary: ReactNode;
   /** Shown after the newest message: what the state means, and the action that it calls for. */
   prompt: ReactNode;
@@ -74,7 +74,7 @@ export function ThreadLayout({
         listRef={listRef}
         request={request}
         thread={thread}
-        leading={!isSummaryFixed && summary}
+        leading={!isSummaryFixed && !isKeyboardVisible && summary}
         trailing={
           <>
             {prompt}
