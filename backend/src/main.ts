@@ -10,7 +10,7 @@ import { createLogger } from "./logger.ts";
 import { KannelSmsSender } from "./messaging/kannelSmsSender.ts";
 import { SmtpEmailSender } from "./messaging/smtpEmailSender.ts";
 import { createDiskPhotoStorage } from "./modules/photos/photoStorage.ts";
-import { connectRedisAdapter } from "./redisAdapter.ts";
+import { connectRedisAdapter } from "./realtime/redisAdapter.ts";
 
 const GRACE_PERIOD_MS = 15_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;

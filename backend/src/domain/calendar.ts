@@ -23,3 +23,8 @@ export function getDoualaDate(instant: Date): string {
 export function getToday(clock: Clock): string {
   return getDoualaDate(clock.now());
 }
+
+/** Returns the latest midnight in Africa/Douala. */
+export function getStartOfToday(clock: Clock): Date {
+  return addMilliseconds(new Date(getToday(clock)), -DOUALA_OFFSET_MS);
+}

@@ -2,12 +2,13 @@ import type { AppContext } from "../context.ts";
 import type { SupportRequestRow } from "../db/tables/requests.ts";
 import type { RequestMessage } from "../modules/requests/schemas.ts";
 import type { RequestChange } from "../modules/requests/transitions.ts";
-import { getRequestRoom, getRequestStaffRoom, getRoleRoom, getUserRoom } from "./rooms.ts";
+import { getAllThreadRooms, getRoleRoom, getStaffThreadRooms, getUserRoom } from "./rooms.ts";
 
 // Call these after the transaction commits. A broadcast waits for no answer from Redis, unlike
 // `fetchSockets`, so an outage cannot delay the write.
 
-function getStaffReaderRooms({ advisorId }: SupportRequestRow): string[] {
+/** The rooms of the staff whose lists hold the request. */
+function getStaffListRooms({ advisorId }: SupportRequestRow): string[] {
   return [getRoleRoom("coordinator"), ...(advisorId ? [getUserRoom(advisorId)] : [])];
 }
 
@@ -25,21 +26,21 @@ export function publishRequestChange(
   const requestId = request.id;
   if (event) {
     socketServer
-      .to(getRequestRoom(requestId))
+      .to(getAllThreadRooms(request))
       .emit("request:state", { requestId, state: event.toState, event });
   }
-  const readerRooms = [
-    ...getStaffReaderRooms(request),
+  const listRooms = [
+    ...getStaffListRooms(request),
     ...(request.userId ? [getUserRoom(request.userId)] : []),
   ];
-  socketServer.to(readerRooms).emit("requests:changed", { requestId });
+  socketServer.to(listRooms).emit("requests:changed", { requestId });
 
   const hasUnassignedCountChanged =
     event?.fromState === "submitted" || event?.toState === "submitted";
   if (hasUnassignedCountChanged) {
     socketServer
       .to(getRoleRoom("advisor"))
-      .except(readerRooms)
+      .except(listRooms)
       .emit("requests:changed", { requestId: null });
   }
 }
@@ -49,7 +50,7 @@ export function publishMessage(
   message: RequestMessage,
   change: RequestChange,
 ): void {
-  context.socketServer.to(getRequestRoom(message.requestId)).emit("message:new", message);
+  context.socketServer.to(getAllThreadRooms(change.request)).emit("message:new", message);
   publishRequestChange(context, change);
 }
 
@@ -58,6 +59,6 @@ export function publishInternalNote(
   note: RequestMessage,
   request: SupportRequestRow,
 ): void {
-  socketServer.to(getRequestStaffRoom(request.id)).emit("message:new", note);
-  socketServer.to(getStaffReaderRooms(request)).emit("requests:changed", { requestId: request.id });
+  socketServer.to(getStaffThreadRooms(request)).emit("message:new", note);
+  socketServer.to(getStaffListRooms(request)).emit("requests:changed", { requestId: request.id });
 }

@@ -1,4 +1,6 @@
 import type { AppContext } from "../context.ts";
+import type { SupportRequestRow } from "../db/tables/requests.ts";
+import type { UserRow } from "../db/tables/users.ts";
 import type { Role } from "../domain/enums.ts";
 
 export function getUserRoom(userId: string): string {
@@ -9,31 +11,42 @@ export function getRoleRoom(role: Role): string {
   return `role:${role}`;
 }
 
-export function getRequestRoom(requestId: string): string {
+function getOwnerRoom(requestId: string): string {
   return `request:${requestId}`;
 }
 
-/** The room that receives a request's internal notes. */
-export function getRequestStaffRoom(requestId: string): string {
-  return `request:${requestId}:staff`;
+function getAdvisorRoom(requestId: string, advisorId: string): string {
+  return `request:${requestId}:advisor:${advisorId}`;
 }
 
-// The Redis adapter applies these operations, even to this process's sockets, only when Redis
-// echoes them. Each therefore runs with `local` first, which also works while Redis is down.
+function getCoordinatorRoom(requestId: string): string {
+  return `request:${requestId}:coordinators`;
+}
+
+/** The room in which `reader` receives the events of a request's thread. */
+export function getThreadRoom(requestId: string, reader: Pick<UserRow, "id" | "role">): string {
+  switch (reader.role) {
+    case "beneficiary":
+      return getOwnerRoom(requestId);
+    case "advisor":
+      return getAdvisorRoom(requestId, reader.id);
+    case "coordinator":
+      return getCoordinatorRoom(requestId);
+  }
+}
+
+/** Follows the current `advisorId`, so a reassignment ends delivery on every process, even without Redis. */
+export function getStaffThreadRooms({ id, advisorId }: SupportRequestRow): string[] {
+  return [getCoordinatorRoom(id), ...(advisorId ? [getAdvisorRoom(id, advisorId)] : [])];
+}
+
+export function getAllThreadRooms(request: SupportRequestRow): string[] {
+  return [getOwnerRoom(request.id), ...getStaffThreadRooms(request)];
+}
 
 export function disconnectUserSockets({ socketServer }: AppContext, userId: string): void {
   const userSockets = socketServer.in(getUserRoom(userId));
+  // Without `local`, the Redis adapter acts on this process's sockets only when Redis echoes the call.
   userSockets.local.disconnectSockets(true);
   userSockets.disconnectSockets(true);
-}
-
-export function removeUserFromRequestRooms(
-  { socketServer }: AppContext,
-  userId: string,
-  requestId: string,
-): void {
-  const userSockets = socketServer.in(getUserRoom(userId));
-  const rooms = [getRequestRoom(requestId), getRequestStaffRoom(requestId)];
-  userSockets.local.socketsLeave(rooms);
-  userSockets.socketsLeave(rooms);
 }

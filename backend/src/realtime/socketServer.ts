@@ -5,7 +5,7 @@ import { ApiError, type ErrorCode } from "../http/errors.ts";
 import { isForwardedOverTls } from "../http/tls.ts";
 import { authenticateAccessToken } from "../modules/auth/sessionService.ts";
 import { getReadableRequest } from "../modules/requests/access.ts";
-import { getRequestRoom, getRequestStaffRoom, getRoleRoom, getUserRoom } from "./rooms.ts";
+import { getRoleRoom, getThreadRoom, getUserRoom } from "./rooms.ts";
 import {
   requestRoomPayloadSchema,
   type ClientEvents,
@@ -14,7 +14,8 @@ import {
 } from "./schemas.ts";
 
 interface SocketData {
-  accessToken: string;
+  /** As read at the handshake; a deactivation or a staff role change disconnects the socket. */
+  user: UserRow;
   expiresAt: Date;
 }
 
@@ -47,28 +48,11 @@ async function authenticateHandshake(context: AppContext, socket: ClientSocket):
   if (typeof accessToken !== "string")
     throw new ApiError("unauthenticated", "The handshake has no auth.token.");
   const { user, expiresAt } = await authenticateAccessToken(context, accessToken);
-  socket.data = { accessToken, expiresAt };
+  socket.data = { user, expiresAt };
   await socket.join([getUserRoom(user.id), getRoleRoom(user.role)]);
 }
 
-async function authoriseReader(
-  context: AppContext,
-  socket: ClientSocket,
-  requestId: string,
-): Promise<UserRow> {
-  const { user } = await authenticateAccessToken(context, socket.data.accessToken);
-  await getReadableRequest(context.database, user, requestId);
-  return user;
-}
-
-async function leaveRequestRooms(socket: ClientSocket, payload: unknown): Promise<void> {
-  const requestId = requestRoomPayloadSchema.safeParse(payload).data?.requestId;
-  if (!requestId) return;
-  await socket.leave(getRequestRoom(requestId));
-  await socket.leave(getRequestStaffRoom(requestId));
-}
-
-async function joinRequestRooms(
+async function joinThreadRoom(
   context: AppContext,
   socket: ClientSocket,
   payload: unknown,
@@ -76,17 +60,18 @@ async function joinRequestRooms(
   const requestId = requestRoomPayloadSchema.safeParse(payload).data?.requestId;
   if (!requestId) return { ok: false };
   try {
-    const reader = await authoriseReader(context, socket, requestId);
-    await socket.join(getRequestRoom(requestId));
-    if (reader.role !== "beneficiary") await socket.join(getRequestStaffRoom(requestId));
-    // A reassignment between the first check and the join found no room membership to remove.
-    if (reader.role === "advisor") await authoriseReader(context, socket, requestId);
-    return { ok: true };
+    await getReadableRequest(context.database, socket.data.user, requestId);
   } catch (error) {
     reportError(context, error);
-    await leaveRequestRooms(socket, payload);
     return { ok: false };
   }
+  await socket.join(getThreadRoom(requestId, socket.data.user));
+  return { ok: true };
+}
+
+async function leaveThreadRoom(socket: ClientSocket, payload: unknown): Promise<void> {
+  const requestId = requestRoomPayloadSchema.safeParse(payload).data?.requestId;
+  if (requestId) await socket.leave(getThreadRoom(requestId, socket.data.user));
 }
 
 function handleConnection(context: AppContext, socket: ClientSocket): void {
@@ -99,12 +84,12 @@ function handleConnection(context: AppContext, socket: ClientSocket): void {
   socket.on("request:join", (payload, acknowledge) => {
     lastOperation = lastOperation.then(async () => {
       if (socket.disconnected) return;
-      const acknowledgement = await joinRequestRooms(context, socket, payload);
+      const acknowledgement = await joinThreadRoom(context, socket, payload);
       if (typeof acknowledge === "function") acknowledge(acknowledgement);
     });
   });
   socket.on("request:leave", (payload) => {
-    lastOperation = lastOperation.then(() => leaveRequestRooms(socket, payload));
+    lastOperation = lastOperation.then(() => leaveThreadRoom(socket, payload));
   });
 }
 

@@ -9,7 +9,7 @@ import { createScenario, getBody, listAllIds, sendMessage, submitRequest } from 
 const server = setUpTestServer();
 
 function markRead(actor, path, message) {
-  return actor.client.put(`${path}/read-marker`).send({ messageId: message?.id });
+  return actor.client.put(`${path}/read-marker`).send({ messageId: message.id });
 }
 
 async function exhaustRateLimit(actor) {
@@ -33,6 +33,14 @@ describe("a message", () => {
     const { owner, path } = await createScenario(server, { state });
     expect((await sendMessage(owner, path)).body.code).toBe("invalid_transition");
   });
+
+  it.each([false, true])(
+    "with internal %s is rejected once the owner is erased",
+    async (internal) => {
+      const { advisor, path } = await createScenario(server, { state: "resolved", userId: null });
+      expect((await sendMessage(advisor, path, { internal })).body.code).toBe("invalid_transition");
+    },
+  );
 
   it("is not stored when reopening would exceed the limit of open requests", async () => {
     const { owner, path } = await createScenario(server, { state: "resolved" });
@@ -185,10 +193,14 @@ describe("the unread count", () => {
     expect((await getBody(owner, path)).unreadCount).toBe(0);
   });
 
-  it("includes the description until the advisor opens the request", async () => {
+  it("includes the description for an advisor who has not opened the request", async () => {
     const { advisor, path } = await createScenario(server);
     expect((await getBody(advisor, path)).unreadCount).toBe(1);
-    await markRead(advisor, path);
+  });
+
+  it("drops the description after a read marker without a body", async () => {
+    const { advisor, path } = await createScenario(server);
+    await advisor.client.put(`${path}/read-marker`).expect(204);
     expect((await getBody(advisor, path)).unreadCount).toBe(0);
   });
 

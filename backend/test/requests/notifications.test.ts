@@ -1,5 +1,5 @@
 import { expect, it, vi } from "vitest";
-import { addMilliseconds, HOUR_MS } from "../../src/domain/calendar.ts";
+import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../src/domain/calendar.ts";
 import { NOTIFICATION_MESSAGE } from "../../src/modules/notifications/notificationMessage.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
@@ -32,6 +32,22 @@ it("tells an advisor of an assignment", async () => {
   const { coordinator, advisor, path } = await createScenario(server, { advisorId: null });
   await assignAdvisor(coordinator, path, advisor);
   await expectOneNotification(advisor.user.authId);
+});
+
+it("tells an advisor of a message", async () => {
+  const { owner, advisor, path } = await createScenario(server);
+  await sendMessage(owner, path);
+  await expectOneNotification(advisor.user.authId);
+});
+
+it("sends a neutral e-mail to a beneficiary who asked to be told of a reply", async () => {
+  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  await sendMessage(advisor, path);
+  await expectOneNotification(owner.user.authId);
+  expect(getNotifications(owner.user.authId)[0]).toMatchObject({
+    subject: "Du nouveau dans Sanaga",
+    text: "Il y a du nouveau dans Sanaga.\n\nOuvrez l’application pour le voir.",
+  });
 });
 
 it("sends a neutral SMS in the beneficiary's language to the number of the SMS channel", async () => {
@@ -79,6 +95,18 @@ it("sends one notification for several simultaneous replies", async () => {
   await Promise.all(Array.from({ length: 5 }, () => sendMessage(advisor, path)));
   await waitForEarlierNotifications();
   expect(getNotifications(owner.user.authId)).toHaveLength(1);
+});
+
+it("does not notify again within the hour", async () => {
+  const lastNotifiedAt = addMilliseconds(server.clock.now(), -55 * MINUTE_MS);
+  const { owner, advisor, path } = await createScenario(
+    server,
+    { notifyOnReply: true },
+    { lastNotifiedAt },
+  );
+  await sendMessage(advisor, path);
+  await waitForEarlierNotifications();
+  expect(getNotifications(owner.user.authId)).toEqual([]);
 });
 
 it("notifies again after an hour", async () => {

@@ -2,6 +2,8 @@ import { describe, expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { MINUTE_MS } from "../../src/domain/calendar.ts";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
+import { updateUser } from "../../src/modules/users/repository.ts";
+import { disconnectRevokedStaff } from "../../src/realtime/jobs.ts";
 import {
   collectEvents,
   connectSocket,
@@ -41,6 +43,26 @@ describe("the connection", () => {
       .patch(`/coordinator/staff/${advisor.user.id}`)
       .send({ isActive: false });
     expect(await disconnection).toBe("io server disconnect");
+  });
+});
+
+describe("disconnectRevokedStaff", () => {
+  it.each([
+    ["advisor", { isActive: false }],
+    ["coordinator", { role: "advisor" }],
+  ])("disconnects the %s after another process stored %j", async (role, changes) => {
+    const user = await createUser(server.context, { role });
+    const disconnection = waitForEvent(await connectSocket(server, user), "disconnect");
+    await updateUser(server.context.database, user.id, changes);
+    await disconnectRevokedStaff(server.context);
+    expect(await disconnection).toBe("io server disconnect");
+  });
+
+  it.each(["owner", "advisor", "coordinator"])("keeps the %s connected", async (actorName) => {
+    const { request, [actorName]: actor } = await createScenario(server);
+    const socket = await connectSocket(server, actor.user);
+    await disconnectRevokedStaff(server.context);
+    expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
   });
 });
 
@@ -95,11 +117,17 @@ describe("events", () => {
     ).toEqual([]);
   });
 
-  it("deliver an internal note to staff", async () => {
-    const { advisor, coordinator, request, path } = await createScenario(server);
-    const note = waitForEvent(await connectToRequest(coordinator, request), "message:new");
-    await sendMessage(advisor, path, { internal: true });
-    expect(await note).toMatchObject({ internal: true });
+  it.each([
+    ["message", "advisor"],
+    ["message", "coordinator"],
+    ["note", "advisor"],
+    ["note", "coordinator"],
+  ])("deliver a %s to the %s", async (kind, readerName) => {
+    const { advisor, request, path, [readerName]: reader } = await createScenario(server);
+    const internal = kind === "note";
+    const message = waitForEvent(await connectToRequest(reader, request), "message:new");
+    await sendMessage(advisor, path, { internal });
+    expect(await message).toMatchObject({ internal });
   });
 
   it("stop for the previous advisor after a reassignment", async () => {

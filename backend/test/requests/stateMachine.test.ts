@@ -1,7 +1,14 @@
 import { expect, it } from "vitest";
+import { buildUser } from "../../dev/factories.ts";
+import { buildRequest } from "../../dev/requestFactories.ts";
 import { REQUEST_STATES } from "../../src/domain/enums.ts";
 import { getAllowedActions } from "../../src/modules/requests/allowedActions.ts";
 import { getNextRequestState } from "../../src/modules/requests/stateMachine.ts";
+
+function listActions(userOverrides, requestOverrides) {
+  const user = buildUser(new Date(), userOverrides);
+  return getAllowedActions(user, buildRequest(new Date(), user.id, requestOverrides));
+}
 
 // Columns: submitted, assigned, in_progress, resolved, closed, cancelled.
 it.each([
@@ -29,11 +36,13 @@ it.each([
   ["coordinator", "submitted", ["add_note", "assign"]],
   ["coordinator", "closed", []],
 ])("allows role %s in state %s the actions %j", (role, state, expectedActions) => {
-  expect(getAllowedActions({ role, deletionRequestedAt: null }, state)).toEqual(expectedActions);
+  expect(listActions({ role }, { state })).toEqual(expectedActions);
 });
 
 it("allows a read-only account no action", () => {
-  expect(
-    getAllowedActions({ role: "beneficiary", deletionRequestedAt: new Date() }, "assigned"),
-  ).toEqual([]);
+  expect(listActions({ deletionRequestedAt: new Date() }, { state: "assigned" })).toEqual([]);
+});
+
+it("allows no action on the resolved request of an erased account", () => {
+  expect(listActions({ role: "advisor" }, { state: "resolved", userId: null })).toEqual([]);
 });

@@ -1,6 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "../../src/domain/calendar.ts";
-import { requestJobs } from "../../src/modules/requests/jobs.ts";
+import { closeExpiredRequests } from "../../src/modules/requests/jobs.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 import { assignAdvisor, createScenario, getBody, sendMessage, setState } from "./support.ts";
 
@@ -38,6 +39,22 @@ describe("a state change", () => {
     const original = await setState(owner, path, "cancelled");
     const replay = await setState(owner, path, "cancelled").expect(200);
     expect(replay.body.events).toEqual(original.body.events);
+  });
+
+  it("is not repeated by a replay that arrives after the beneficiary reopened the request", async () => {
+    const { owner, advisor, path } = await createScenario(server, { state: "in_progress" });
+    const eventId = randomUUID();
+    await setState(advisor, path, "resolved", eventId).expect(200);
+    await sendMessage(owner, path);
+    const replay = await setState(advisor, path, "resolved", eventId).expect(200);
+    expect(replay.body.state).toBe("in_progress");
+  });
+
+  it("answers 404 to the id of another request's event", async () => {
+    const otherScenario = await createScenario(server);
+    const [otherEvent] = (await getBody(otherScenario.owner, otherScenario.path)).events;
+    const { owner, path } = await createScenario(server);
+    expect((await setState(owner, path, "cancelled", otherEvent.id)).status).toBe(404);
   });
 
   it("accepts only one of a simultaneous cancellation and first reply", async () => {
@@ -101,7 +118,7 @@ describe("an assignment", () => {
 });
 
 describe("the closing job", () => {
-  const runJob = () => requestJobs[0].run(server.context);
+  const runJob = () => closeExpiredRequests(server.context);
   const createResolvedScenario = (ageMs) =>
     createScenario(server, {
       state: "resolved",

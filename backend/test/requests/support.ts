@@ -36,8 +36,8 @@ export function sendMessage(actor, path, overrides = {}) {
     .send({ id: randomUUID(), body: "Hello", ...overrides });
 }
 
-export function setState(actor, path, state) {
-  return actor.client.post(`${path}/state`).send({ state });
+export function setState(actor, path, state, eventId?) {
+  return actor.client.post(`${path}/state`).send({ id: eventId, state });
 }
 
 export function assignAdvisor(coordinator, path, advisor) {

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import { createProfile, createUser } from "../../dev/factories.ts";
+import { createQuestionnaireResult } from "../../dev/questionnaireFactories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { users } from "../../src/db/tables/users.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
@@ -15,15 +16,13 @@ beforeEach(async () => {
 });
 
 function addMember(overrides = {}) {
-  return coordinator.client
-    .post("/coordinator/staff")
-    .send({
-      identifier: "clarisse@sanaga.example",
-      fullName: "Clarisse Mballa",
-      role: "advisor",
-      themes: ["wellbeing"],
-      ...overrides,
-    });
+  return coordinator.client.post("/coordinator/staff").send({
+    identifier: "clarisse@sanaga.example",
+    fullName: "Clarisse Mballa",
+    role: "advisor",
+    themes: ["wellbeing"],
+    ...overrides,
+  });
 }
 
 function updateMember(user, changes, actor = coordinator) {
@@ -56,9 +55,13 @@ describe("adding staff", () => {
     expect((await client.get("/me")).body).toMatchObject({ id: user.id, role: "advisor" });
   });
 
-  it("rejects an account that has a profile", async () => {
+  it.each([
+    ["a profile", createProfile],
+    ["a support request", createRequest],
+    ["a questionnaire result", createQuestionnaireResult],
+  ])("rejects an account that has %s", async (_description, createRecord) => {
     const user = await createUser(server.context);
-    await createProfile(server.context, user);
+    await createRecord(server.context, user);
     expect((await addMember({ identifier: user.authId })).body.code).toBe("identifier_in_use");
   });
 

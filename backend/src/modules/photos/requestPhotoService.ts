@@ -6,14 +6,14 @@ import { LIMITS } from "../../domain/limits.ts";
 import { ApiError } from "../../http/errors.ts";
 import { publishRequestChange } from "../../realtime/publish.ts";
 import { getReadableRequest, lockReadableRequest } from "../requests/access.ts";
-import { isActionAllowedInState } from "../requests/allowedActions.ts";
+import { isActionAllowedOnRequest } from "../requests/allowedActions.ts";
 import { deletePhotoFiles } from "./photoFiles.ts";
 import { deletePhotoById, findPhotoById, listRequestPhotos } from "./repository.ts";
 import { storeUpload, type Upload, type UploadResult } from "./uploadService.ts";
 
-function assertPhotosEditable({ state }: SupportRequestRow): void {
-  if (!isActionAllowedInState("edit_photos", state)) {
-    throw new ApiError("invalid_transition", `Photos cannot change in state ${state}.`);
+function assertPhotosEditable(request: SupportRequestRow): void {
+  if (!isActionAllowedOnRequest("edit_photos", request)) {
+    throw new ApiError("invalid_transition", `Photos cannot change in state ${request.state}.`);
   }
 }
 

@@ -1,5 +1,6 @@
+import type { SupportRequestRow } from "../../db/tables/requests.ts";
 import type { UserRow } from "../../db/tables/users.ts";
-import type { RequestState, Role } from "../../domain/enums.ts";
+import type { Role } from "../../domain/enums.ts";
 import type { RequestAction } from "./schemas.ts";
 import { ACTIVE_STATES, getNextRequestState, isOpenState } from "./stateMachine.ts";
 
@@ -13,7 +14,12 @@ export function isActionAllowedForRole(action: RequestAction, role: Role): boole
   return ACTIONS_BY_ROLE[role].includes(action);
 }
 
-export function isActionAllowedInState(action: RequestAction, state: RequestState): boolean {
+export function isActionAllowedOnRequest(
+  action: RequestAction,
+  { state, userId }: SupportRequestRow,
+): boolean {
+  // A resolved request outlives its owner's erasure, and new text could identify them again.
+  if (userId === null) return false;
   switch (action) {
     case "reply":
     case "add_note":
@@ -27,7 +33,7 @@ export function isActionAllowedInState(action: RequestAction, state: RequestStat
 }
 
 /** `user` must have read access to the request. */
-export function getAllowedActions(user: UserRow, state: RequestState): RequestAction[] {
+export function getAllowedActions(user: UserRow, request: SupportRequestRow): RequestAction[] {
   if (user.deletionRequestedAt) return [];
-  return ACTIONS_BY_ROLE[user.role].filter((action) => isActionAllowedInState(action, state));
+  return ACTIONS_BY_ROLE[user.role].filter((action) => isActionAllowedOnRequest(action, request));
 }

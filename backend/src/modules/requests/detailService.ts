@@ -1,8 +1,6 @@
 import type { AppContext } from "../../context.ts";
-import type { ACCESSED_RESOURCES } from "../../db/tables/accessLog.ts";
-import type { SupportRequestRow } from "../../db/tables/requests.ts";
 import type { UserRow } from "../../db/tables/users.ts";
-import { insertAccessLogEntries } from "../accessLog/repository.ts";
+import { recordStaffReads, type AccessedResource } from "../accessLog/recordingService.ts";
 import { findProfilePhotoId, listRequestPhotos } from "../photos/repository.ts";
 import { presentPhoto } from "../photos/schemas.ts";
 import { findProfile } from "../profiles/repository.ts";
@@ -11,28 +9,6 @@ import { getReadableRequest } from "./access.ts";
 import { findEvents } from "./repository.ts";
 import type { RequestBeneficiary, RequestDetail, RequestSummary } from "./schemas.ts";
 import { summariseRequests } from "./summaries.ts";
-
-type AccessedResource = (typeof ACCESSED_RESOURCES)[number];
-
-/** Does nothing for the owner's own read, or once the owner is erased. */
-export async function recordStaffRead(
-  { database, clock }: AppContext,
-  reader: UserRow,
-  request: SupportRequestRow,
-  resources: AccessedResource[],
-): Promise<void> {
-  if (reader.role === "beneficiary" || !request.userId) return;
-  const entry = {
-    beneficiaryId: request.userId,
-    staffId: reader.id,
-    requestId: request.id,
-    at: clock.now(),
-  };
-  await insertAccessLogEntries(
-    database,
-    resources.map((resource) => ({ ...entry, resource })),
-  );
-}
 
 async function loadBeneficiary(
   { database }: AppContext,
@@ -76,7 +52,7 @@ export async function getRequestDetail(
 
   const resources: AccessedResource[] = ["request", "profile"];
   if (questionnaireResults?.length) resources.push("questionnaire_results");
-  await recordStaffRead(context, reader, request, resources);
+  await recordStaffReads(context, reader, [request], resources);
 
   const { contactPhone, notifyOnReply } = request;
   return {

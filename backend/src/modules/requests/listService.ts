@@ -4,6 +4,7 @@ import type { UserRow } from "../../db/tables/users.ts";
 import type { RequestState, Theme } from "../../domain/enums.ts";
 import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
 import { uuidSchema } from "../../http/schemas.ts";
+import { recordStaffListReads } from "../accessLog/recordingService.ts";
 import {
   countActiveRequestsByState,
   countUnassignedRequests,
@@ -23,7 +24,7 @@ const rankSortKeySchema = z.tuple([z.int(), uuidSchema]);
 const dateSortKeySchema = z.tuple([z.int().min(0).max(MAX_DATETIME_MS), uuidSchema]);
 
 async function loadPage(
-  { database }: AppContext,
+  context: AppContext,
   reader: UserRow,
   { order, cursor, limit }: PageQuery & { order: RequestOrder },
   findRows: (page: PageOptions) => Promise<RankedRequestRow[]>,
@@ -34,7 +35,8 @@ async function loadPage(
   );
   const rows = await findRows({ order, after, rowCount: limit + 1 });
   const { items, nextCursor } = createPage(rows, limit, (row) => getSortKey(row, order));
-  return { items: await summariseRequests(database, reader, items), nextCursor };
+  await recordStaffListReads(context, reader, items);
+  return { items: await summariseRequests(context.database, reader, items), nextCursor };
 }
 
 export function listRequests(

@@ -64,9 +64,9 @@ export const messageRoutes: Route[] = [
     roles: ROLES,
     allowsReadOnlyAccount: true,
     params: idParamsSchema,
-    body: readMarkerBodySchema,
+    body: readMarkerBodySchema.optional(),
     statuses: [204],
     handler: ({ context, user, params, body }) =>
-      markThreadRead(context, user, params.id, body.messageId),
+      markThreadRead(context, user, params.id, body?.messageId),
   }),
 ];

@@ -9,7 +9,7 @@ import { publishInternalNote, publishMessage } from "../../realtime/publish.ts";
 import { notifyAdvisor, notifyBeneficiary } from "../notifications/service.ts";
 import { findUserById } from "../users/repository.ts";
 import { getReadableRequest, lockReadableRequest } from "./access.ts";
-import { isActionAllowedForRole, isActionAllowedInState } from "./allowedActions.ts";
+import { isActionAllowedForRole, isActionAllowedOnRequest } from "./allowedActions.ts";
 import { findMessage, insertMessage } from "./messageRepository.ts";
 import type { CreateMessageBody, RequestMessage } from "./schemas.ts";
 import { createMessageNotFoundError } from "./threadService.ts";
@@ -95,10 +95,10 @@ async function createMessage(
     const request = await lockReadableRequest(transaction, author, input.requestId);
     const replayedMessage = await findReplayedMessage(transaction, author, input);
     if (replayedMessage) return { message: replayedMessage, change: null };
-    if (!isActionAllowedInState(action, request.state)) {
+    if (!isActionAllowedOnRequest(action, request)) {
       throw new ApiError(
         "invalid_transition",
-        `State ${request.state} does not accept action ${action}.`,
+        `The request (state ${request.state}) does not accept action ${action}.`,
       );
     }
     const newMessage = {

@@ -2,6 +2,7 @@ import { ROLES } from "../../domain/enums.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
+import { assignRequest } from "./assignmentService.ts";
 import { getRequestDetail } from "./detailService.ts";
 import { getRequestCounts, listRequests, listUnassignedRequests } from "./listService.ts";
 import { messageRoutes } from "./messageRoutes.ts";
@@ -15,7 +16,7 @@ import {
   requestListQuerySchema,
   requestPageSchema,
 } from "./schemas.ts";
-import { assignRequest, changeRequestState } from "./stateService.ts";
+import { changeRequestState } from "./stateService.ts";
 import { submitRequest } from "./submissionService.ts";
 
 /** Matched in order: `/requests/counts` must precede `/requests/:id`. */
@@ -80,7 +81,7 @@ export const requestRoutes: Route[] = [
     body: changeStateBodySchema,
     response: requestDetailSchema,
     handler: async ({ context, user, params, body }) => ({
-      body: await changeRequestState(context, user, params.id, body.state),
+      body: await changeRequestState(context, user, params.id, body),
     }),
   }),
   defineRoute({

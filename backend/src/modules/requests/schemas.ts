@@ -183,8 +183,14 @@ export type CreateMessageBody = z.infer<typeof createMessageBodySchema>;
 export const recordCallBodySchema = z.object({ id: uuidSchema }).meta({ id: "RecordCallBody" });
 
 export const changeStateBodySchema = z
-  .object({ state: requestStateSchema })
+  .object({
+    id: uuidSchema
+      .optional()
+      .describe("A client-generated event id. With it, a replay never repeats the change."),
+    state: requestStateSchema,
+  })
   .meta({ id: "ChangeRequestStateBody" });
+export type ChangeStateBody = z.infer<typeof changeStateBodySchema>;
 
 export const assignRequestBodySchema = z
   .object({ advisorId: uuidSchema })

@@ -41,7 +41,7 @@ export async function summariseRequests(
       lastMessage: lastMessages.find(({ requestId }) => requestId === request.id) ?? null,
       unreadCount: (unreadCounts.get(request.id) ?? 0) + (isDescriptionUnread ? 1 : 0),
       waitingSince: request.waitingSince,
-      allowedActions: getAllowedActions(reader, request.state),
+      allowedActions: getAllowedActions(reader, request),
       createdAt: request.createdAt,
       updatedAt: request.updatedAt,
     };

@@ -3,8 +3,8 @@ import type { UserRow } from "../../db/tables/users.ts";
 import { ApiError } from "../../http/errors.ts";
 import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
 import { uuidSchema } from "../../http/schemas.ts";
+import { recordStaffReads } from "../accessLog/recordingService.ts";
 import { getReadableRequest } from "./access.ts";
-import { recordStaffRead } from "./detailService.ts";
 import { advanceReadMarker, findMessages, findMessageSequence } from "./messageRepository.ts";
 import type { PageQuery, RequestMessage } from "./schemas.ts";
 
@@ -40,7 +40,7 @@ export async function listMessages(
     { requestId, reader },
     { beforeSequence, rowCount: limit + 1 },
   );
-  await recordStaffRead(context, reader, request, ["request"]);
+  await recordStaffReads(context, reader, [request], ["request"]);
   return createPage(messages, limit, (message) => message.id);
 }
 

@@ -18,6 +18,8 @@ interface TriggerOccurrence {
   trigger: RequestTrigger;
   actorId: string | null;
   at: Date;
+  /** Generated when absent. */
+  eventId?: string;
 }
 
 /** The caller must hold the lock on the user's row. */
@@ -50,7 +52,7 @@ export async function applyTrigger(
   request: SupportRequestRow,
   occurrence: TriggerOccurrence,
 ): Promise<RequestChange> {
-  const { trigger, actorId, at } = occurrence;
+  const { trigger, actorId, at, eventId = randomUUID() } = occurrence;
   const fromState = request.state;
   const toState = getNextRequestState(fromState, trigger);
   if (!toState)
@@ -73,7 +75,7 @@ export async function applyTrigger(
   const event =
     toState === fromState
       ? null
-      : { id: randomUUID(), requestId: request.id, fromState, toState, actorId, at };
+      : { id: eventId, requestId: request.id, fromState, toState, actorId, at };
   if (event) await insertEvent(transaction, event);
   return { request: { ...request, ...changes }, event };
 }

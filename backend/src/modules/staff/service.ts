@@ -6,6 +6,7 @@ import { ApiError } from "../../http/errors.ts";
 import { publishWorkloadChange } from "../../realtime/publish.ts";
 import { disconnectUserSockets } from "../../realtime/rooms.ts";
 import { deleteUserSessions } from "../auth/repository.ts";
+import { listRequestsOfUser, listResultsOfUser } from "../dataExport/repository.ts";
 import { findProfile } from "../profiles/repository.ts";
 import { findUserById, lockUser, updateUser } from "../users/repository.ts";
 import { rankAdvisors } from "./rankAdvisors.ts";
@@ -40,7 +41,15 @@ async function loadStaffMember(executor: Executor, user: UserRow): Promise<Staff
   return presentStaffMember(user, openCounts.get(user.id) ?? 0);
 }
 
-/** Creates the account, or converts a beneficiary's that has no profile. Throws `identifier_in_use`. */
+/** A staff account could no longer read, export or erase these records. */
+async function hasBeneficiaryRecords(executor: Executor, userId: string): Promise<boolean> {
+  const profile = await findProfile(executor, userId);
+  const requests = await listRequestsOfUser(executor, userId);
+  const results = await listResultsOfUser(executor, userId);
+  return profile !== undefined || requests.length > 0 || results.length > 0;
+}
+
+/** Creates the account, or converts an empty beneficiary account. Throws `identifier_in_use`. */
 export function addStaffMember(
   { database, clock }: Pick<AppContext, "database" | "clock">,
   body: AddStaffBody,
@@ -50,11 +59,11 @@ export function addStaffMember(
     if (
       user.role !== "beneficiary" ||
       user.deletionRequestedAt ||
-      (await findProfile(transaction, user.id))
+      (await hasBeneficiaryRecords(transaction, user.id))
     ) {
       throw new ApiError(
         "identifier_in_use",
-        "The identifier belongs to a staff member, or to an account with a profile or a pending deletion.",
+        "The identifier belongs to a staff member, or to an account with a profile, a request, a questionnaire result or a pending deletion.",
       );
     }
     const changes = { role: body.role, staffName: body.fullName, staffThemes: body.themes };

@@ -1,6 +1,6 @@
 import { createAdapter } from "@socket.io/redis-adapter";
 import { Redis } from "ioredis";
-import type { AppContext } from "./context.ts";
+import type { AppContext } from "../context.ts";
 
 /** Relays Socket.IO events between server processes. Returns the function that disconnects. */
 export function connectRedisAdapter(
