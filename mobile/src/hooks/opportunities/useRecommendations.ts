@@ -24,6 +24,7 @@ export function useRecommendations(
   const cards = (data?.items ?? []).filter(
     (card) => (!type || card.type === type) && !isOpportunityClosed(card),
   );
-  usePrefetchOpportunityDetails(cards.map((card) => card.id));
+  // Home stays mounted under the profile setup, where each saved step changes the list.
+  usePrefetchOpportunityDetails(isScreenFocused ? cards.map((card) => card.id) : []);
   return { query, cards, isPersonalised: data?.isPersonalised, updatedAt: dataUpdatedAt };
 }

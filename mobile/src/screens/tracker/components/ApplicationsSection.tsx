@@ -6,7 +6,7 @@ import { Button, List, Screen, StateMessage } from "../../../design-system";
 import { sortApplications } from "../../../hooks/applications/applicationSchedule";
 import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
 import { useApplications } from "../../../hooks/applications/useApplications";
-import { useRefetchOnFocus } from "../useRefetchOnFocus";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import { ApplicationCard } from "./ApplicationCard";
 import type { SectionProps } from "./sectionProps";
 import { StatusFilter } from "./StatusFilter";

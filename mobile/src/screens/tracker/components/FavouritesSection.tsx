@@ -6,7 +6,7 @@ import { StatusNotices } from "../../../components/StatusNotices";
 import { WriteStatusBadge } from "../../../components/WriteStatusBadge";
 import { List, Screen, StateMessage } from "../../../design-system";
 import { useFavourites, type TrackedFavourite } from "../../../hooks/favourites/useFavourites";
-import { useRefetchOnFocus } from "../useRefetchOnFocus";
+import { useRefetchOnFocus } from "../../../hooks/useRefetchOnFocus";
 import type { SectionProps } from "./sectionProps";
 
 function renderFavourite({ opportunity, writeStatus }: TrackedFavourite): ReactElement {
