@@ -53,7 +53,7 @@ export function buildRequest(
 }
 
 /** The events that lead to `request.state`, spread evenly from `createdAt` to `updatedAt`. */
-function buildEvents(request: SupportRequestRow): RequestEventRow[] {
+export function buildEvents(request: SupportRequestRow): RequestEventRow[] {
   const states = STATE_HISTORY[request.state];
   const durationMs = request.updatedAt.getTime() - request.createdAt.getTime();
   const intervalMs = durationMs / Math.max(1, states.length - 1);

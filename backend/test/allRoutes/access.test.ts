@@ -1,10 +1,11 @@
 import { expect, it } from "vitest";
+import { createScenario } from "../../dev/routeCases/scenario.ts";
+import { createValidInput } from "../../dev/routeCases/validInputs.ts";
 import openApiDocument from "../../openapi.json" with { type: "json" };
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 import { openSocket } from "../support/socketClient.ts";
 import { setUpTestServer } from "../support/testServer.ts";
-import { callRoute, createScenario } from "./scenario.ts";
-import { createValidInput } from "./validInputs.ts";
+import { callRoute } from "./callRoute.ts";
 
 const server = setUpTestServer();
 

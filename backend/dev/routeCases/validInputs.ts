@@ -1,18 +1,23 @@
 import { randomUUID } from "node:crypto";
-import { createOpportunity, createUser } from "../../dev/factories.ts";
-import { createPhoto } from "../../dev/photoFactories.ts";
-import { drawJpeg } from "../../dev/sampleImages.ts";
+import { createOpportunity, createUser } from "../factories.ts";
+import { createPhoto } from "../photoFactories.ts";
+import { drawJpeg } from "../sampleImages.ts";
 import { applications } from "../../src/db/tables/applications.ts";
 import { storeCode } from "../../src/modules/auth/codeService.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
+import { saveFavourite } from "../../src/modules/favourites/service.ts";
+import type { RouteInput } from "./routeRequest.ts";
+import type { Scenario } from "./scenario.ts";
+
+export type InputFactory = (scenario: Scenario) => RouteInput | Promise<RouteInput>;
 
 const photo = await drawJpeg();
 
-function createIdentifier() {
+function createIdentifier(): string {
   return `${randomUUID()}@sanaga.example`;
 }
 
-async function createCodeInput({ context }) {
+async function createCodeInput({ context }: Scenario): Promise<RouteInput> {
   const body = {
     identifier: createIdentifier(),
     code: "012345",
@@ -23,11 +28,11 @@ async function createCodeInput({ context }) {
   return { body };
 }
 
-async function createSessionInput({ context, owner }) {
+async function createSessionInput({ context, owner }: Scenario): Promise<RouteInput> {
   return { body: { refreshToken: (await createSession(context, owner)).refreshToken } };
 }
 
-async function createApplicationInput({ context, owner, opportunity }) {
+async function createApplicationInput({ context, owner, opportunity }: Scenario): Promise<RouteInput> {
   const now = new Date();
   await context.database
     .insert(applications)
@@ -42,15 +47,15 @@ async function createApplicationInput({ context, owner, opportunity }) {
   return { params: { opportunityId: opportunity.id }, body: { status: "interview" } };
 }
 
-const createFavouriteInput = ({ opportunity }) => ({
+const createFavouriteInput = ({ opportunity }: Scenario): RouteInput => ({
   params: { opportunityId: opportunity.id },
   body: {},
 });
-const createOpportunityInput = ({ opportunity }) => ({ params: { id: opportunity.id } });
-const createRequestInput = ({ request }, body) => ({ params: { id: request.id }, body });
+const createOpportunityInput = ({ opportunity }: Pick<Scenario, "opportunity">): RouteInput => ({ params: { id: opportunity.id } });
+const createRequestInput = ({ request }: Scenario, body?: object): RouteInput => ({ params: { id: request.id }, body });
 
 /** For each route that takes input, a function from a scenario to input that the route accepts. */
-const INPUT_FACTORIES = {
+const INPUT_FACTORIES: Record<string, InputFactory> = {
   "POST /auth/request-code": createCodeInput,
   "POST /auth/verify": createCodeInput,
   "POST /auth/refresh": createSessionInput,
@@ -60,6 +65,10 @@ const INPUT_FACTORIES = {
   "PUT /me/identifier": createCodeInput,
   "PATCH /me/profile": () => ({ body: { town: "Edéa" } }),
   "PUT /me/profile/photo": () => ({ photo }),
+  "DELETE /me/profile/photo": async ({ context, owner }) => {
+    await createPhoto(context, owner, null);
+    return {};
+  },
   "GET /me/strong-match-count": () => ({ query: { region: "littoral" } }),
   "GET /opportunities/details": ({ opportunity }) => ({ query: { ids: opportunity.id } }),
   "GET /opportunities/{id}": createOpportunityInput,
@@ -67,7 +76,10 @@ const INPUT_FACTORIES = {
   "GET /geocode/towns": () => ({ query: { query: "Dou" } }),
   "GET /geocode/regions": () => ({ query: { lat: 4, lng: 10 } }),
   "PUT /me/favourites/{opportunityId}": createFavouriteInput,
-  "DELETE /me/favourites/{opportunityId}": createFavouriteInput,
+  "DELETE /me/favourites/{opportunityId}": async (scenario) => {
+    await saveFavourite(scenario.context, scenario.owner, scenario.opportunity.id, undefined);
+    return createFavouriteInput(scenario);
+  },
   "POST /me/applications": ({ opportunity }) => ({ body: { opportunityId: opportunity.id } }),
   "PATCH /me/applications/{opportunityId}": createApplicationInput,
   "DELETE /me/applications/{opportunityId}": createApplicationInput,
@@ -131,6 +143,6 @@ const INPUT_FACTORIES = {
   }),
 };
 
-export async function createValidInput(route, scenario) {
+export async function createValidInput(route: string, scenario: Scenario): Promise<RouteInput> {
   return (await INPUT_FACTORIES[route]?.(scenario)) ?? {};
 }
