@@ -10,6 +10,7 @@ export default defineConfig({
   reporter: "list",
   projects: [
     { name: "acceptance", testDir: "tests" },
+    { name: "benchmarks", testDir: "benchmarks" },
     { name: "screens-fr", testDir: "screens", use: { locale: "fr-FR" } },
     { name: "screens-en", testDir: "screens", use: { viewport: { width: 390, height: 844 } } },
     {

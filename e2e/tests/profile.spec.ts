@@ -1,25 +1,6 @@
 import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
 import { expect, test } from "../support/fixtures.ts";
-
-async function signInByPhone(page, server) {
-  await page.getByRole("button", { name: "Get started" }).click();
-  await page.getByLabel("Phone number").fill("650635999");
-  await page.getByRole("checkbox").click();
-  await page.getByRole("button", { name: "Send my code" }).click();
-  await expect(page.getByLabel("Six-digit code")).toBeVisible();
-  await page.getByLabel("Six-digit code").fill(server.sentMessages[0].text);
-}
-
-async function completeIdentityStep(page) {
-  await page.getByLabel("Full name").fill("Aïcha Ngono");
-  await page.getByRole("radio", { name: "Returning migrant" }).click();
-  await page.getByRole("button", { name: "Region where you live" }).click();
-  await page.getByRole("radio", { name: "Littoral" }).click();
-  await page.getByRole("button", { name: "Year of birth" }).click();
-  await page.getByRole("button", { name: "Confirm" }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
-  await expect(page.getByRole("heading", { name: "Your background" })).toBeVisible();
-}
+import { completeIdentityStep, fillMatchingSteps, signInByPhone } from "../support/onboarding.ts";
 
 /** The list recycles its rows, so the order on screen can differ from the DOM order. */
 function getFirstCardLabel(page) {
@@ -47,11 +28,7 @@ test("acceptance 3: a new user completes the profile and sees the matching job f
 
   await signInByPhone(page, server);
   await completeIdentityStep(page);
-  await page.getByRole("radio", { name: "Secondary" }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
-  await page.getByRole("checkbox", { name: "Welding" }).click();
-  await page.getByRole("checkbox", { name: "Driving" }).click();
-  await page.getByRole("checkbox", { name: "A job" }).click();
+  await fillMatchingSteps(page);
   await expect(page.getByText("1 strong match so far")).toBeVisible();
   await page.getByRole("button", { name: "See my matches" }).click();
 
