@@ -88,16 +88,24 @@ function countSharedSkills(profile: ScoringProfile, opportunity: ScoringOpportun
   return sharedCount;
 }
 
+function getTypePoints(profile: ScoringProfile, { typeIndex }: ScoringOpportunity): number {
+  return profile.typeFlags[typeIndex] ? MAX_POINTS.type : 0;
+}
+
+function getRegionPoints(profile: ScoringProfile, { regionIndex }: ScoringOpportunity): number {
+  return profile.regionFlags[regionIndex] ? MAX_POINTS.region : 0;
+}
+
 function computePoints(profile: ScoringProfile, opportunity: ScoringOpportunity): MatchPoints {
-  const { typeIndex, regionIndex, sectorIndexes, skillKeys, minEducationRank } = opportunity;
+  const { sectorIndexes, skillKeys, minEducationRank } = opportunity;
   const sharedSkillCount = countSharedSkills(profile, opportunity);
   const meetsMinEducation =
     profile.educationRank !== null &&
     minEducationRank !== null &&
     profile.educationRank >= minEducationRank;
   return {
-    type: profile.typeFlags[typeIndex] ? MAX_POINTS.type : 0,
-    region: profile.regionFlags[regionIndex] ? MAX_POINTS.region : 0,
+    type: getTypePoints(profile, opportunity),
+    region: getRegionPoints(profile, opportunity),
     // The only fractional factor, so rounding it also rounds the sum.
     skills: Math.round((MAX_POINTS.skills * sharedSkillCount) / Math.max(1, skillKeys.length)),
     sector: sectorIndexes.some((index) => profile.sectorFlags[index]) ? MAX_POINTS.sector : 0,
@@ -112,6 +120,15 @@ export function computeMatchScore(
 ): number {
   const points = computePoints(profile, opportunity);
   return points.type + points.region + points.skills + points.sector + points.education;
+}
+
+/** Never below `computeMatchScore`, and much cheaper: it compares neither skills nor sectors. */
+export function computeScoreUpperBound(
+  profile: ScoringProfile,
+  opportunity: ScoringOpportunity,
+): number {
+  const maxOtherPoints = MAX_POINTS.skills + MAX_POINTS.sector + MAX_POINTS.education;
+  return getTypePoints(profile, opportunity) + getRegionPoints(profile, opportunity) + maxOtherPoints;
 }
 
 /** Returns the score with the breakdown that the app displays. */

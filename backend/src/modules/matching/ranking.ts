@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { IndexedOpportunity } from "../opportunities/indexedOpportunity.ts";
-import { computeMatchScore, type ScoringProfile } from "./matchScore.ts";
+import { computeMatchScore, computeScoreUpperBound, type ScoringProfile } from "./matchScore.ts";
 
 /** Compares after every real deadline. */
 const NO_DEADLINE = "9999-99-99";
@@ -39,6 +39,18 @@ export function compareSortKeys(first: SortKey, second: SortKey): number {
   );
 }
 
+interface RankingEntry {
+  opportunity: IndexedOpportunity;
+  sortKey: SortKey;
+}
+
+function insertEntry(sortedEntries: RankingEntry[], entry: RankingEntry): void {
+  const previousIndex = sortedEntries.findLastIndex(
+    ({ sortKey }) => compareSortKeys(sortKey, entry.sortKey) < 0,
+  );
+  sortedEntries.splice(previousIndex + 1, 0, entry);
+}
+
 /**
  * Returns the first `limit` opportunities in the order of `compareSortKeys`.
  * Keeps a sorted array of that length instead of sorting all of `opportunities`.
@@ -48,14 +60,15 @@ export function rankOpportunities(
   opportunities: readonly IndexedOpportunity[],
   limit: number,
 ): IndexedOpportunity[] {
-  const topEntries: { opportunity: IndexedOpportunity; sortKey: SortKey }[] = [];
+  const topEntries: RankingEntry[] = [];
   for (const opportunity of opportunities) {
+    const cutoffKey = topEntries[limit - 1]?.sortKey;
+    if (profile && cutoffKey && computeScoreUpperBound(profile, opportunity.scoring) < cutoffKey.score)
+      continue;
     const sortKey = getSortKey(profile, opportunity);
-    const lastEntry = topEntries[limit - 1];
-    if (lastEntry && compareSortKeys(sortKey, lastEntry.sortKey) > 0) continue;
+    if (cutoffKey && compareSortKeys(sortKey, cutoffKey) > 0) continue;
 
-    topEntries.push({ opportunity, sortKey });
-    topEntries.sort((first, second) => compareSortKeys(first.sortKey, second.sortKey));
+    insertEntry(topEntries, { opportunity, sortKey });
     if (topEntries.length > limit) topEntries.pop();
   }
   return topEntries.map((entry) => entry.opportunity);

@@ -32,7 +32,7 @@ export const opportunityCardSchema = z
   .meta({ id: "OpportunityCard" });
 export type OpportunityCard = z.infer<typeof opportunityCardSchema>;
 
-type CardSource = Omit<IndexedOpportunity, "createdAtMs" | "searchTexts">;
+type CardSource = Omit<IndexedOpportunity, "createdAtMs" | "searchWords">;
 
 export function presentOpenCard(
   profile: ScoringProfile | null,

@@ -1,7 +1,7 @@
 import type { OpportunityType, Region } from "../../domain/enums.ts";
 import { createScoringOpportunity, type ScoringOpportunity } from "../matching/matchScore.ts";
 import type { OpportunitySummaryRow } from "./repository.ts";
-import { createSearchText, getSkillSearchText } from "./searchText.ts";
+import { extractSearchWords, getSkillSearchWords } from "./searchWords.ts";
 import { getPublishedLocation } from "./status.ts";
 
 /** The fields of an open opportunity that ranking, search, cards and map markers need. */
@@ -19,7 +19,7 @@ export interface IndexedOpportunity {
   version: number;
   createdAtMs: number;
   scoring: ScoringOpportunity;
-  searchTexts: string[];
+  searchWords: string[];
 }
 
 export function createIndexedOpportunity(row: OpportunitySummaryRow): IndexedOpportunity {
@@ -39,9 +39,9 @@ export function createIndexedOpportunity(row: OpportunitySummaryRow): IndexedOpp
     version,
     createdAtMs: row.createdAt.getTime(),
     scoring: createScoringOpportunity(row),
-    searchTexts: [
-      createSearchText([titleFr, titleEn, organiser, town]),
-      ...row.skills.map(getSkillSearchText),
+    searchWords: [
+      ...extractSearchWords([titleFr, titleEn, organiser, town]),
+      ...row.skills.flatMap(getSkillSearchWords),
     ],
   };
 }

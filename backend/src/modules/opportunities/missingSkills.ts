@@ -24,17 +24,3 @@ export function listMissingSkills(
       return { skill, trainings };
     });
 }
-
-export function groupTrainingsBySkillKey(
-  opportunities: readonly IndexedOpportunity[],
-): Map<string, IndexedOpportunity[]> {
-  const trainingsBySkillKey = new Map<string, IndexedOpportunity[]>();
-  for (const training of opportunities.filter(({ type }) => type === "training")) {
-    for (const skillKey of training.scoring.skillKeys) {
-      const trainings = trainingsBySkillKey.get(skillKey) ?? [];
-      trainings.push(training);
-      trainingsBySkillKey.set(skillKey, trainings);
-    }
-  }
-  return trainingsBySkillKey;
-}

@@ -1,18 +1,14 @@
 import type { Dependencies } from "../../context.ts";
 import { getToday } from "../../domain/calendar.ts";
-import { createIndexedOpportunity, type IndexedOpportunity } from "./indexedOpportunity.ts";
-import { groupTrainingsBySkillKey } from "./missingSkills.ts";
-import { getOpportunitySetVersion, listOpenOpportunities } from "./repository.ts";
+import { loadIndexContent, type IndexContent, type OpportunityGroups } from "./indexContent.ts";
+import type { IndexedOpportunity } from "./indexedOpportunity.ts";
+import { getOpportunitySetVersion } from "./repository.ts";
 
 export interface OpportunityIndex {
   /** Newest first. All requests share the array until an opportunity or the date changes. */
   getOpenOpportunities(): Promise<readonly IndexedOpportunity[]>;
-  getTrainingsBySkillKey(): Promise<ReadonlyMap<string, IndexedOpportunity[]>>;
-}
-
-interface IndexContent {
-  opportunities: IndexedOpportunity[];
-  trainingsBySkillKey: Map<string, IndexedOpportunity[]>;
+  getOpportunitiesByWord(): Promise<OpportunityGroups>;
+  getTrainingsBySkillKey(): Promise<OpportunityGroups>;
 }
 
 interface Snapshot {
@@ -25,12 +21,13 @@ interface Snapshot {
 /** Every call reads the version row, so a write by another server process is visible at once. */
 export function createOpportunityIndex({ database, clock }: Dependencies): OpportunityIndex {
   let snapshot: Snapshot | null = null;
+  let previousOpportunities: IndexedOpportunity[] = [];
 
   async function loadContent(today: string): Promise<IndexContent> {
     try {
-      const rows = await listOpenOpportunities(database, today);
-      const opportunities = rows.map(createIndexedOpportunity);
-      return { opportunities, trainingsBySkillKey: groupTrainingsBySkillKey(opportunities) };
+      const content = await loadIndexContent(database, today, previousOpportunities);
+      previousOpportunities = content.opportunities;
+      return content;
     } catch (error) {
       // Otherwise the rejected promise would be served until the version changes.
       snapshot = null;
@@ -49,6 +46,7 @@ export function createOpportunityIndex({ database, clock }: Dependencies): Oppor
 
   return {
     getOpenOpportunities: async () => (await getCurrentContent()).opportunities,
+    getOpportunitiesByWord: async () => (await getCurrentContent()).opportunitiesByWord,
     getTrainingsBySkillKey: async () => (await getCurrentContent()).trainingsBySkillKey,
   };
 }

@@ -43,15 +43,20 @@ export async function findOpportunity(
   return opportunity;
 }
 
-export function listOpenOpportunities(
+/** Newest first. */
+export function listOpenOpportunityVersions(
   executor: Executor,
   today: string,
-): Promise<OpportunitySummaryRow[]> {
+): Promise<Pick<OpportunityRow, "id" | "version">[]> {
   return executor
-    .select(summaryColumns)
+    .select({ id: opportunities.id, version: opportunities.version })
     .from(opportunities)
     .where(buildOpenCondition(today))
     .orderBy(desc(opportunities.createdAt), desc(opportunities.id));
+}
+
+export function listSummariesByIds(executor: Executor, ids: string[]): Promise<OpportunitySummaryRow[]> {
+  return executor.select(summaryColumns).from(opportunities).where(inArray(opportunities.id, ids));
 }
 
 /** A beneficiary can read an open opportunity, and a closed one that they saved or applied to. */

@@ -9,8 +9,17 @@ import {
   sortKeySchema,
 } from "../matching/ranking.ts";
 import { presentOpenCard, type OpportunityCard } from "./cards.ts";
+import type { IndexedOpportunity } from "./indexedOpportunity.ts";
 import type { SearchQuery } from "./schemas.ts";
-import { createSearchPredicate } from "./searchText.ts";
+import { findQueryMatches } from "./searchWords.ts";
+
+async function listQueryMatches(
+  { opportunityIndex }: AppContext,
+  query: string,
+): Promise<readonly IndexedOpportunity[]> {
+  if (query === "") return opportunityIndex.getOpenOpportunities();
+  return findQueryMatches(await opportunityIndex.getOpportunitiesByWord(), query);
+}
 
 /** Results are in the order of the recommendations. */
 export async function searchOpportunities(
@@ -19,18 +28,16 @@ export async function searchOpportunities(
   { query, type, region, ids, cursor, limit }: SearchQuery,
 ): Promise<Page<OpportunityCard>> {
   const cursorKey = decodeCursor(cursor, sortKeySchema);
-  const [profile, openOpportunities] = await Promise.all([
+  const [profile, queryMatches] = await Promise.all([
     loadScoringProfile(context, user),
-    context.opportunityIndex.getOpenOpportunities(),
+    listQueryMatches(context, query),
   ]);
   const idSet = ids && new Set(ids);
-  const matchesQuery = createSearchPredicate(query);
-  const candidates = openOpportunities.filter(
+  const candidates = queryMatches.filter(
     (opportunity) =>
       (!type || opportunity.type === type) &&
       (!region || opportunity.region === region) &&
       (!idSet || idSet.has(opportunity.id)) &&
-      matchesQuery(opportunity.searchTexts) &&
       (!cursorKey || compareSortKeys(getSortKey(profile, opportunity), cursorKey) > 0),
   );
   const { items, nextCursor } = createPage(
