@@ -35,6 +35,13 @@ function createExpressApp(context: AppContext): Express {
   app.use(
     helmet({
       contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+      // These concern HTML documents and plug-ins, and would add 190 bytes to each response.
+      crossOriginOpenerPolicy: false,
+      originAgentCluster: false,
+      xDnsPrefetchControl: false,
+      xDownloadOptions: false,
+      xPermittedCrossDomainPolicies: false,
+      xXssProtection: false,
     }),
   );
   app.use((request, _response, next) => {
