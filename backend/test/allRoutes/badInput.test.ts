@@ -12,6 +12,15 @@ const SEED = 20_270_110;
 const RANDOM_RUN_COUNT = 15;
 const TIMEOUT_MS = 240_000;
 
+/** Each call of these runs the whole write again, so they need no new records. */
+const REPEATABLE_WRITES = [
+  "POST /coordinator/opportunities",
+  "PUT /coordinator/opportunities/{id}",
+  "PATCH /me/profile",
+  "PATCH /me/applications/{opportunityId}",
+  "PATCH /coordinator/staff/{id}",
+];
+
 const SPECIAL_TEXTS = [
   "👩🏾‍🔧🇨🇲",
   "a\0b",
@@ -52,6 +61,7 @@ it.each(routeCases)(
   async ({ name, caller, fields }) => {
     let scenario;
     let input;
+    const isRepeatable = name.startsWith("GET") || REPEATABLE_WRITES.includes(name);
     const property = fc.asyncProperty(
       fc.constantFrom(["query", "unknown"], ...fields),
       fc.jsonValue({ maxDepth: 2, stringUnit: "binary" }),
@@ -66,14 +76,14 @@ it.each(routeCases)(
 
         expect(response.status).toBeLessThan(500);
         // An accepted write changes the records, so the next value needs new ones.
-        if (response.ok && !name.startsWith("GET")) scenario = input = undefined;
+        if (response.ok && !isRepeatable) scenario = input = undefined;
       },
     );
     const examples = fields.flatMap((field) => BOUNDARY_VALUES.map((value) => [field, value]));
     await fc.assert(property, {
       seed: SEED,
       examples,
-      numRuns: examples.length + RANDOM_RUN_COUNT,
+      numRuns: fields.length > 0 ? examples.length + RANDOM_RUN_COUNT : 1,
       endOnFailure: true,
     });
   },
