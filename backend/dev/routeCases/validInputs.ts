@@ -32,18 +32,20 @@ async function createSessionInput({ context, owner }: Scenario): Promise<RouteIn
   return { body: { refreshToken: (await createSession(context, owner)).refreshToken } };
 }
 
-async function createApplicationInput({ context, owner, opportunity }: Scenario): Promise<RouteInput> {
+async function createApplicationInput({
+  context,
+  owner,
+  opportunity,
+}: Scenario): Promise<RouteInput> {
   const now = new Date();
-  await context.database
-    .insert(applications)
-    .values({
-      id: randomUUID(),
-      userId: owner.id,
-      opportunityId: opportunity.id,
-      status: "applied",
-      createdAt: now,
-      updatedAt: now,
-    });
+  await context.database.insert(applications).values({
+    id: randomUUID(),
+    userId: owner.id,
+    opportunityId: opportunity.id,
+    status: "applied",
+    createdAt: now,
+    updatedAt: now,
+  });
   return { params: { opportunityId: opportunity.id }, body: { status: "interview" } };
 }
 
@@ -51,8 +53,13 @@ const createFavouriteInput = ({ opportunity }: Scenario): RouteInput => ({
   params: { opportunityId: opportunity.id },
   body: {},
 });
-const createOpportunityInput = ({ opportunity }: Pick<Scenario, "opportunity">): RouteInput => ({ params: { id: opportunity.id } });
-const createRequestInput = ({ request }: Scenario, body?: object): RouteInput => ({ params: { id: request.id }, body });
+const createOpportunityInput = ({ opportunity }: Pick<Scenario, "opportunity">): RouteInput => ({
+  params: { id: opportunity.id },
+});
+const createRequestInput = ({ request }: Scenario, body?: object): RouteInput => ({
+  params: { id: request.id },
+  body,
+});
 
 /** For each route that takes input, a function from a scenario to input that the route accepts. */
 const INPUT_FACTORIES: Record<string, InputFactory> = {
@@ -124,7 +131,7 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   "GET /coordinator/opportunities/{id}": createOpportunityInput,
   "PUT /coordinator/opportunities/{id}": ({ opportunity }) => ({
     params: { id: opportunity.id },
-    body: opportunity,
+    body: { ...opportunity, titleEn: "Metal worker", version: undefined },
   }),
   "DELETE /coordinator/opportunities/{id}": async ({ context }) =>
     createOpportunityInput({ opportunity: await createOpportunity(context, { status: "draft" }) }),

@@ -20,7 +20,11 @@ function describeRequestBody(route: Route): ZodRequestBody | undefined {
       content: { "multipart/form-data": { schema: z.object({ photo: binarySchema }) } },
     };
   }
-  return route.body && { required: true, content: { "application/json": { schema: route.body } } };
+  if (!route.body) return undefined;
+  return {
+    required: !route.body.safeParse(undefined).success,
+    content: { "application/json": { schema: route.body } },
+  };
 }
 
 function describeResponses(route: Route): RouteConfig["responses"] {

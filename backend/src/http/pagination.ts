@@ -8,6 +8,7 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(300).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_LENGTH).default(DEFAULT_PAGE_LENGTH),
 });
+export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export interface Page<Item> {
   items: Item[];

@@ -17,6 +17,18 @@ describe("opportunity index", () => {
     expect(first).toBe(second);
   });
 
+  it("keeps an unchanged entry when another opportunity is published", async () => {
+    const index = createOpportunityIndex(server.context);
+    await createOpportunity(server.context);
+    const [unchangedEntry] = await index.getOpenOpportunities();
+
+    await createOpportunity(server.context);
+
+    const entries = await index.getOpenOpportunities();
+    expect(entries).toHaveLength(2);
+    expect(entries).toContain(unchangedEntry);
+  });
+
   it("loads again after a failed load", async () => {
     const index = createOpportunityIndex(server.context);
     const pool = server.context.database.$client;

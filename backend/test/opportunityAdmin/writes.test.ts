@@ -33,6 +33,15 @@ describe("create", () => {
     expect([replayResponse.status, replayResponse.body]).toEqual([200, firstResponse.body]);
   });
 
+  it("answers 201 to only one of two concurrent calls with the same id", async () => {
+    const body = { id: randomUUID(), type: "job", titleFr: "Soudeur" };
+    const responses = await Promise.all([
+      client.post(BASE_PATH).send(body),
+      client.post(BASE_PATH).send(body),
+    ]);
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
+  });
+
   it("normalises skills and contact details", async () => {
     const response = await createDraft({
       skills: ["Soudure"],
@@ -67,6 +76,23 @@ describe("edit", () => {
       "edit_conflict",
       "saved",
     ]);
+  });
+
+  it("skips the conflict check for an edit without a version", async () => {
+    const opportunity = await createOpportunity(server.context, { version: 3 });
+    const { body } = await editOpportunity(opportunity, { titleFr: "Soudeur", version: undefined });
+    expect(body).toMatchObject({ titleFr: "Soudeur", version: 4 });
+  });
+
+  it("makes the new title searchable at the next request", async () => {
+    const beneficiary = await createActor(server);
+    const opportunity = await createOpportunity(server.context);
+    await beneficiary.client.get("/opportunities");
+
+    await editOpportunity(opportunity, { titleFr: "Chaudronnier" });
+
+    const { body } = await beneficiary.client.get("/opportunities?query=chaudron");
+    expect(body.items).toMatchObject([{ id: opportunity.id, titleFr: "Chaudronnier" }]);
   });
 
   it("accepts the retry of an edit that was already stored", async () => {

@@ -19,5 +19,8 @@ export const accessLog = mysqlTable(
     requestId: uuid(),
     at: instant().notNull(),
   },
-  (table) => [index("access_log_beneficiary").on(table.beneficiaryId, table.id)],
+  (table) => [
+    index("access_log_beneficiary").on(table.beneficiaryId, table.id),
+    index("access_log_request_staff").on(table.requestId, table.staffId, table.at),
+  ],
 );

@@ -46,7 +46,7 @@ export const opportunities = mysqlTable(
     contactEmail: varchar({ length: 254 }),
     contactUrl: varchar({ length: 500 }),
     status: mysqlEnum(OPPORTUNITY_STATUSES).notNull(),
-    /** Incremented by each edit, for optimistic locking. */
+    /** Incremented by each edit, for optimistic locking and to invalidate cached copies. */
     version: int().notNull().default(1),
     createdBy: uuid().references(() => users.id, { onDelete: "set null" }),
     createdAt: instant().notNull(),
@@ -54,7 +54,14 @@ export const opportunities = mysqlTable(
   },
   (table) => [
     index("opportunities_status_deadline").on(table.status, table.deadline),
-    index("opportunities_status_created_at").on(table.status, table.createdAt),
+    // Covers the list of open versions, which each process reads after a publication.
+    index("opportunities_status_newest").on(
+      table.status,
+      table.createdAt,
+      table.id,
+      table.deadline,
+      table.version,
+    ),
     index("opportunities_created_at").on(table.createdAt),
   ],
 );

@@ -128,7 +128,9 @@ export function computeScoreUpperBound(
   opportunity: ScoringOpportunity,
 ): number {
   const maxOtherPoints = MAX_POINTS.skills + MAX_POINTS.sector + MAX_POINTS.education;
-  return getTypePoints(profile, opportunity) + getRegionPoints(profile, opportunity) + maxOtherPoints;
+  return (
+    getTypePoints(profile, opportunity) + getRegionPoints(profile, opportunity) + maxOtherPoints
+  );
 }
 
 /** Returns the score with the breakdown that the app displays. */

@@ -63,7 +63,11 @@ export function rankOpportunities(
   const topEntries: RankingEntry[] = [];
   for (const opportunity of opportunities) {
     const cutoffKey = topEntries[limit - 1]?.sortKey;
-    if (profile && cutoffKey && computeScoreUpperBound(profile, opportunity.scoring) < cutoffKey.score)
+    if (
+      profile &&
+      cutoffKey &&
+      computeScoreUpperBound(profile, opportunity.scoring) < cutoffKey.score
+    )
       continue;
     const sortKey = getSortKey(profile, opportunity);
     if (cutoffKey && compareSortKeys(sortKey, cutoffKey) > 0) continue;

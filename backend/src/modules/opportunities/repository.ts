@@ -55,7 +55,10 @@ export function listOpenOpportunityVersions(
     .orderBy(desc(opportunities.createdAt), desc(opportunities.id));
 }
 
-export function listSummariesByIds(executor: Executor, ids: string[]): Promise<OpportunitySummaryRow[]> {
+export function listSummariesByIds(
+  executor: Executor,
+  ids: string[],
+): Promise<OpportunitySummaryRow[]> {
   return executor.select(summaryColumns).from(opportunities).where(inArray(opportunities.id, ids));
 }
 

@@ -36,24 +36,29 @@ const missingSkillSchema = z
   .meta({ id: "MissingSkill" });
 export type MissingSkill = z.infer<typeof missingSkillSchema>;
 
+/** The fields that a beneficiary and a coordinator both get in addition to the summary. */
+export const opportunityDetailShape = {
+  descriptionFr: z.string(),
+  descriptionEn: z.string(),
+  requirementsFr: z.string(),
+  requirementsEn: z.string(),
+  howToApplyFr: z.string(),
+  howToApplyEn: z.string(),
+  sectors: z.array(z.string()),
+  skills: z.array(z.string()),
+  minEducation: educationLevelSchema.or(z.null()),
+  address: z.string(),
+  contactPhone: z.string().nullable(),
+  contactEmail: z.string().nullable(),
+  contactUrl: z.string().nullable(),
+};
+
 export const opportunityDetailSchema = z
   .object({
     ...opportunityCardSchema.shape,
-    descriptionFr: z.string(),
-    descriptionEn: z.string(),
-    requirementsFr: z.string(),
-    requirementsEn: z.string(),
-    howToApplyFr: z.string(),
-    howToApplyEn: z.string(),
-    sectors: z.array(z.string()),
-    skills: z.array(z.string()),
-    minEducation: educationLevelSchema.or(z.null()),
-    address: z.string(),
+    ...opportunityDetailShape,
     lat: z.number(),
     lng: z.number(),
-    contactPhone: z.string().nullable(),
-    contactEmail: z.string().nullable(),
-    contactUrl: z.string().nullable(),
     missingSkills: z
       .array(missingSkillSchema)
       .describe("The skills that the profile lacks. Empty when match is null."),

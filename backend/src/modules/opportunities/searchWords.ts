@@ -28,7 +28,10 @@ export function getSkillSearchWords(skill: string): string[] {
   return searchWordsBySkillId.get(skill) ?? extractSearchWords([skill]);
 }
 
-function findPrefixMatches<Item>(itemsByWord: ReadonlyMap<string, Item[]>, prefix: string): Set<Item> {
+function findPrefixMatches<Item>(
+  itemsByWord: ReadonlyMap<string, Item[]>,
+  prefix: string,
+): Set<Item> {
   const matches = new Set<Item>();
   for (const [word, items] of itemsByWord) {
     if (word.startsWith(prefix)) items.forEach((item) => matches.add(item));
@@ -37,7 +40,10 @@ function findPrefixMatches<Item>(itemsByWord: ReadonlyMap<string, Item[]>, prefi
 }
 
 /** An item matches when each word of `query` is the prefix of one of its words. */
-export function findQueryMatches<Item>(itemsByWord: ReadonlyMap<string, Item[]>, query: string): Item[] {
+export function findQueryMatches<Item>(
+  itemsByWord: ReadonlyMap<string, Item[]>,
+  query: string,
+): Item[] {
   const [firstMatches = [], ...otherMatches] = splitDistinctWords(query).map((prefix) =>
     findPrefixMatches(itemsByWord, prefix),
   );

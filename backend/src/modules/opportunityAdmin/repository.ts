@@ -61,14 +61,13 @@ export function listOpportunitySummaries(
     .limit(rowLimit);
 }
 
+/** Returns false when `opportunity.id` already exists. */
 export async function insertOpportunityIfMissing(
   executor: Executor,
   opportunity: typeof opportunities.$inferInsert,
-): Promise<void> {
-  await executor
-    .insert(opportunities)
-    .values(opportunity)
-    .onDuplicateKeyUpdate({ set: { id: opportunity.id } });
+): Promise<boolean> {
+  const [result] = await executor.insert(opportunities).ignore().values(opportunity);
+  return result.affectedRows === 1;
 }
 
 export async function lockOpportunity(

@@ -41,8 +41,8 @@ export const opportunityAdminRoutes: Route[] = [
     response: managedOpportunitySchema,
     statuses: [201, 200],
     async handler({ context, user, body }) {
-      const { isReplay, opportunity } = await createDraft(context, user, body);
-      return { status: isReplay ? 200 : 201, body: opportunity };
+      const { isCreated, opportunity } = await createDraft(context, user, body);
+      return { status: isCreated ? 201 : 200, body: opportunity };
     },
   }),
   defineRoute({

@@ -11,6 +11,7 @@ import { createTextSchema } from "../../domain/text.ts";
 import { pageQuerySchema } from "../../http/pagination.ts";
 import { timestampSchema, uuidSchema } from "../../http/schemas.ts";
 import { sectorListSchema, skillListSchema } from "../catalog/schemas.ts";
+import { opportunityDetailShape } from "../opportunities/schemas.ts";
 
 const titleSchema = createTextSchema(LIMITS.opportunityTitle).default("");
 const descriptionSchema = createTextSchema(LIMITS.opportunityDescription).default("");
@@ -52,7 +53,12 @@ export const createOpportunityBodySchema = opportunityFieldsSchema
 export type CreateOpportunityBody = z.infer<typeof createOpportunityBodySchema>;
 
 export const updateOpportunityBodySchema = opportunityFieldsSchema
-  .extend({ version: z.int().describe("The version that the edit started from.") })
+  .extend({
+    version: z
+      .int()
+      .optional()
+      .describe("The version that the edit started from; enables the conflict check."),
+  })
   .meta({ id: "UpdateOpportunityBody" });
 export type UpdateOpportunityBody = z.infer<typeof updateOpportunityBodySchema>;
 
@@ -72,21 +78,9 @@ const summaryShape = {
 export const managedOpportunitySchema = z
   .object({
     ...summaryShape,
-    descriptionFr: z.string(),
-    descriptionEn: z.string(),
-    requirementsFr: z.string(),
-    requirementsEn: z.string(),
-    howToApplyFr: z.string(),
-    howToApplyEn: z.string(),
-    sectors: z.array(z.string()),
-    skills: z.array(z.string()),
-    minEducation: educationLevelSchema.or(z.null()),
-    address: z.string(),
+    ...opportunityDetailShape,
     lat: z.number().nullable(),
     lng: z.number().nullable(),
-    contactPhone: z.string().nullable(),
-    contactEmail: z.string().nullable(),
-    contactUrl: z.string().nullable(),
     version: z.int(),
     createdBy: uuidSchema.nullable(),
     updatedAt: timestampSchema,

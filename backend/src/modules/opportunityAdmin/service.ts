@@ -69,12 +69,11 @@ export async function createDraft(
   context: AppContext,
   coordinator: UserRow,
   { id = randomUUID(), ...fields }: CreateOpportunityBody,
-): Promise<{ isReplay: boolean; opportunity: ManagedOpportunity }> {
+): Promise<{ isCreated: boolean; opportunity: ManagedOpportunity }> {
   const { database, clock } = context;
   assertValidFields(fields, "draft", getToday(clock));
-  const isReplay = (await findOpportunity(database, id)) !== undefined;
   const now = clock.now();
-  await insertOpportunityIfMissing(database, {
+  const isCreated = await insertOpportunityIfMissing(database, {
     ...fields,
     id,
     status: "draft",
@@ -82,7 +81,7 @@ export async function createDraft(
     createdAt: now,
     updatedAt: now,
   });
-  return { isReplay, opportunity: await getManagedOpportunity(context, id) };
+  return { isCreated, opportunity: await getManagedOpportunity(context, id) };
 }
 
 /** Locks the opportunity, then validates and stores what `applyChange` returns. */
@@ -110,12 +109,12 @@ export function editOpportunity(
   return changeOpportunity(context, id, (current) => {
     // A retry after a lost response has an old version but changes nothing.
     if (isDeepStrictEqual({ ...current, ...fields }, current)) return current;
-    if (version !== current.version)
+    if (version !== undefined && version !== current.version)
       throw new ApiError(
         "edit_conflict",
         `The stored version is ${current.version}, not ${version}.`,
       );
-    return { ...current, ...fields, version: version + 1 };
+    return { ...current, ...fields, version: current.version + 1 };
   });
 }
 
