@@ -5,8 +5,8 @@ import type { ApplicationHistoryRow, ApplicationRow } from "../../db/tables/appl
 import type { UserRow } from "../../db/tables/users.ts";
 import { ApiError } from "../../http/errors.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { createCardPresenter, type OpportunityCard } from "../opportunities/cards.ts";
-import { lockUser } from "../users/repository.ts";
 import { getPublishedOpportunity } from "./publishedOpportunity.ts";
 import {
   deleteApplication,
@@ -75,7 +75,7 @@ export async function createApplication(
   const presentCard = await createCardPresenter(context, user);
   const opportunity = presentCard(await getPublishedOpportunity(context, opportunityId));
   return runTransaction(context.database, async (transaction) => {
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     const existingRow = await findApplication(transaction, { userId: user.id, opportunityId });
     const row =
       existingRow ??
@@ -119,7 +119,7 @@ export async function updateApplication(
     updatedAt: resolveWriteTime(context.clock, body.occurredAt),
   };
   const { row, history } = await runTransaction(context.database, async (transaction) => {
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     const existingRow = await findApplication(transaction, { userId: user.id, opportunityId });
     if (!existingRow)
       throw new ApiError("not_found", "The user has no application with this opportunityId.");
@@ -146,7 +146,7 @@ export function removeApplication(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     // Without the lock, a concurrent update could insert history for the deleted row.
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     await deleteApplication(transaction, { userId: user.id, opportunityId });
   });
 }

@@ -14,6 +14,7 @@ import { closeOpenRequests } from "../requests/transitions.ts";
 import { lockUser, updateUser } from "../users/repository.ts";
 import { presentUser, type User } from "../users/schemas.ts";
 import { computeDeadline } from "./deadline.ts";
+import { lockExistingUser } from "./lockExistingUser.ts";
 import {
   countPendingDeletions,
   deleteUser,
@@ -29,8 +30,7 @@ function setDeletionRequestedAt(
 ): Promise<User> {
   return runTransaction(database, async (transaction) => {
     // Without the lock, a withdrawal could report success for an account that is being erased.
-    const user = await lockUser(transaction, userId);
-    if (!user) throw new ApiError("account_erased", "The account was erased during the request.");
+    const user = await lockExistingUser(transaction, userId);
     await updateUser(transaction, userId, { deletionRequestedAt });
     return presentUser({ ...user, deletionRequestedAt });
   });

@@ -3,8 +3,8 @@ import { runTransaction } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
 import { getPublishedOpportunity } from "../applications/publishedOpportunity.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { createCardPresenter } from "../opportunities/cards.ts";
-import { lockUser } from "../users/repository.ts";
 import {
   deleteFavourite,
   findFavourite,
@@ -33,7 +33,7 @@ export async function saveFavourite(
   const opportunity = presentCard(await getPublishedOpportunity(context, opportunityId));
   const key = { userId: user.id, opportunityId };
   return runTransaction(context.database, async (transaction) => {
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     const existingRow = await findFavourite(transaction, key);
     const createdAt = existingRow?.createdAt ?? resolveWriteTime(context.clock, occurredAt);
     if (!existingRow) await insertFavourite(transaction, { ...key, createdAt });

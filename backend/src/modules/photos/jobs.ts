@@ -1,12 +1,12 @@
 import type { AppContext } from "../../context.ts";
-import { addMilliseconds } from "../../domain/calendar.ts";
+import { addMilliseconds, MINUTE_MS } from "../../domain/calendar.ts";
 import type { Job } from "../../jobs/scheduler.ts";
 import { parseStorageKey } from "./photoFiles.ts";
 import type { PhotoStorage } from "./photoStorage.ts";
 import { findOldestUserCreationTime, findReferencedStorageKeys } from "./repository.ts";
 
 /** A younger file without a row may belong to an upload whose transaction has not committed yet. */
-const MIN_ORPHAN_AGE_MS = 30 * 60_000;
+const MIN_ORPHAN_AGE_MS = 30 * MINUTE_MS;
 const BATCH_SIZE = 500;
 
 interface StoredFile {

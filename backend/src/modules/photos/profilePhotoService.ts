@@ -1,7 +1,7 @@
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
-import { lockUser } from "../users/repository.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { deletePhotoFiles } from "./photoFiles.ts";
 import { deleteProfilePhoto, findProfilePhotoId } from "./repository.ts";
 import type { Photo } from "./schemas.ts";
@@ -26,7 +26,7 @@ export async function setProfilePhoto(
 
 export async function removeProfilePhoto(context: AppContext, user: UserRow): Promise<void> {
   const storageKeys = await runTransaction(context.database, async (transaction) => {
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     return deleteProfilePhoto(transaction, user.id);
   });
   await deletePhotoFiles(context, storageKeys);

@@ -1,6 +1,6 @@
 import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
-import { insertAccessLogEntries } from "../accessLog/repository.ts";
+import { recordStaffReads } from "../accessLog/recordingService.ts";
 import { createPhotoNotFoundError } from "./errors.ts";
 import { readPhotoFile } from "./photoFiles.ts";
 import { findPhotoById, findRequestIdForPhoto } from "./repository.ts";
@@ -13,7 +13,7 @@ export async function readPhoto(
   photoId: string,
   size: PhotoSize,
 ): Promise<Buffer> {
-  const { database, clock } = context;
+  const { database } = context;
   const photo = await findPhotoById(database, photoId);
   if (photo?.ownerId === user.id) return readPhotoFile(context, photo.storageKey, size);
   if (!photo || user.role === "beneficiary") throw createPhotoNotFoundError();
@@ -21,14 +21,6 @@ export async function readPhoto(
   const requiredAdvisorId = user.role === "coordinator" ? undefined : user.id;
   const requestId = await findRequestIdForPhoto(database, photo, requiredAdvisorId);
   if (!requestId) throw createPhotoNotFoundError();
-  await insertAccessLogEntries(database, [
-    {
-      beneficiaryId: photo.ownerId,
-      staffId: user.id,
-      resource: "photo",
-      requestId,
-      at: clock.now(),
-    },
-  ]);
+  await recordStaffReads(context, user, [{ id: requestId, userId: photo.ownerId }], ["photo"]);
   return readPhotoFile(context, photo.storageKey, size);
 }

@@ -41,7 +41,7 @@ export async function addRequestPhoto(
       return [];
     },
   });
-  if (result.isNew) publishRequestChange(context, { request, event: null });
+  if (result.isCreated) publishRequestChange(context, { request, event: null });
   return result;
 }
 

@@ -27,11 +27,11 @@ export const photoRoutes: Route[] = [
     response: photoSchema,
     statuses: [201, 200],
     async handler({ context, user, params, request }) {
-      const { photo, isNew } = await addRequestPhoto(context, user, params.id, {
+      const { photo, isCreated } = await addRequestPhoto(context, user, params.id, {
         photoId: params.photoId,
         readContent: () => readUploadedPhoto(request),
       });
-      return { status: isNew ? 201 : 200, body: photo };
+      return { status: isCreated ? 201 : 200, body: photo };
     },
   }),
   defineRoute({

@@ -4,7 +4,7 @@ import { runTransaction, type Executor, type Transaction } from "../../db/connec
 import type { PhotoRow } from "../../db/tables/photos.ts";
 import { ApiError } from "../../http/errors.ts";
 import { consumeRateLimit, type RateLimit } from "../../http/rateLimit.ts";
-import { lockUser } from "../users/repository.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { createPhotoNotFoundError } from "./errors.ts";
 import { processImage } from "./imageProcessing.ts";
 import { deletePhotoFiles, writePhotoFiles } from "./photoFiles.ts";
@@ -31,7 +31,7 @@ interface Destination {
 
 export interface UploadResult {
   photo: Photo;
-  isNew: boolean;
+  isCreated: boolean;
 }
 
 async function findReplayedPhoto(
@@ -52,8 +52,7 @@ async function insertPhotoOnce(
   newPhoto: PhotoRow,
   destination: Destination,
 ): Promise<{ storedPhoto: PhotoRow; unusedStorageKeys: string[] }> {
-  const owner = await lockUser(transaction, destination.ownerId);
-  if (!owner) throw new ApiError("account_erased", "The account was erased during the upload.");
+  await lockExistingUser(transaction, destination.ownerId);
 
   const replayedPhoto = await findReplayedPhoto(transaction, newPhoto.id, destination);
   if (replayedPhoto) {
@@ -71,7 +70,7 @@ export async function storeUpload(
   destination: Destination,
 ): Promise<UploadResult> {
   const replayedPhoto = await findReplayedPhoto(context.database, upload.photoId, destination);
-  if (replayedPhoto) return { photo: presentPhoto(replayedPhoto), isNew: false };
+  if (replayedPhoto) return { photo: presentPhoto(replayedPhoto), isCreated: false };
 
   await consumeRateLimit(context, UPLOAD_RATE_LIMIT, destination.ownerId);
   const { contents, width, height } = await processImage(await upload.readContent());
@@ -93,7 +92,7 @@ export async function storeUpload(
       (transaction) => insertPhotoOnce(transaction, newPhoto, destination),
     );
     await deletePhotoFiles(context, unusedStorageKeys);
-    return { photo: presentPhoto(storedPhoto), isNew: storedPhoto === newPhoto };
+    return { photo: presentPhoto(storedPhoto), isCreated: storedPhoto === newPhoto };
   } catch (error) {
     // After a database error the commit may have succeeded, so the orphan job decides about the files.
     if (error instanceof ApiError) await deletePhotoFiles(context, [newPhoto.storageKey]);

@@ -3,8 +3,8 @@ import { runTransaction } from "../../db/connection.ts";
 import type { ProfileRow } from "../../db/tables/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { parseInput } from "../../http/validation.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { findProfilePhotoId } from "../photos/repository.ts";
-import { lockUser } from "../users/repository.ts";
 import { assertAgeRules } from "./ageRules.ts";
 import { findProfile, upsertProfile } from "./repository.ts";
 import {
@@ -51,8 +51,7 @@ export function updateProfile(
 ): Promise<Profile> {
   return runTransaction(database, async (transaction) => {
     // The lock keeps concurrent saves of different fields from overwriting each other.
-    const user = await lockUser(transaction, userId);
-    if (!user) throw new ApiError("account_erased", "The account was erased during the request.");
+    await lockExistingUser(transaction, userId);
 
     const now = clock.now();
     const storedProfile = await findProfile(transaction, userId);

@@ -31,8 +31,8 @@ export const questionnaireRoutes: Route[] = [
     response: questionnaireResultSchema,
     statuses: [201, 200],
     async handler({ context, user, body }) {
-      const { result, isReplay } = await submitQuestionnaire(context, user.id, body);
-      return { status: isReplay ? 200 : 201, body: result };
+      const { result, isCreated } = await submitQuestionnaire(context, user.id, body);
+      return { status: isCreated ? 201 : 200, body: result };
     },
   }),
 ];

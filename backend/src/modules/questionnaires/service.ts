@@ -4,7 +4,7 @@ import { getDoualaDate } from "../../domain/calendar.ts";
 import { THEMES, type Theme } from "../../domain/enums.ts";
 import { ApiError } from "../../http/errors.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
-import { lockUser } from "../users/repository.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { findUserResult, insertResultIfAbsent, listResultsOfKind } from "./repository.ts";
 import { getNextRetakeDate, scoreQuestionnaire } from "./rules.ts";
 import {
@@ -49,15 +49,14 @@ export async function submitQuestionnaire(
   { database, clock }: AppContext,
   userId: string,
   { id, kind, answers, healthDataConsent, occurredAt }: SubmitQuestionnaireBody,
-): Promise<{ result: QuestionnaireResult; isReplay: boolean }> {
+): Promise<{ result: QuestionnaireResult; isCreated: boolean }> {
   if (!healthDataConsent) throw new ApiError("consent_required", "healthDataConsent must be true.");
 
   return runTransaction(database, async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    if (!user) throw new ApiError("account_erased", `User ${userId} no longer exists.`);
+    await lockExistingUser(transaction, userId);
 
     const existingResult = await findUserResult(transaction, userId, id);
-    if (existingResult) return { result: presentResult(existingResult), isReplay: true };
+    if (existingResult) return { result: presentResult(existingResult), isCreated: false };
 
     const takenAt = resolveWriteTime(clock, occurredAt);
     await assertRetakeAllowed(transaction, userId, kind, takenAt);
@@ -67,6 +66,6 @@ export async function submitQuestionnaire(
     // The insert has no effect when another user's result has this id.
     const result = await findUserResult(transaction, userId, id);
     if (!result) throw new ApiError("not_found", `No questionnaire result has id ${id}.`);
-    return { result: presentResult(result), isReplay: false };
+    return { result: presentResult(result), isCreated: true };
   });
 }

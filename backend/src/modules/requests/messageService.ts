@@ -62,7 +62,7 @@ async function storeMessage(
   return applyTrigger(transaction, request, { trigger, actorId: author.id, at: message.createdAt });
 }
 
-function announceMessage(
+function dispatchMessageEvents(
   context: AppContext,
   author: UserRow,
   message: RequestMessage,
@@ -114,7 +114,7 @@ async function createMessage(
     };
   });
 
-  if (change) announceMessage(context, author, message, change);
+  if (change) dispatchMessageEvents(context, author, message, change);
   return { message, isCreated: change !== null };
 }
 

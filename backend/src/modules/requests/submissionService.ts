@@ -6,8 +6,8 @@ import type { UserRow } from "../../db/tables/users.ts";
 import { isEmailIdentifier } from "../../domain/identifier.ts";
 import { createValidationError } from "../../http/errors.ts";
 import { publishRequestChange } from "../../realtime/publish.ts";
+import { lockExistingUser } from "../deletions/lockExistingUser.ts";
 import { notifyCoordinators } from "../notifications/service.ts";
-import { lockUser } from "../users/repository.ts";
 import { createRequestNotFoundError } from "./access.ts";
 import { getRequestDetail } from "./detailService.ts";
 import { findRequest, insertEvent, insertRequest } from "./repository.ts";
@@ -32,7 +32,7 @@ export async function submitRequest(
   body: CreateRequestBody,
 ): Promise<{ request: RequestDetail; isCreated: boolean }> {
   const change = await runTransaction(context.database, async (transaction) => {
-    await lockUser(transaction, user.id);
+    await lockExistingUser(transaction, user.id);
     // A replay. `getRequestDetail` rejects it below when the id is another user's.
     if (await findRequest(transaction, body.id)) return null;
 
