@@ -18,16 +18,19 @@ services:
     <<: *service
     image: nginx:stable-alpine
     ports: ["443:443"]
+    ulimits:
+      nofile: 32768
     environment:
       LISTEN_ADDRESS: "443"
-      UPSTREAM_ADDRESS: server:3000
+      # A restarted container can get another address; `resolve` (nginx 1.27.3 or later) follows it.
+      UPSTREAM_ADDRESS: server:3000 resolve
       CERTIFICATE_DIRECTORY: /etc/sanaga/certificates
     volumes:
+      - ./nginx.conf:/etc/nginx/nginx.conf:ro
       - ./nginx.conf.template:/etc/nginx/templates/default.conf.template:ro
       - ${CERTIFICATE_DIRECTORY:?}:/etc/sanaga/certificates:ro
     depends_on:
-      # nginx resolves the servers' addresses when it starts.
-      server: { condition: service_healthy, restart: true }
+      server: { condition: service_healthy }
 
   server:
     <<: [*service, *server-image]
@@ -76,7 +79,9 @@ services:
       MYSQL_DATABASE: sanaga
       MYSQL_USER: sanaga
       MYSQL_PASSWORD: ${MYSQL_PASSWORD:?}
+      # The image logs the generated password, and by default lets root connect from any host.
       MYSQL_RANDOM_ROOT_PASSWORD: "yes"
+      MYSQL_ROOT_HOST: localhost
     volumes:
       - database:/var/lib/mysql
     networks: [data]
@@ -106,6 +111,8 @@ services:
       DATABASE_USER: sanaga
       DATABASE_NAME: sanaga
       STORAGE_DIRECTORY: /photos
+      # The user `node` of the server image.
+      STORAGE_OWNER: "1000:1000"
     volumes:
       - ./backup.sh:/backup.sh:ro
       - photos:/photos
