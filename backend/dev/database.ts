@@ -1,5 +1,5 @@
 import { config } from "dotenv";
-import { createConnection, escapeId, type Connection } from "mysql2/promise";
+import { createConnection, escapeId, type Connection, type RowDataPacket } from "mysql2/promise";
 import { connectDatabase, getDatabaseName, type Database } from "../src/db/connection.ts";
 import { migrateDatabase } from "../src/db/migrate.ts";
 
@@ -31,10 +31,16 @@ async function connectToServer(databaseUrl: string): Promise<Connection> {
   }
 }
 
-async function runServerStatement(databaseUrl: string, statement: string): Promise<void> {
+/** Runs `statements` in order on one connection, and returns the result of the last. */
+async function runServerStatements(
+  databaseUrl: string,
+  ...statements: string[]
+): Promise<RowDataPacket[]> {
   const connection = await connectToServer(databaseUrl);
   try {
-    await connection.query(statement);
+    let rows: RowDataPacket[] = [];
+    for (const statement of statements) [rows] = await connection.query<RowDataPacket[]>(statement);
+    return rows;
   } finally {
     await connection.end();
   }
@@ -42,7 +48,7 @@ async function runServerStatement(databaseUrl: string, statement: string): Promi
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = escapeId(getDatabaseName(databaseUrl));
-  await runServerStatement(
+  await runServerStatements(
     databaseUrl,
     `CREATE DATABASE IF NOT EXISTS ${name} CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci`,
   );
@@ -57,8 +63,31 @@ export async function prepareDatabase(databaseUrl: string): Promise<Database> {
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runServerStatement(
+  await runServerStatements(
     databaseUrl,
     `DROP DATABASE IF EXISTS ${escapeId(getDatabaseName(databaseUrl))}`,
+  );
+}
+
+export async function dropDatabasesWithPrefix(prefix: string): Promise<void> {
+  const rows = await runServerStatements(DEV_DATABASE_URL, "SHOW DATABASES");
+  const names = rows.map((row) => String(row.Database)).filter((name) => name.startsWith(prefix));
+  for (const name of names) await dropDatabase(buildDatabaseUrl(name));
+}
+
+/** Keeps the tables and the record of applied migrations. */
+export async function deleteAllRows(databaseUrl: string): Promise<void> {
+  const useStatement = `USE ${escapeId(getDatabaseName(databaseUrl))}`;
+  const tables = await runServerStatements(
+    databaseUrl,
+    useStatement,
+    `SELECT table_name AS name FROM information_schema.tables
+     WHERE table_schema = database() AND table_name <> '__drizzle_migrations'`,
+  );
+  await runServerStatements(
+    databaseUrl,
+    useStatement,
+    "SET foreign_key_checks = 0",
+    ...tables.map(({ name }) => `DELETE FROM ${escapeId(name)}`),
   );
 }

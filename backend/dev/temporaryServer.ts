@@ -32,6 +32,8 @@ class OffsetClock implements Clock {
 
 interface TemporaryServerOptions {
   settings?: Partial<Settings>;
+  /** A database that the caller owns. Without it, one is created and `stop` drops it. */
+  databaseUrl?: string;
   /** Served from the API's origin; the end-to-end tests pass the exported preview. */
   staticDirectory?: string;
 }
@@ -43,15 +45,16 @@ export interface TemporaryServer {
   sentMessages: (SmsMessage | EmailMessage)[];
   logLines: string[];
   storageDirectory: string;
-  /** Also drops the database and deletes `storageDirectory`. */
+  /** Also deletes `storageDirectory`. */
   stop(): Promise<void>;
 }
 
-/** Starts the real application on a free loopback port, with a new database and photo directory. */
+/** Starts the real application on a free loopback port, with a new photo directory. */
 export async function startTemporaryServer(
   options: TemporaryServerOptions = {},
 ): Promise<TemporaryServer> {
-  const databaseUrl = buildDatabaseUrl(`sanaga_test_${randomUUID().slice(0, 8)}`);
+  const databaseUrl =
+    options.databaseUrl ?? buildDatabaseUrl(`sanaga_test_${randomUUID().slice(0, 8)}`);
   const database = await prepareDatabase(databaseUrl);
   const storageDirectory = await mkdtemp(join(tmpdir(), "sanaga-photos-"));
   const clock = new OffsetClock();
@@ -79,7 +82,7 @@ export async function startTemporaryServer(
     async stop() {
       await app.close(0);
       await database.$client.end();
-      await dropDatabase(databaseUrl);
+      if (!options.databaseUrl) await dropDatabase(databaseUrl);
       await rm(storageDirectory, { recursive: true, force: true });
     },
   };

@@ -1,26 +1,19 @@
-import { once } from "node:events";
 import { createServer as createHttpServer } from "node:http";
 import { createServer as createTcpServer } from "node:net";
 import { text as readText } from "node:stream/consumers";
-import { SMTPServer } from "smtp-server";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { KannelSmsSender } from "../src/messaging/kannelSmsSender.ts";
 import { SmtpEmailSender } from "../src/messaging/smtpEmailSender.ts";
 import { createCodeMessage } from "../src/modules/auth/codeMessage.ts";
-
-async function listenOnLoopback(server) {
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void server.close());
-  return `127.0.0.1:${server.address().port}`;
-}
+import { listenUntilTestEnds, startSmtpServer } from "./support/loopbackServer.ts";
 
 describe("KannelSmsSender", () => {
   const sms = { to: "+237650635999", text: "Bien-être & co" };
 
   async function createSender(handleRequest, timeoutMs?) {
-    const host = await listenOnLoopback(createHttpServer(handleRequest));
+    const port = await listenUntilTestEnds(createHttpServer(handleRequest));
     return new KannelSmsSender(
-      `http://${host}/cgi-bin/sendsms?username=sanaga&password=secret&from=Sanaga`,
+      `http://127.0.0.1:${port}/cgi-bin/sendsms?username=sanaga&password=secret&from=Sanaga`,
       timeoutMs,
     );
   }
@@ -65,16 +58,7 @@ describe("SmtpEmailSender", () => {
   };
 
   async function createSender(handlers) {
-    const smtpServer = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ["STARTTLS"],
-      disableReverseLookup: true,
-      ...handlers,
-    });
-    return new SmtpEmailSender(
-      `smtp://${await listenOnLoopback(smtpServer.server)}`,
-      "Sanaga <no-reply@sanaga.example>",
-    );
+    return new SmtpEmailSender(await startSmtpServer(handlers), "Sanaga <no-reply@sanaga.example>");
   }
 
   it("delivers the message to the one recipient", async () => {
@@ -104,7 +88,7 @@ describe("SmtpEmailSender", () => {
 
   it("rejects when the server sends no greeting", async () => {
     const sender = new SmtpEmailSender(
-      `smtp://${await listenOnLoopback(createTcpServer())}`,
+      `smtp://127.0.0.1:${await listenUntilTestEnds(createTcpServer())}`,
       "no-reply@sanaga.example",
       100,
     );

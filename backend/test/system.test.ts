@@ -1,5 +1,6 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { parseProxyTrust } from "../src/http/tls.ts";
+import { getStatusAndCode } from "./support/responses.ts";
 import { createActor, createAnonymousClient, setUpTestServer } from "./support/testServer.ts";
 
 describe("HTTP layer", () => {
@@ -33,12 +34,12 @@ describe("HTTP layer", () => {
       .post("/auth/request-code")
       .type("json")
       .send(body);
-    expect([response.status, response.body.code]).toEqual([expectedStatus, expectedCode]);
+    expect(getStatusAndCode(response)).toEqual([expectedStatus, expectedCode]);
   });
 
   it("answers an unknown path with not_found", async () => {
     const response = await createAnonymousClient(server).get("/missing");
-    expect([response.status, response.body.code]).toEqual([404, "not_found"]);
+    expect(getStatusAndCode(response)).toEqual([404, "not_found"]);
   });
 
   it("answers 304 to the ETag of an unchanged resource", async () => {
@@ -48,11 +49,22 @@ describe("HTTP layer", () => {
     expect(response.status).toBe(304);
   });
 
-  it("logs the route pattern and request id without the query string", async () => {
-    const response = await createAnonymousClient(server).get("/config?query=private-text");
-    await expect.poll(() => server.logLines.join()).toContain(response.headers["x-request-id"]);
-    expect(JSON.parse(server.logLines.at(-1))).toMatchObject({ route: "/config", status: 200 });
-    expect(server.logLines.join()).not.toContain("private-text");
+  async function getLogLine(url) {
+    const { headers } = await createAnonymousClient(server).get(url);
+    return vi.waitUntil(() =>
+      server.logLines.find((line) => line.includes(headers["x-request-id"])),
+    );
+  }
+
+  it("logs the route pattern and status under the request id", async () => {
+    expect(JSON.parse(await getLogLine("/config"))).toMatchObject({
+      route: "/config",
+      status: 200,
+    });
+  });
+
+  it("does not log the query string", async () => {
+    expect(await getLogLine("/config?query=private-text")).not.toContain("private-text");
   });
 });
 
@@ -63,7 +75,7 @@ describe("with TLS required", () => {
 
   it("rejects a plain HTTP request", async () => {
     const response = await createAnonymousClient(server).get("/config");
-    expect([response.status, response.body.code]).toEqual([403, "tls_required"]);
+    expect(getStatusAndCode(response)).toEqual([403, "tls_required"]);
   });
 
   it("accepts a request that a trusted proxy received over TLS", async () => {

@@ -1,12 +1,12 @@
-import { once } from "node:events";
 import { readdir } from "node:fs/promises";
-import { io } from "socket.io-client";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { HOUR_MS } from "../../src/domain/calendar.ts";
 import { jobs } from "../../src/jobs/index.ts";
-import { createAnonymousClient, getLastCode, setUpTestServer } from "../support/testServer.ts";
-import { createPopulatedAccount, eraseAccount } from "./populatedAccount.ts";
+import { signIn } from "../support/signIn.ts";
+import { connectSocket, waitForEvent } from "../support/socketClient.ts";
+import { createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
+import { createEmptyAccount, createPopulatedAccount, eraseAccount } from "./populatedAccount.ts";
 
 const server = setUpTestServer();
 
@@ -138,7 +138,7 @@ describe("erasure", () => {
   });
 
   it("keeps the state and dates of a request that had ended", async () => {
-    const account = await createPopulatedAccount(server);
+    const account = await createEmptyAccount(server);
     const createdAt = "2026-03-02T08:00:00.000Z";
     const request = await createRequest(server.context, account.user, {
       state: "cancelled",
@@ -155,7 +155,7 @@ describe("erasure", () => {
   });
 
   it("answers the access token with account_erased", async () => {
-    const account = await createPopulatedAccount(server);
+    const account = await createEmptyAccount(server);
     await eraseAccount(account);
     expect(await account.client.get("/me")).toMatchObject({
       status: 401,
@@ -164,7 +164,7 @@ describe("erasure", () => {
   });
 
   it("answers the refresh token with account_erased", async () => {
-    const account = await createPopulatedAccount(server);
+    const account = await createEmptyAccount(server);
     await eraseAccount(account);
     const response = await createAnonymousClient(server)
       .post("/auth/refresh")
@@ -173,32 +173,21 @@ describe("erasure", () => {
   });
 
   it("disconnects the user's socket", async () => {
-    const account = await createPopulatedAccount(server);
-    const socket = io(server.url, {
-      auth: { token: account.accessToken },
-      transports: ["websocket"],
-      reconnection: false,
-    });
-    await once(socket, "connect");
-    const disconnection = once(socket, "disconnect");
+    const account = await createEmptyAccount(server);
+    const disconnection = waitForEvent(await connectSocket(server, account.user), "disconnect");
     await eraseAccount(account);
-    expect((await disconnection)[0]).toBe("io server disconnect");
+    expect(await disconnection).toBe("io server disconnect");
   });
 
   it("gives the same identifier a new, empty account", async () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
-    const client = createAnonymousClient(server);
-    const credentials = { identifier: account.values.identifier, language: "fr" };
-    await client.post("/auth/request-code").send(credentials).expect(202);
-    const code = getLastCode(server, credentials.identifier);
 
-    const { body: session } = await client
-      .post("/auth/verify")
-      .send({ ...credentials, code, privacyConsent: true })
-      .expect(200);
+    const { accessToken } = await signIn(server, account.values.identifier);
 
-    const { body } = await client.get("/me/export").auth(session.accessToken, { type: "bearer" });
+    const { body } = await createAnonymousClient(server)
+      .get("/me/export")
+      .auth(accessToken, { type: "bearer" });
     expect(body.account.id).not.toBe(account.user.id);
     expect(body).toMatchObject({
       profile: null,

@@ -1,35 +1,20 @@
 import { expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
-import {
-  createActor,
-  createAnonymousClient,
-  getLastCode,
-  setUpTestServer,
-} from "../support/testServer.ts";
+import { getStatusAndCode } from "../support/responses.ts";
+import { getLastCode, signIn } from "../support/signIn.ts";
+import { createActor, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
 
-async function requestCode(client, identifier) {
+async function requestIdentifierCode(client, identifier) {
   await client.post("/me/identifier/request-code").send({ identifier }).expect(202);
-  return getLastCode(server, identifier);
+  return getLastCode(server);
 }
 
 async function changeIdentifier(client, identifier) {
-  const code = await requestCode(client, identifier);
+  const code = await requestIdentifierCode(client, identifier);
   return client.put("/me/identifier").send({ identifier, code });
-}
-
-async function signIn(identifier) {
-  const client = createAnonymousClient(server);
-  await client.post("/auth/request-code").send({ identifier, language: "fr" }).expect(202);
-  const body = {
-    identifier,
-    code: getLastCode(server, identifier),
-    language: "fr",
-    privacyConsent: true,
-  };
-  return (await client.post("/auth/verify").send(body).expect(200)).body.user;
 }
 
 it.each([
@@ -38,13 +23,13 @@ it.each([
 ])("signs a %s in to the same account with %s", async (role, identifier) => {
   const { user, client } = await createActor(server, { role });
   await changeIdentifier(client, identifier);
-  expect((await signIn(identifier)).id).toBe(user.id);
+  expect((await signIn(server, identifier)).user.id).toBe(user.id);
 });
 
 it("gives the next holder of the previous number a separate account", async () => {
   const { user, client } = await createActor(server, { authId: "+237671000002" });
   await changeIdentifier(client, "+237671000003");
-  expect((await signIn("+237671000002")).id).not.toBe(user.id);
+  expect((await signIn(server, "+237671000002")).user.id).not.toBe(user.id);
 });
 
 it("sends the code to the normalised number, in the account's language", async () => {
@@ -61,7 +46,7 @@ it("sends the code to the normalised number, in the account's language", async (
 
 it("keeps the identifier when the code was sent to another number", async () => {
   const { user, client } = await createActor(server);
-  const code = await requestCode(client, "+237671000005");
+  const code = await requestIdentifierCode(client, "+237671000005");
   const { body } = await client
     .put("/me/identifier")
     .send({ identifier: "+237671000006", code })
@@ -76,7 +61,7 @@ it("answers alike for a used and a free identifier until the code is correct", a
 
   async function attemptWithIncorrectCode(identifier) {
     const codeResponse = await client.post("/me/identifier/request-code").send({ identifier });
-    const code = getLastCode(server, identifier) === "000000" ? "111111" : "000000";
+    const code = getLastCode(server) === "000000" ? "111111" : "000000";
     const changeResponse = await client.put("/me/identifier").send({ identifier, code });
     return [codeResponse, changeResponse].map(({ status, text }) => ({ status, text }));
   }
@@ -89,8 +74,8 @@ it("answers alike for a used and a free identifier until the code is correct", a
 it("refuses another account's identifier with identifier_in_use once the code is correct", async () => {
   const { client } = await createActor(server);
   const otherUser = await createUser(server.context);
-  const { status, body } = await changeIdentifier(client, otherUser.authId);
-  expect([status, body.code]).toEqual([409, "identifier_in_use"]);
+  const response = await changeIdentifier(client, otherUser.authId);
+  expect(getStatusAndCode(response)).toEqual([409, "identifier_in_use"]);
 });
 
 it("sends no code to the caller's current identifier", async () => {
@@ -101,7 +86,10 @@ it("sends no code to the caller's current identifier", async () => {
 
 it("accepts a replay of a completed change", async () => {
   const { client } = await createActor(server);
-  const change = { identifier: "+237671000009", code: await requestCode(client, "+237671000009") };
+  const change = {
+    identifier: "+237671000009",
+    code: await requestIdentifierCode(client, "+237671000009"),
+  };
   await client.put("/me/identifier").send(change).expect(200);
   const { body } = await client.put("/me/identifier").send(change).expect(200);
   expect(body.identifier).toBe("+237671000009");
@@ -130,7 +118,7 @@ it("keeps a contact phone that was not the previous number", async () => {
 it("limits an account to ten codes an hour", async () => {
   const { client } = await createActor(server);
   for (let index = 0; index < 10; index += 1)
-    await requestCode(client, `limit${index}@sanaga.example`);
+    await requestIdentifierCode(client, `limit${index}@sanaga.example`);
   const { body } = await client
     .post("/me/identifier/request-code")
     .send({ identifier: "limit10@sanaga.example" })

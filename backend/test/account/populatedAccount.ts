@@ -2,7 +2,9 @@ import { randomInt, randomUUID } from "node:crypto";
 import { createOpportunity, createProfile } from "../../dev/factories.ts";
 import { createPhoto } from "../../dev/photoFactories.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
-import { createActor, createAnonymousClient } from "../support/testServer.ts";
+import { assignAdvisor, sendMessage, submitRequest } from "../support/requests.ts";
+import { requestCode } from "../support/signIn.ts";
+import { createActor } from "../support/testServer.ts";
 
 function createPhoneNumber() {
   return `+23767${randomInt(1_000_000, 10_000_000)}`;
@@ -40,44 +42,39 @@ async function addTrackerRecords(server, client, values) {
     .expect(200);
 }
 
-async function addRequestWithThread({ client, advisor, coordinator, values }) {
-  const requestId = randomUUID();
-  const path = `/requests/${requestId}`;
+async function addRequestWithThread({ owner, advisor, coordinator, values }) {
   const { description, contactPhone } = values;
-  await client
-    .post("/requests")
-    .send({ id: requestId, theme: "wellbeing", contactChannel: "phone", description, contactPhone })
-    .expect(201);
-  await coordinator.client
-    .post(`${path}/assignment`)
-    .send({ advisorId: advisor.user.id })
-    .expect(200);
-  const reply = { id: randomUUID(), body: values.reply };
-  await advisor.client.post(`${path}/messages`).send(reply).expect(201);
-  await advisor.client
-    .post(`${path}/messages`)
-    .send({ id: randomUUID(), body: values.internalNote, internal: true })
-    .expect(201);
-  await client.put(`${path}/read-marker`).send({ messageId: reply.id }).expect(204);
-  await client
-    .post(`${path}/messages`)
-    .send({ id: randomUUID(), body: values.message })
-    .expect(201);
+  const { body: request } = await submitRequest(owner, {
+    theme: "wellbeing",
+    contactChannel: "phone",
+    description,
+    contactPhone,
+  }).expect(201);
+  const path = `/requests/${request.id}`;
+  await assignAdvisor(coordinator, path, advisor).expect(200);
+  const { body: reply } = await sendMessage(advisor, path, { body: values.reply }).expect(201);
+  await sendMessage(advisor, path, { body: values.internalNote, internal: true }).expect(201);
+  await owner.client.put(`${path}/read-marker`).send({ messageId: reply.id }).expect(204);
+  await sendMessage(owner, path, { body: values.message }).expect(201);
   await advisor.client.get(path).expect(200);
-  return requestId;
+  return request.id;
+}
+
+/** Creates a signed-in beneficiary, and a coordinator who can confirm their deletion. */
+export async function createEmptyAccount(server, userOverrides = {}) {
+  const { user, client } = await createActor(server, userOverrides);
+  const { refreshToken } = await createSession(server.context, user);
+  const coordinator = await createActor(server, { role: "coordinator" });
+  return { user, client, refreshToken, coordinator };
 }
 
 /** Creates a beneficiary with a record of every kind, and the staff who handle their request. */
 export async function createPopulatedAccount(server) {
   const values = createPersonalValues();
+  const account = await createEmptyAccount(server, { authId: values.identifier });
+  const { user, client, coordinator } = account;
   const advisor = await createActor(server, { role: "advisor", staffName: "Clarisse Mballa" });
-  const coordinator = await createActor(server, { role: "coordinator" });
-  const { user, client } = await createActor(server, { authId: values.identifier });
-  const { accessToken, refreshToken } = await createSession(server.context, user);
-  await createAnonymousClient(server)
-    .post("/auth/request-code")
-    .send({ identifier: values.identifier, language: "fr" })
-    .expect(202);
+  await requestCode(server, values.identifier).expect(202);
   await createProfile(server.context, user, {
     fullName: values.fullName,
     town: values.town,
@@ -93,10 +90,10 @@ export async function createPopulatedAccount(server) {
       healthDataConsent: true,
     })
     .expect(201);
-  const requestId = await addRequestWithThread({ client, advisor, coordinator, values });
+  const requestId = await addRequestWithThread({ owner: account, advisor, coordinator, values });
   await createPhoto(server.context, user, null);
   await createPhoto(server.context, user, requestId);
-  return { user, client, accessToken, refreshToken, advisor, coordinator, requestId, values };
+  return { ...account, advisor, requestId, values };
 }
 
 export async function eraseAccount({ user, client, coordinator }) {

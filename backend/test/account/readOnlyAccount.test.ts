@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
 import { routes } from "../../src/routes.ts";
+import { getStatusAndCode } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
@@ -30,7 +31,7 @@ it.each(refusedRoutes)(
   async ({ method, path, roles }) => {
     const { client } = await createReadOnlyActor(roles?.[0]);
     const response = await client[method](path.replace(/:\w+/g, () => randomUUID()));
-    expect([response.status, response.body.code]).toEqual([409, "account_read_only"]);
+    expect(getStatusAndCode(response)).toEqual([409, "account_read_only"]);
   },
 );
 

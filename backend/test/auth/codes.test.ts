@@ -5,7 +5,9 @@ import { signInCodes } from "../../src/db/tables/auth.ts";
 import { MINUTE_MS } from "../../src/domain/calendar.ts";
 import { storeCode } from "../../src/modules/auth/codeService.ts";
 import { findUserById } from "../../src/modules/users/repository.ts";
-import { createAnonymousClient, getLastCode, setUpTestServer } from "../support/testServer.ts";
+import { getSortedStatuses, getStatusAndCode } from "../support/responses.ts";
+import { requestCode, signIn, verifyCode } from "../support/signIn.ts";
+import { setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
 const CODE = "012345";
@@ -15,50 +17,40 @@ function createIdentifier() {
   return `${randomUUID()}@sanaga.example`;
 }
 
-function requestCode(identifier, language = "fr") {
-  return createAnonymousClient(server).post("/auth/request-code").send({ identifier, language });
-}
-
-function verifyCode(identifier, code, overrides = {}) {
-  return createAnonymousClient(server)
-    .post("/auth/verify")
-    .send({ identifier, code, language: "fr", privacyConsent: true, ...overrides });
-}
-
 async function createIdentifierWithCode() {
   const identifier = createIdentifier();
   await storeCode(server.context, identifier, CODE);
   return identifier;
 }
 
-async function signIn(identifier) {
-  await requestCode(identifier);
-  return (await verifyCode(identifier, getLastCode(server, server.sentMessages.at(-1).to))).body
-    .user;
+async function getSignedInUser(identifier) {
+  return (await signIn(server, identifier)).user;
 }
 
 describe("identifiers", () => {
   it("maps every way of writing a number to one account", async () => {
     const users = [
-      await signIn("650635999"),
-      await signIn("+237 6 50 63 59 99"),
-      await signIn("00237650635999"),
-      await signIn("237-650.63.59.99"),
+      await getSignedInUser("650635999"),
+      await getSignedInUser("+237 6 50 63 59 99"),
+      await getSignedInUser("00237650635999"),
+      await getSignedInUser("237-650.63.59.99"),
     ];
     expect(users).toMatchObject(Array(4).fill({ id: users[0].id, identifier: "+237650635999" }));
   });
 
   it("accepts a foreign number with its national prefix", async () => {
-    expect((await signIn("+33 06 12 34 56 78")).identifier).toBe("+33612345678");
+    expect((await getSignedInUser("+33 06 12 34 56 78")).identifier).toBe("+33612345678");
   });
 
   it("trims and lower-cases an e-mail address", async () => {
-    expect((await signIn("  Aicha@Sanaga.Example ")).identifier).toBe("aicha@sanaga.example");
+    expect((await getSignedInUser("  Aicha@Sanaga.Example ")).identifier).toBe(
+      "aicha@sanaga.example",
+    );
   });
 
   it("keeps addresses that differ by an accent apart", async () => {
-    expect((await signIn("rené@sanaga.example")).id).not.toBe(
-      (await signIn("rene@sanaga.example")).id,
+    expect((await getSignedInUser("rené@sanaga.example")).id).not.toBe(
+      (await getSignedInUser("rene@sanaga.example")).id,
     );
   });
 
@@ -69,7 +61,7 @@ describe("identifiers", () => {
     "a@sanaga.example, b@sanaga.example",
     "a@sanaga.example\r\nBcc: b@sanaga.example",
   ])("rejects %j", async (identifier) => {
-    const response = await requestCode(identifier);
+    const response = await requestCode(server, identifier);
     expect(response.body).toMatchObject({
       code: "validation_failed",
       fields: { identifier: expect.any(String) },
@@ -80,7 +72,10 @@ describe("identifiers", () => {
 describe("POST /auth/request-code", () => {
   it("answers the same for a known and an unknown identifier", async () => {
     const user = await createUser(server.context);
-    const responses = [await requestCode(user.authId), await requestCode(createIdentifier())];
+    const responses = [
+      await requestCode(server, user.authId),
+      await requestCode(server, createIdentifier()),
+    ];
     expect(responses.map(({ status, text }) => [status, text])).toEqual([
       [202, ""],
       [202, ""],
@@ -88,7 +83,7 @@ describe("POST /auth/request-code", () => {
   });
 
   it("writes the message in the requested language", async () => {
-    await requestCode(createIdentifier(), "en");
+    await requestCode(server, createIdentifier(), "en");
     expect(server.sentMessages.at(-1).text).toMatch(/^\d{6} is your Sanaga code/);
   });
 
@@ -100,16 +95,18 @@ describe("POST /auth/request-code", () => {
 
   it("rejects the sixth request in an hour", async () => {
     const identifier = createIdentifier();
-    const responses = await Promise.all(Array.from({ length: 6 }, () => requestCode(identifier)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([202, 202, 202, 202, 202, 429]);
+    const responses = await Promise.all(
+      Array.from({ length: 6 }, () => requestCode(server, identifier)),
+    );
+    expect(getSortedStatuses(responses)).toEqual([202, 202, 202, 202, 202, 429]);
   });
 
   it("answers delivery_failed when the sender fails", async () => {
     vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(
       new Error("Connection refused"),
     );
-    const response = await requestCode(createIdentifier());
-    expect([response.status, response.body.code]).toEqual([503, "delivery_failed"]);
+    const response = await requestCode(server, createIdentifier());
+    expect(getStatusAndCode(response)).toEqual([503, "delivery_failed"]);
   });
 
   it("does not log the address that a sender's error quotes", async () => {
@@ -117,7 +114,7 @@ describe("POST /auth/request-code", () => {
     vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(
       new Error(`Unknown user ${identifier}`),
     );
-    await requestCode(identifier);
+    await requestCode(server, identifier);
     expect(server.logLines.join()).toContain("delivery_failed");
     expect(server.logLines.join()).not.toContain(identifier);
   });
@@ -125,14 +122,14 @@ describe("POST /auth/request-code", () => {
 
 describe("POST /auth/verify", () => {
   it("creates a beneficiary from a code that starts with 0", async () => {
-    const response = await verifyCode(await createIdentifierWithCode(), "012345", {
+    const response = await verifyCode(server, await createIdentifierWithCode(), "012345", {
       role: "coordinator",
     });
     expect([response.status, response.body.user.role]).toEqual([200, "beneficiary"]);
   });
 
   it("stores the consent with its time and the notice's version", async () => {
-    const response = await verifyCode(await createIdentifierWithCode(), CODE);
+    const response = await verifyCode(server, await createIdentifierWithCode(), CODE);
     expect(await findUserById(server.context.database, response.body.user.id)).toMatchObject({
       consentAt: expect.any(Date),
       consentVersion: "1",
@@ -140,53 +137,51 @@ describe("POST /auth/verify", () => {
   });
 
   it("requires consent", async () => {
-    const response = await verifyCode(await createIdentifierWithCode(), CODE, {
+    const response = await verifyCode(server, await createIdentifierWithCode(), CODE, {
       privacyConsent: false,
     });
-    expect([response.status, response.body.code]).toEqual([422, "consent_required"]);
+    expect(getStatusAndCode(response)).toEqual([422, "consent_required"]);
   });
 
   it("accepts a code once", async () => {
     const identifier = await createIdentifierWithCode();
     const responses = await Promise.all([
-      verifyCode(identifier, CODE),
-      verifyCode(identifier, CODE),
+      verifyCode(server, identifier, CODE),
+      verifyCode(server, identifier, CODE),
     ]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
+    expect(getSortedStatuses(responses)).toEqual([200, 401]);
   });
 
   it("rejects a code that a newer one replaced", async () => {
     const identifier = await createIdentifierWithCode();
     await storeCode(server.context, identifier, "543210");
-    expect((await verifyCode(identifier, CODE)).body.code).toBe("invalid_code");
+    expect((await verifyCode(server, identifier, CODE)).body.code).toBe("invalid_code");
   });
 
   it("rejects a code after ten minutes", async () => {
     const identifier = await createIdentifierWithCode();
     server.clock.advanceTime(10 * MINUTE_MS);
-    expect((await verifyCode(identifier, CODE)).body.code).toBe("expired_code");
+    expect((await verifyCode(server, identifier, CODE)).body.code).toBe("expired_code");
   });
 
   it("counts concurrent wrong attempts up to five", async () => {
     const identifier = await createIdentifierWithCode();
     const responses = await Promise.all(
-      Array.from({ length: 7 }, () => verifyCode(identifier, WRONG_CODE)),
+      Array.from({ length: 7 }, () => verifyCode(server, identifier, WRONG_CODE)),
     );
-    expect(responses.map(({ status }) => status).sort()).toEqual([
-      401, 401, 401, 401, 401, 429, 429,
-    ]);
+    expect(getSortedStatuses(responses)).toEqual([401, 401, 401, 401, 401, 429, 429]);
   });
 
   it("rejects the correct code after five wrong attempts", async () => {
     const identifier = await createIdentifierWithCode();
-    await Promise.all(Array.from({ length: 5 }, () => verifyCode(identifier, WRONG_CODE)));
-    expect((await verifyCode(identifier, CODE)).body.code).toBe("too_many_attempts");
+    await Promise.all(Array.from({ length: 5 }, () => verifyCode(server, identifier, WRONG_CODE)));
+    expect((await verifyCode(server, identifier, CODE)).body.code).toBe("too_many_attempts");
   });
 
   it("rejects a deactivated account", async () => {
     const identifier = await createIdentifierWithCode();
     await createUser(server.context, { authId: identifier, role: "advisor", isActive: false });
-    expect((await verifyCode(identifier, CODE)).status).toBe(403);
+    expect((await verifyCode(server, identifier, CODE)).status).toBe(403);
   });
 });
 
@@ -194,11 +189,8 @@ describe("with an SMS daily limit of 1", () => {
   const limitedServer = setUpTestServer({ settings: { smsDailyLimit: 1 } });
 
   it("answers delivery_failed to the second SMS", async () => {
-    const client = createAnonymousClient(limitedServer);
-    await client.post("/auth/request-code").send({ identifier: "670000011", language: "fr" });
-    const response = await client
-      .post("/auth/request-code")
-      .send({ identifier: "670000012", language: "fr" });
+    await requestCode(limitedServer, "670000011");
+    const response = await requestCode(limitedServer, "670000012");
     expect([response.body.code, limitedServer.sentMessages.length]).toEqual(["delivery_failed", 1]);
   });
 });

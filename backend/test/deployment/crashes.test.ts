@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { expect, it, vi } from "vitest";
-import { createProfile, createUser } from "../../dev/factories.ts";
-import { drawJpeg } from "../../dev/sampleImages.ts";
 import { photos } from "../../src/db/tables/photos.ts";
 import { requestEvents, requestMessages, supportRequests } from "../../src/db/tables/requests.ts";
-import { createHttpClient } from "./support/clients.ts";
+import { sendMessage, submitRequest, SAMPLE_JPEG, uploadPhoto } from "../support/requests.ts";
+import { createActor } from "../support/testServer.ts";
 import { createDeployment } from "./support/deployment.ts";
 
 const KILL_COUNT = 20;
@@ -19,34 +18,20 @@ async function sendUntilAcknowledged(sendWrite) {
 
 /** Keeps submitting a request, a message and a photo, each time as a new beneficiary. */
 async function runWriter(server, stream) {
-  const content = await drawJpeg();
   while (stream.isRunning) {
-    const user = await createUser(server.context);
-    await createProfile(server.context, user);
-    const client = await createHttpClient(server, user);
+    const owner = await createActor(server);
     const [requestId, messageId, photoId] = [randomUUID(), randomUUID(), randomUUID()];
+    const path = `/requests/${requestId}`;
     const writes = [
-      () =>
-        client
-          .post("/requests")
-          .send({
-            id: requestId,
-            theme: "stability",
-            description: "I need help finding a room.",
-            contactChannel: "in_app",
-          }),
-      () =>
-        client.post(`/requests/${requestId}/messages`).send({ id: messageId, body: "Thank you" }),
-      () =>
-        client
-          .put(`/requests/${requestId}/photos/${photoId}`)
-          .attach("photo", content, "photo.jpg"),
+      () => submitRequest(owner, { id: requestId }),
+      () => sendMessage(owner, path, { id: messageId }),
+      () => uploadPhoto(owner, path, SAMPLE_JPEG, photoId),
     ];
     for (const sendWrite of writes)
       stream.acknowledgedIds.push(await sendUntilAcknowledged(sendWrite));
     stream.photoReaders.push(
-      () => client.get(`/photos/${photoId}`),
-      () => client.get(`/photos/${photoId}?size=thumbnail`),
+      () => owner.client.get(`/photos/${photoId}`),
+      () => owner.client.get(`/photos/${photoId}?size=thumbnail`),
     );
   }
 }

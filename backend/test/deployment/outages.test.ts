@@ -1,38 +1,35 @@
 import { rename, rm, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import { expect, it } from "vitest";
-import { createHttpClient, sendMessage, uploadPhoto } from "./support/clients.ts";
-import { createAssignedRequest, createDeployment } from "./support/deployment.ts";
-import { listenUntilTestEnds } from "./support/processes.ts";
+import { listenUntilTestEnds } from "../support/loopbackServer.ts";
+import { createRequestScenario, sendMessage, uploadPhoto } from "../support/requests.ts";
+import { getStatusAndCode } from "../support/responses.ts";
+import { requestCode } from "../support/signIn.ts";
+import { createAnonymousClient } from "../support/testServer.ts";
+import { createDeployment } from "./support/deployment.ts";
 import { startMysql } from "./support/services.ts";
 
 // Each test checks the error during an outage, then that the same server process recovers.
 
-function describeResponse({ status, body }) {
-  return [status, body.code];
-}
+const EMAIL_ADDRESS = "aicha@sanaga.example";
+const PHONE_NUMBER = "650635999";
 
-async function requestCode(server, identifier) {
-  const client = await createHttpClient(server);
-  return client.post("/auth/request-code").send({ identifier, language: "fr" });
-}
-
-it("survives a MySQL restart", async () => {
+it("recovers from a MySQL restart", async () => {
   const mysql = await startMysql();
   const deployment = await createDeployment({ mysqlUrl: mysql.url });
   const server = await deployment.startServer();
-  const { beneficiary, request } = await createAssignedRequest(deployment);
-  const client = await createHttpClient(server);
+  const { owner, path } = await createRequestScenario(server);
+  const client = createAnonymousClient(server);
   const callRoutes = () =>
     Promise.all([
       client.get("/health"),
-      sendMessage(server, beneficiary, request),
-      requestCode(server, "aicha@sanaga.example"),
+      sendMessage(owner, path),
+      requestCode(server, EMAIL_ADDRESS),
     ]);
   await callRoutes();
 
   await mysql.stop();
-  expect((await callRoutes()).map(describeResponse)).toEqual(
+  expect((await callRoutes()).map(getStatusAndCode)).toEqual(
     Array(3).fill([503, "service_unavailable"]),
   );
 
@@ -41,54 +38,52 @@ it("survives a MySQL restart", async () => {
   expect((await callRoutes()).map(({ status }) => status)).toEqual([200, 201, 202]);
 });
 
-it("survives a stalled SMTP server", async () => {
+it("recovers from a stalled SMTP server", async () => {
   const deployment = await createDeployment();
   const server = await deployment.startServer();
 
   deployment.smtp.isStalled = true;
-  expect(describeResponse(await requestCode(server, "aicha@sanaga.example"))).toEqual([
+  expect(getStatusAndCode(await requestCode(server, EMAIL_ADDRESS))).toEqual([
     503,
     "delivery_failed",
   ]);
 
   deployment.smtp.isStalled = false;
-  expect((await requestCode(server, "aicha@sanaga.example")).status).toBe(202);
+  expect((await requestCode(server, EMAIL_ADDRESS)).status).toBe(202);
 });
 
-it("survives a stalled SMS gateway", async () => {
+it("recovers from a stalled SMS gateway", async () => {
   let isStalled = true;
   const gatewayPort = await listenUntilTestEnds(
-    createServer((_request, response) => isStalled || response.writeHead(202).end()),
+    createServer((_request, response) => {
+      if (!isStalled) response.writeHead(202).end();
+    }),
   );
   const deployment = await createDeployment({
     variables: { KANNEL_URL: `http://127.0.0.1:${gatewayPort}/cgi-bin/sendsms` },
   });
   const server = await deployment.startServer();
 
-  expect(describeResponse(await requestCode(server, "650635999"))).toEqual([
+  expect(getStatusAndCode(await requestCode(server, PHONE_NUMBER))).toEqual([
     503,
     "delivery_failed",
   ]);
 
   isStalled = false;
-  expect((await requestCode(server, "650635999")).status).toBe(202);
+  expect((await requestCode(server, PHONE_NUMBER)).status).toBe(202);
 });
 
-it("survives an unwritable photo directory", async () => {
+it("recovers from an unwritable photo directory", async () => {
   const deployment = await createDeployment();
-  const server = await deployment.startServer();
-  const { beneficiary, request } = await createAssignedRequest(deployment);
+  const { owner, path } = await createRequestScenario(await deployment.startServer());
   const storageDirectory = deployment.environment.STORAGE_DIRECTORY;
 
   // File modes do not restrict root, so a regular file takes the directory's path.
   await rename(storageDirectory, `${storageDirectory}.moved`);
   await writeFile(storageDirectory, "");
-  expect(describeResponse(await uploadPhoto(server, beneficiary, request))).toEqual([
-    503,
-    "service_unavailable",
-  ]);
+  expect(getStatusAndCode(await uploadPhoto(owner, path))).toEqual([503, "service_unavailable"]);
 
   await rm(storageDirectory);
   await rename(`${storageDirectory}.moved`, storageDirectory);
-  expect((await uploadPhoto(server, beneficiary, request)).status).toBe(201);
+  expect((await uploadPhoto(owner, path)).status).toBe(201);
 });

@@ -1,13 +1,13 @@
 import { execFileSync } from "node:child_process";
-import { io } from "socket.io-client";
-import supertest from "supertest";
 import { expect, it } from "vitest";
 import { findUserByIdentifier } from "../../src/modules/users/repository.ts";
-import { createHttpClient } from "./support/clients.ts";
+import { getLastCode, requestCode, signIn } from "../support/signIn.ts";
+import { openSocket, waitForEvent } from "../support/socketClient.ts";
+import { createAnonymousClient } from "../support/testServer.ts";
 import { createDeployment } from "./support/deployment.ts";
 import { DEPLOY_DIRECTORY, startRedis } from "./support/services.ts";
 
-const CODE_REQUEST = { identifier: "aicha@sanaga.example", language: "en" };
+const IDENTIFIER = "aicha@sanaga.example";
 
 it("stops at start-up with the name of a weak variable", async () => {
   const deployment = await createDeployment({ variables: { JWT_SECRET: "secret" } });
@@ -48,26 +48,21 @@ it("names an invalid create-coordinator option", async () => {
 });
 
 it("rejects a request that did not arrive over TLS", async () => {
-  const server = await (await createDeployment()).startServer();
-  expect((await supertest(server.url).get("/config")).body.code).toBe("tls_required");
+  const { url } = await (await createDeployment()).startServer();
+  expect((await createAnonymousClient({ url }).get("/config")).body.code).toBe("tls_required");
 });
 
 it("rejects a socket handshake that did not arrive over TLS", async () => {
-  const server = await (await createDeployment()).startServer();
-  const socket = io(server.url, { transports: ["websocket"], reconnection: false });
-  const error = await new Promise((resolve) => socket.on("connect_error", resolve));
+  const { url } = await (await createDeployment()).startServer();
+  const error = await waitForEvent(openSocket({ url }, undefined), "connect_error");
   expect(error.type).toBe("TransportError");
 });
 
 it("finishes a request in progress on SIGTERM, then exits with status 0", async () => {
   const deployment = await createDeployment({ variables: { REDIS_URL: (await startRedis()).url } });
   const server = await deployment.startServer();
-  const client = await createHttpClient(server);
   deployment.smtp.isStalled = true;
-  const responseStatus = client
-    .post("/auth/request-code")
-    .send(CODE_REQUEST)
-    .then(({ status }) => status);
+  const responseStatus = requestCode(server, IDENTIFIER).then(({ status }) => status);
   await expect.poll(() => deployment.smtp.connectionCount).toBe(1);
 
   const exitCode = server.stop("SIGTERM");
@@ -80,13 +75,8 @@ it("finishes a request in progress on SIGTERM, then exits with status 0", async 
 it("logs a sign-in as JSON without its identifier, code or tokens", async () => {
   const deployment = await createDeployment();
   const server = await deployment.startServer();
-  const client = await createHttpClient(server);
-  await client.post("/auth/request-code").send(CODE_REQUEST);
-  const code = deployment.smtp.messages[0].match(/(\d{6}) is your/)[1];
-  const { body: session } = await client
-    .post("/auth/verify")
-    .send({ ...CODE_REQUEST, code, privacyConsent: true });
-  await client.get("/me").auth(session.accessToken, { type: "bearer" });
+  const session = await signIn(server, IDENTIFIER);
+  await createAnonymousClient(server).get("/me").auth(session.accessToken, { type: "bearer" });
   await server.stop("SIGTERM");
 
   const entries = server.output
@@ -97,7 +87,7 @@ it("logs a sign-in as JSON without its identifier, code or tokens", async () => 
     expect.objectContaining({ route: "/me", status: 200, requestId: expect.any(String) }),
   );
   expect(
-    [CODE_REQUEST.identifier, `"${code}`, session.accessToken, session.refreshToken].filter(
+    [IDENTIFIER, `"${getLastCode(server)}`, session.accessToken, session.refreshToken].filter(
       (secret) => server.output.includes(secret),
     ),
   ).toEqual([]);

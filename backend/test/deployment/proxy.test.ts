@@ -1,49 +1,36 @@
 import { expect, it } from "vitest";
-import {
-  createHttpClient,
-  sendMessage,
-  subscribeToMessages,
-  uploadPhoto,
-} from "./support/clients.ts";
-import { createAssignedRequest, createDeployment } from "./support/deployment.ts";
+import { createRequestScenario, sendMessage, uploadPhoto } from "../support/requests.ts";
+import { signIn } from "../support/signIn.ts";
+import { subscribeToMessages } from "../support/socketClient.ts";
+import { createAnonymousClient } from "../support/testServer.ts";
+import { createDeployment } from "./support/deployment.ts";
 import { startProxy } from "./support/services.ts";
 
-async function startProxiedDeployment() {
-  const deployment = await createDeployment();
-  const server = await deployment.startServer();
-  return { deployment, proxy: { ...(await startProxy(server.port)), context: deployment.context } };
+/** Returns the proxy, which the client helpers accept as a server. */
+async function startProxiedServer() {
+  const { port, context, sentMessages } = await (await createDeployment()).startServer();
+  return { ...(await startProxy(port)), context, sentMessages };
 }
 
 it("sends one HSTS header", async () => {
-  const { proxy } = await startProxiedDeployment();
-  const response = await (await createHttpClient(proxy)).get("/config");
+  const response = await createAnonymousClient(await startProxiedServer()).get("/config");
   expect(response.headers["strict-transport-security"]).toBe("max-age=31536000; includeSubDomains");
 });
 
 it("signs in with an e-mailed code", async () => {
-  const { deployment, proxy } = await startProxiedDeployment();
-  const client = await createHttpClient(proxy);
-  const codeRequest = { identifier: "aicha@sanaga.example", language: "en" };
-  await client.post("/auth/request-code").send(codeRequest);
-  const code = deployment.smtp.messages[0].match(/(\d{6}) is your/)[1];
-
-  const response = await client
-    .post("/auth/verify")
-    .send({ ...codeRequest, code, privacyConsent: true });
-
-  expect(response.body.user.identifier).toBe(codeRequest.identifier);
+  const { user } = await signIn(await startProxiedServer(), "aicha@sanaga.example");
+  expect(user.identifier).toBe("aicha@sanaga.example");
 });
 
 it("passes a photo upload", async () => {
-  const { deployment, proxy } = await startProxiedDeployment();
-  const { beneficiary, request } = await createAssignedRequest(deployment);
-  expect((await uploadPhoto(proxy, beneficiary, request)).status).toBe(201);
+  const { owner, path } = await createRequestScenario(await startProxiedServer());
+  expect((await uploadPhoto(owner, path)).status).toBe(201);
 });
 
 it("upgrades a WebSocket and delivers a reply", async () => {
-  const { deployment, proxy } = await startProxiedDeployment();
-  const { beneficiary, advisor, request } = await createAssignedRequest(deployment);
-  const receivedBodies = await subscribeToMessages(proxy, beneficiary, request);
-  await sendMessage(proxy, advisor, request, "Bonjour Aïcha");
+  const proxy = await startProxiedServer();
+  const { owner, advisor, request, path } = await createRequestScenario(proxy);
+  const receivedBodies = await subscribeToMessages(proxy, owner.user, request);
+  await sendMessage(advisor, path, { body: "Bonjour Aïcha" });
   await expect.poll(() => receivedBodies).toEqual(["Bonjour Aïcha"]);
 });

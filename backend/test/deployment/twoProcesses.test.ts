@@ -1,68 +1,69 @@
 import { eq } from "drizzle-orm";
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import { createOpportunity, createUser } from "../../dev/factories.ts";
+import { createRequest } from "../../dev/requestFactories.ts";
 import { requestEvents, supportRequests } from "../../src/db/tables/requests.ts";
 import { addMilliseconds, DAY_MS } from "../../src/domain/calendar.ts";
-import { createHttpClient, sendMessage, subscribeToMessages } from "./support/clients.ts";
-import { createAssignedRequest, createDeployment } from "./support/deployment.ts";
+import { listIds } from "../opportunities/support.ts";
+import { assignAdvisor, createRequestScenario, sendMessage } from "../support/requests.ts";
+import { requestCode } from "../support/signIn.ts";
+import {
+  collectEvents,
+  connectSocket,
+  connectToRequest,
+  subscribeToMessages,
+  waitForEvent,
+} from "../support/socketClient.ts";
+import { createActor, createClient } from "../support/testServer.ts";
+import { createDeployment } from "./support/deployment.ts";
 import { startRedis } from "./support/services.ts";
 
+/** The clients of the scenario's actors call `servers[0]`. */
 async function startTwoProcesses() {
   const redis = await startRedis();
   const deployment = await createDeployment({ variables: { REDIS_URL: redis.url } });
   const servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
-  const coordinatorClient = await createHttpClient(
-    servers[0],
-    await createUser(deployment.context, { role: "coordinator" }),
-  );
-  return {
-    redis,
-    context: deployment.context,
-    servers,
-    coordinatorClient,
-    ...(await createAssignedRequest(deployment)),
-  };
+  return { redis, servers, ...(await createRequestScenario(servers[0])) };
 }
 
 it("delivers a reply to a socket on the other process", async () => {
-  const { servers, beneficiary, advisor, request } = await startTwoProcesses();
-  const receivedBodies = await subscribeToMessages(servers[1], beneficiary, request);
-  await sendMessage(servers[0], advisor, request, "Bonjour");
+  const { servers, owner, advisor, request, path } = await startTwoProcesses();
+  const receivedBodies = await subscribeToMessages(servers[1], owner.user, request);
+  await sendMessage(advisor, path, { body: "Bonjour" });
   await expect.poll(() => receivedBodies).toEqual(["Bonjour"]);
 });
 
-it("ends the former advisor's access on both processes", async () => {
-  const { context, servers, coordinatorClient, beneficiary, advisor, request } =
-    await startTwoProcesses();
-  const subscribeOnBoth = (user) =>
+it("ends delivery to the previous advisor on both processes", async () => {
+  const { servers, owner, advisor, coordinator, request, path } = await startTwoProcesses();
+  const subscribeOnBoth = ({ user }) =>
     Promise.all(servers.map((server) => subscribeToMessages(server, user, request)));
   const advisorBodies = await subscribeOnBoth(advisor);
-  const beneficiaryBodies = await subscribeOnBoth(beneficiary);
-  const nextAdvisor = await createUser(context, { role: "advisor" });
+  const ownerBodies = await subscribeOnBoth(owner);
 
-  await coordinatorClient
-    .post(`/requests/${request.id}/assignment`)
-    .send({ advisorId: nextAdvisor.id });
-  await sendMessage(servers[0], beneficiary, request, "Private");
+  await assignAdvisor(coordinator, path, await createActor(servers[0], { role: "advisor" }));
+  await sendMessage(owner, path, { body: "Private" });
 
-  await expect.poll(() => beneficiaryBodies).toEqual([["Private"], ["Private"]]);
-  expect((await sendMessage(servers[1], advisor, request)).status).toBe(404);
+  await expect.poll(() => ownerBodies).toEqual([["Private"], ["Private"]]);
   expect(advisorBodies).toEqual([[], []]);
 });
 
+it("answers the previous advisor with 404 on the other process", async () => {
+  const { servers, advisor, coordinator, path } = await startTwoProcesses();
+  const client = await createClient(servers[1], advisor.user);
+  await client.get(path).expect(200);
+  await assignAdvisor(coordinator, path, await createActor(servers[0], { role: "advisor" }));
+  expect((await client.get(path)).status).toBe(404);
+});
+
 it("ranks a published opportunity on both processes", async () => {
-  const { context, servers, coordinatorClient, beneficiary } = await startTwoProcesses();
-  const draft = await createOpportunity(context, { status: "draft" });
-  const clients = await Promise.all(servers.map((server) => createHttpClient(server, beneficiary)));
+  const { servers, owner, coordinator } = await startTwoProcesses();
+  const draft = await createOpportunity(servers[0].context, { status: "draft" });
+  const clients = await Promise.all(servers.map((server) => createClient(server, owner.user)));
   const getRankedIds = () =>
-    Promise.all(
-      clients.map(async (client) =>
-        (await client.get("/me/recommendations")).body.items.map(({ id }) => id),
-      ),
-    );
+    Promise.all(clients.map((client) => listIds(client, "/me/recommendations")));
   expect(await getRankedIds()).toEqual([[], []]);
 
-  await coordinatorClient.post(`/coordinator/opportunities/${draft.id}/publish`);
+  await coordinator.client.post(`/coordinator/opportunities/${draft.id}/publish`);
 
   expect(await getRankedIds()).toEqual([[draft.id], [draft.id]]);
 });
@@ -70,32 +71,20 @@ it("ranks a published opportunity on both processes", async () => {
 it("shares rate limits", async () => {
   const { servers } = await startTwoProcesses();
   const statuses = [];
-  for (const server of [...servers, ...servers, ...servers]) {
-    const client = await createHttpClient(server);
-    statuses.push(
-      (
-        await client
-          .post("/auth/request-code")
-          .send({ identifier: "aicha@sanaga.example", language: "fr" })
-      ).status,
-    );
-  }
+  for (const server of [...servers, ...servers, ...servers])
+    statuses.push((await requestCode(server, "aicha@sanaga.example")).status);
   expect(statuses).toEqual([202, 202, 202, 202, 202, 429]);
 });
 
 it("closes each expired request once when both processes run the job", async () => {
   const requestCount = 40;
-  const deployment = await createDeployment();
-  const { database } = deployment.context;
-  const resolvedRequest = {
-    state: "resolved",
-    createdAt: addMilliseconds(new Date(), -15 * DAY_MS),
-  };
-  await Promise.all(
-    Array.from({ length: requestCount }, () => createAssignedRequest(deployment, resolvedRequest)),
-  );
+  const { context, startServer } = await createDeployment();
+  const { database } = context;
+  const createdAt = addMilliseconds(new Date(), -15 * DAY_MS);
+  for (let index = 0; index < requestCount; index += 1)
+    await createRequest(context, await createUser(context), { state: "resolved", createdAt });
 
-  const servers = await Promise.all([deployment.startServer(), deployment.startServer()]);
+  const servers = await Promise.all([startServer(), startServer()]);
   await expect
     .poll(() => database.$count(supportRequests, eq(supportRequests.state, "closed")))
     .toBe(requestCount);
@@ -106,24 +95,52 @@ it("closes each expired request once when both processes run the job", async () 
   );
 });
 
-it("delivers a reply on the same process while Redis is down", async () => {
-  const { redis, servers, beneficiary, advisor, request } = await startTwoProcesses();
-  await redis.stop();
-  const receivedBodies = await subscribeToMessages(servers[0], beneficiary, request);
-  await sendMessage(servers[0], advisor, request, "Bonjour");
-  await expect.poll(() => receivedBodies).toEqual(["Bonjour"]);
+describe("while Redis is down", () => {
+  it("delivers a reply on the same process", async () => {
+    const { redis, servers, owner, advisor, request, path } = await startTwoProcesses();
+    await redis.stop();
+    const receivedBodies = await subscribeToMessages(servers[0], owner.user, request);
+    await sendMessage(advisor, path, { body: "Bonjour" });
+    await expect.poll(() => receivedBodies).toEqual(["Bonjour"]);
+  });
+
+  it("ends delivery to the previous advisor on the other process", async () => {
+    const { redis, servers, owner, advisor, coordinator, request, path } =
+      await startTwoProcesses();
+    const socket = await connectToRequest(servers[1], advisor.user, request);
+    const ownerOnOtherProcess = { client: await createClient(servers[1], owner.user) };
+    await redis.stop();
+
+    await assignAdvisor(coordinator, path, await createActor(servers[0], { role: "advisor" }));
+
+    expect(
+      await collectEvents(socket, () => sendMessage(ownerOnOtherProcess, path).expect(201)),
+    ).toEqual([]);
+  });
+
+  it("disconnects a deactivated advisor from the other process", async () => {
+    const { redis, servers, advisor, coordinator } = await startTwoProcesses();
+    const disconnection = waitForEvent(await connectSocket(servers[1], advisor.user), "disconnect");
+    await redis.stop();
+
+    await coordinator.client
+      .patch(`/coordinator/staff/${advisor.user.id}`)
+      .send({ isActive: false });
+
+    expect(await disconnection).toBe("io server disconnect");
+  });
 });
 
 it("relays replies again after Redis restarts", async () => {
-  const { redis, servers, beneficiary, advisor, request } = await startTwoProcesses();
-  const receivedBodies = await subscribeToMessages(servers[1], beneficiary, request);
+  const { redis, servers, owner, advisor, request, path } = await startTwoProcesses();
+  const receivedBodies = await subscribeToMessages(servers[1], owner.user, request);
   await redis.stop();
-  await sendMessage(servers[0], advisor, request, "During the outage");
+  await sendMessage(advisor, path, { body: "During the outage" });
 
   await redis.start();
 
   // A reply sent before the other process has subscribed again is not relayed.
   const sendAndCollect = () =>
-    sendMessage(servers[0], advisor, request, "After the outage").then(() => receivedBodies);
+    sendMessage(advisor, path, { body: "After the outage" }).then(() => receivedBodies);
   await expect.poll(sendAndCollect, { interval: 1000 }).toContain("After the outage");
 });

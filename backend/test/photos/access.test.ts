@@ -9,7 +9,7 @@ import { createRequestOwner } from "./support.ts";
 
 const server = setUpTestServer();
 
-async function createScenario(kind = "request") {
+async function createPhotoScenario(kind = "request") {
   const assignedAdvisor = await createActor(server, { role: "advisor" });
   const owner = await createRequestOwner(server, { advisorId: assignedAdvisor.user.id });
   const requestId = kind === "request" ? owner.request.id : null;
@@ -41,12 +41,13 @@ describe.each(["request", "profile"])("reading a %s photo", (kind) => {
     ["otherBeneficiary", 404],
     ["anonymous", 401],
   ])("answers %s with %i", async (actorName, expectedStatus) => {
-    const scenario = await createScenario(kind);
+    const scenario = await createPhotoScenario(kind);
     expect((await scenario[actorName].client.get(scenario.path)).status).toBe(expectedStatus);
   });
 
   it("ends an advisor's access on reassignment", async () => {
-    const { path, owner, assignedAdvisor, otherAdvisor, coordinator } = await createScenario(kind);
+    const { path, owner, assignedAdvisor, otherAdvisor, coordinator } =
+      await createPhotoScenario(kind);
     await coordinator.client
       .post(`/requests/${owner.request.id}/assignment`)
       .send({ advisorId: otherAdvisor.user.id });
@@ -54,7 +55,7 @@ describe.each(["request", "profile"])("reading a %s photo", (kind) => {
   });
 
   it("records a staff read in the access log", async () => {
-    const { path, owner, assignedAdvisor } = await createScenario(kind);
+    const { path, owner, assignedAdvisor } = await createPhotoScenario(kind);
     await assignedAdvisor.client.get(path).query({ size: "thumbnail" });
     expect(await listAccessLog(owner)).toMatchObject([
       { staffId: assignedAdvisor.user.id, resource: "photo", requestId: owner.request.id },
@@ -64,7 +65,7 @@ describe.each(["request", "profile"])("reading a %s photo", (kind) => {
 
 describe("GET /photos/:photoId", () => {
   it("hides a request's photo from the advisor of the owner's other request", async () => {
-    const { path, owner, otherAdvisor } = await createScenario();
+    const { path, owner, otherAdvisor } = await createPhotoScenario();
     await createRequest(server.context, owner.user, { advisorId: otherAdvisor.user.id });
     expect((await otherAdvisor.client.get(path)).status).toBe(404);
   });
@@ -76,19 +77,19 @@ describe("GET /photos/:photoId", () => {
   });
 
   it("answers somebody else's photo exactly as a missing one", async () => {
-    const { path, otherBeneficiary } = await createScenario();
+    const { path, otherBeneficiary } = await createPhotoScenario();
     const missingResponse = await otherBeneficiary.client.get(`/photos/${randomUUID()}`);
     expect((await otherBeneficiary.client.get(path)).body).toEqual(missingResponse.body);
   });
 
   it("does not log the owner's own read", async () => {
-    const { path, owner } = await createScenario();
+    const { path, owner } = await createPhotoScenario();
     await owner.client.get(path).expect(200);
     expect(await listAccessLog(owner)).toEqual([]);
   });
 
   it("serves a JPEG that no cache may store", async () => {
-    const { path, owner } = await createScenario();
+    const { path, owner } = await createPhotoScenario();
     const { headers } = await owner.client.get(path);
     expect(headers).toMatchObject({ "content-type": "image/jpeg", "cache-control": "no-store" });
   });

@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createPhoto } from "../../dev/photoFactories.ts";
+import { SAMPLE_JPEG } from "../support/requests.ts";
+import { getSortedStatuses, getStatusAndCode } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
-import { createRequestOwner, expectFilesToMatchRows, getRefusal, SAMPLE_JPEG } from "./support.ts";
+import { createRequestOwner, expectFilesToMatchRows } from "./support.ts";
 
 const server = setUpTestServer();
-
-function getSortedStatuses(responses) {
-  return responses.map(({ status }) => status).sort();
-}
 
 describe("PUT /requests/:id/photos/:photoId", () => {
   it("adds the photo to the request", async () => {
@@ -22,7 +20,7 @@ describe("PUT /requests/:id/photos/:photoId", () => {
   it("rejects a fourth photo with photo_limit", async () => {
     const { uploadPhoto } = await createRequestOwner(server);
     await Promise.all([uploadPhoto(), uploadPhoto(), uploadPhoto()]);
-    expect(getRefusal(await uploadPhoto())).toEqual([409, "photo_limit"]);
+    expect(getStatusAndCode(await uploadPhoto())).toEqual([409, "photo_limit"]);
   });
 
   it("answers a replay of the third photo with 200", async () => {
@@ -50,20 +48,23 @@ describe("PUT /requests/:id/photos/:photoId", () => {
 
   it.each(["resolved", "closed", "cancelled"])("rejects a photo on a %s request", async (state) => {
     const { uploadPhoto } = await createRequestOwner(server, { state });
-    expect(getRefusal(await uploadPhoto())).toEqual([409, "invalid_transition"]);
+    expect(getStatusAndCode(await uploadPhoto())).toEqual([409, "invalid_transition"]);
   });
 
   it("answers 404 on another beneficiary's request", async () => {
     const { getPhotoPath } = await createRequestOwner(server);
     const { client } = await createActor(server);
     const response = await client.put(getPhotoPath()).attach("photo", SAMPLE_JPEG, "photo.jpg");
-    expect(getRefusal(response)).toEqual([404, "not_found"]);
+    expect(getStatusAndCode(response)).toEqual([404, "not_found"]);
   });
 
   it("does not treat another user's photo id as a replay", async () => {
     const { body: otherPhoto } = await (await createRequestOwner(server)).uploadPhoto();
     const { uploadPhoto } = await createRequestOwner(server);
-    expect(getRefusal(await uploadPhoto(SAMPLE_JPEG, otherPhoto.id))).toEqual([404, "not_found"]);
+    expect(getStatusAndCode(await uploadPhoto(SAMPLE_JPEG, otherPhoto.id))).toEqual([
+      404,
+      "not_found",
+    ]);
   });
 
   it("gives a photo id to only one of two users who send it at once", async () => {
@@ -76,7 +77,7 @@ describe("PUT /requests/:id/photos/:photoId", () => {
   it("rejects the 121st upload in an hour with rate_limited", async () => {
     const { uploadPhoto } = await createRequestOwner(server);
     for (let count = 0; count < 120; count += 1) await uploadPhoto(Buffer.from("text"));
-    expect(getRefusal(await uploadPhoto())).toEqual([429, "rate_limited"]);
+    expect(getStatusAndCode(await uploadPhoto())).toEqual([429, "rate_limited"]);
   });
 });
 
@@ -98,7 +99,7 @@ describe("DELETE /requests/:id/photos/:photoId", () => {
     const owner = await createRequestOwner(server, { state: "resolved" });
     const photo = await createPhoto(server.context, owner.user, owner.request.id);
     const response = await owner.client.delete(owner.getPhotoPath(photo.id));
-    expect(getRefusal(response)).toEqual([409, "invalid_transition"]);
+    expect(getStatusAndCode(response)).toEqual([409, "invalid_transition"]);
   });
 
   it("ignores the id of another request's photo", async () => {

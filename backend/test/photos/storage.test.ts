@@ -4,11 +4,12 @@ import { readdir, rename, rm, utimes, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { createUser } from "../../dev/factories.ts";
+import { HOUR_MS } from "../../src/domain/calendar.ts";
 import { deleteOrphanPhotoFiles } from "../../src/modules/photos/jobs.ts";
+import { SAMPLE_JPEG } from "../support/requests.ts";
+import { getStatusAndCode } from "../support/responses.ts";
 import { setUpTestServer } from "../support/testServer.ts";
-import { createRequestOwner, expectFilesToMatchRows, getRefusal, SAMPLE_JPEG } from "./support.ts";
-
-const HOUR_MS = 3_600_000;
+import { createRequestOwner, expectFilesToMatchRows } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -23,7 +24,7 @@ async function runWithoutStorage(action) {
   }
 }
 
-async function writeStrayFile(fileName = `${randomUUID()}.full.jpg`) {
+async function writeUnreferencedFile(fileName = `${randomUUID()}.full.jpg`) {
   const path = join(server.storageDirectory, fileName);
   await writeFile(path, "");
   onTestFinished(() => rm(path, { force: true }));
@@ -38,7 +39,10 @@ describe("photo storage", () => {
 
   it("answers 503 and stores no row when the directory is unwritable", async () => {
     const { uploadPhoto, listPhotos } = await createRequestOwner(server);
-    expect(getRefusal(await runWithoutStorage(uploadPhoto))).toEqual([503, "service_unavailable"]);
+    expect(getStatusAndCode(await runWithoutStorage(uploadPhoto))).toEqual([
+      503,
+      "service_unavailable",
+    ]);
     expect(await listPhotos()).toEqual([]);
   });
 
@@ -53,7 +57,7 @@ describe("photo storage", () => {
     const { client, uploadPhoto } = await createRequestOwner(server);
     const { body: photo } = await uploadPhoto();
     const response = await runWithoutStorage(() => client.get(`/photos/${photo.id}`));
-    expect(getRefusal(response)).toEqual([503, "service_unavailable"]);
+    expect(getStatusAndCode(response)).toEqual([503, "service_unavailable"]);
   });
 
   it("deletes the image when its thumbnail cannot be written", async () => {
@@ -84,7 +88,7 @@ describe("deleteOrphanPhotoFiles on a new database", () => {
   const emptyServer = setUpTestServer();
 
   it("keeps every file while there is no user", async () => {
-    const path = await writeStrayFile();
+    const path = await writeUnreferencedFile();
     emptyServer.clock.advanceTime(HOUR_MS);
     await deleteOrphanPhotoFiles({
       ...emptyServer.context,
@@ -98,7 +102,7 @@ describe("deleteOrphanPhotoFiles", () => {
   beforeAll(() => createUser(server.context, { createdAt: new Date(Date.now() - HOUR_MS) }));
 
   it("keeps a file that is older than every user", async () => {
-    const path = await writeStrayFile();
+    const path = await writeUnreferencedFile();
     const modifiedAt = new Date(Date.now() - 2 * HOUR_MS);
     await utimes(path, modifiedAt, modifiedAt);
     await deleteOrphanPhotoFiles(server.context);
@@ -107,7 +111,7 @@ describe("deleteOrphanPhotoFiles", () => {
 
   it("deletes more than one batch of old orphans and keeps the files that have a row", async () => {
     await (await createRequestOwner(server)).uploadPhoto();
-    await Promise.all(Array.from({ length: 510 }, () => writeStrayFile()));
+    await Promise.all(Array.from({ length: 510 }, () => writeUnreferencedFile()));
     server.clock.advanceTime(HOUR_MS);
     await deleteOrphanPhotoFiles(server.context);
     await expectFilesToMatchRows(server);
@@ -123,7 +127,7 @@ describe("deleteOrphanPhotoFiles", () => {
   });
 
   it("succeeds when two processes run it at once", async () => {
-    const path = await writeStrayFile();
+    const path = await writeUnreferencedFile();
     server.clock.advanceTime(HOUR_MS);
     await Promise.all([
       deleteOrphanPhotoFiles(server.context),
@@ -133,13 +137,13 @@ describe("deleteOrphanPhotoFiles", () => {
   });
 
   it("keeps the file of an upload that has not committed yet", async () => {
-    const path = await writeStrayFile();
+    const path = await writeUnreferencedFile();
     await deleteOrphanPhotoFiles(server.context);
     expect(existsSync(path)).toBe(true);
   });
 
   it("keeps a file that the server did not write", async () => {
-    const path = await writeStrayFile("backup.log");
+    const path = await writeUnreferencedFile("backup.log");
     server.clock.advanceTime(HOUR_MS);
     await deleteOrphanPhotoFiles(server.context);
     expect(existsSync(path)).toBe(true);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { DAY_MS } from "../../src/domain/calendar.ts";
+import { getSortedStatuses, getStatusAndCode } from "../support/responses.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 
 const PATH = "/me/questionnaire-results";
@@ -35,7 +36,7 @@ describe("submitting answers", () => {
   it.each([false, undefined])("refuses healthDataConsent %s", async (healthDataConsent) => {
     const { client } = await createActor(server);
     const response = await submitAnswers(client, { healthDataConsent });
-    expect([response.status, response.body.code]).toEqual([422, "consent_required"]);
+    expect(getStatusAndCode(response)).toEqual([422, "consent_required"]);
     expect(await listResults(client)).toEqual([]);
   });
 
@@ -48,7 +49,7 @@ describe("submitting answers", () => {
   ])("rejects %s", async (_description, answers) => {
     const { client } = await createActor(server);
     const response = await submitAnswers(client, { answers });
-    expect([response.status, response.body.code]).toEqual([422, "validation_failed"]);
+    expect(getStatusAndCode(response)).toEqual([422, "validation_failed"]);
   });
 
   it("keeps the time of answers given offline", async () => {
@@ -70,14 +71,14 @@ describe("submitting answers", () => {
     const { body: result } = await submitAnswers(owner.client);
     const { client } = await createActor(server);
     const response = await submitAnswers(client, { id: result.id, answers: Array(10).fill(5) });
-    expect([response.status, response.body.code]).toEqual([404, "not_found"]);
+    expect(getStatusAndCode(response)).toEqual([404, "not_found"]);
     expect(await listResults(owner.client)).toEqual([result]);
   });
 
   it("stores one result for two simultaneous submissions", async () => {
     const { client } = await createActor(server);
     const responses = await Promise.all([submitAnswers(client), submitAnswers(client)]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409]);
     expect(await listResults(client)).toHaveLength(1);
   });
 });
@@ -93,7 +94,7 @@ describe("retaking", () => {
 
   it("is refused until the end of the sixth day", async () => {
     const response = await retakeAt("2027-03-07T23:58:00+01:00");
-    expect([response.status, response.body.code]).toEqual([409, "retake_cooldown"]);
+    expect(getStatusAndCode(response)).toEqual([409, "retake_cooldown"]);
   });
 
   it("is allowed from the start of the seventh day", async () => {

@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { supportRequests } from "../../src/db/tables/requests.ts";
+import { createRequestScenario, getBody, listAllIds, sendMessage } from "../support/requests.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
-import { createScenario, getBody, listAllIds, sendMessage } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -22,14 +22,14 @@ async function createRequestId(overrides = {}) {
 
 describe("the request list", () => {
   it.each(["owner", "advisor"])("shows the %s only their own requests", async (actorName) => {
-    const { request, [actorName]: actor } = await createScenario(server);
-    await createScenario(server);
+    const { request, [actorName]: actor } = await createRequestScenario(server);
+    await createRequestScenario(server);
     await createRequestId();
     expect(await listAllIds(actor, "/requests")).toEqual([request.id]);
   });
 
   it("shows the beneficiary the advisor, last message and unread count", async () => {
-    const { owner, advisor, path } = await createScenario(server);
+    const { owner, advisor, path } = await createRequestScenario(server);
     await sendMessage(advisor, path, { body: "First" });
     await sendMessage(advisor, path, { body: "Second" });
     expect((await getBody(owner, "/requests")).items).toMatchObject([
@@ -90,13 +90,13 @@ describe("the request list", () => {
 
 describe("the waiting time", () => {
   it("ends with the advisor's reply", async () => {
-    const { advisor, path } = await createScenario(server);
+    const { advisor, path } = await createRequestScenario(server);
     await sendMessage(advisor, path);
     expect((await getBody(advisor, path)).waitingSince).toBeNull();
   });
 
   it("starts at the beneficiary's first unanswered message", async () => {
-    const { owner, advisor, path } = await createScenario(server, { state: "in_progress" });
+    const { owner, advisor, path } = await createRequestScenario(server, { state: "in_progress" });
     const firstMessage = await sendMessage(owner, path);
     await sendMessage(owner, path);
     expect((await getBody(advisor, path)).waitingSince).toBe(firstMessage.body.createdAt);
@@ -108,7 +108,7 @@ describe("the counts", () => {
     const advisor = await createActor(server, { role: "advisor" });
     for (const state of ["assigned", "in_progress", "in_progress", "resolved", "closed"])
       await createRequestId({ state, advisorId: advisor.user.id });
-    await createScenario(server);
+    await createRequestScenario(server);
     expect(await getBody(advisor, "/requests/counts")).toMatchObject({
       byState: { open: 3, submitted: 0, assigned: 1, in_progress: 2, resolved: 1 },
       waitingCount: 1,
@@ -135,7 +135,7 @@ describe("the assignment list", () => {
   const PATH = "/coordinator/unassigned-requests";
 
   it("holds open unassigned requests, oldest first", async () => {
-    const { coordinator } = await createScenario(server);
+    const { coordinator } = await createRequestScenario(server);
     const newerId = await createRequestId({ createdAt: getDate(2) });
     const olderId = await createRequestId({ createdAt: getDate(1) });
     await createRequestId({ state: "cancelled" });
@@ -145,7 +145,7 @@ describe("the assignment list", () => {
   it.each([{ isActive: false }, { role: "coordinator" }])(
     "takes back an open request, in its state, after its advisor gets %j",
     async (changes) => {
-      const { coordinator, advisor, request } = await createScenario(server, {
+      const { coordinator, advisor, request } = await createRequestScenario(server, {
         state: "in_progress",
       });
       await coordinator.client.patch(`/coordinator/staff/${advisor.user.id}`).send(changes);

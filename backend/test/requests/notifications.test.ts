@@ -1,8 +1,13 @@
 import { expect, it, vi } from "vitest";
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from "../../src/domain/calendar.ts";
 import { NOTIFICATION_MESSAGE } from "../../src/modules/notifications/notificationMessage.ts";
+import {
+  assignAdvisor,
+  createRequestScenario,
+  sendMessage,
+  submitRequest,
+} from "../support/requests.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
-import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
 
 const DELIVERY_TIMEOUT = { timeout: 10_000 };
 const server = setUpTestServer();
@@ -17,7 +22,7 @@ function expectOneNotification(recipient) {
 
 /** Notifications run in the background, so this waits for one that starts after all the others. */
 async function waitForEarlierNotifications() {
-  const { owner, advisor, path } = await createScenario(server);
+  const { owner, advisor, path } = await createRequestScenario(server);
   await sendMessage(owner, path);
   await expectOneNotification(advisor.user.authId);
 }
@@ -29,19 +34,19 @@ it("tells coordinators of a new request", async () => {
 });
 
 it("tells an advisor of an assignment", async () => {
-  const { coordinator, advisor, path } = await createScenario(server, { advisorId: null });
+  const { coordinator, advisor, path } = await createRequestScenario(server, { advisorId: null });
   await assignAdvisor(coordinator, path, advisor);
   await expectOneNotification(advisor.user.authId);
 });
 
 it("tells an advisor of a message", async () => {
-  const { owner, advisor, path } = await createScenario(server);
+  const { owner, advisor, path } = await createRequestScenario(server);
   await sendMessage(owner, path);
   await expectOneNotification(advisor.user.authId);
 });
 
 it("sends a neutral e-mail to a beneficiary who asked to be told of a reply", async () => {
-  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  const { owner, advisor, path } = await createRequestScenario(server, { notifyOnReply: true });
   await sendMessage(advisor, path);
   await expectOneNotification(owner.user.authId);
   expect(getNotifications(owner.user.authId)[0]).toMatchObject({
@@ -52,7 +57,7 @@ it("sends a neutral e-mail to a beneficiary who asked to be told of a reply", as
 
 it("sends a neutral SMS in the beneficiary's language to the number of the SMS channel", async () => {
   const contactPhone = "+237670000060";
-  const { advisor, path } = await createScenario(
+  const { advisor, path } = await createRequestScenario(
     server,
     { contactChannel: "sms", contactPhone },
     { language: "en" },
@@ -69,14 +74,14 @@ it.each(["fr", "en"])("fits the %s text in one UCS-2 SMS part", (language) => {
 });
 
 it("does not notify a beneficiary who did not ask for it", async () => {
-  const { owner, advisor, path } = await createScenario(server);
+  const { owner, advisor, path } = await createRequestScenario(server);
   await sendMessage(advisor, path);
   await waitForEarlierNotifications();
   expect(getNotifications(owner.user.authId)).toEqual([]);
 });
 
 it("does not notify the beneficiary of an internal note", async () => {
-  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  const { owner, advisor, path } = await createRequestScenario(server, { notifyOnReply: true });
   await sendMessage(advisor, path, { internal: true });
   await waitForEarlierNotifications();
   expect(getNotifications(owner.user.authId)).toEqual([]);
@@ -84,14 +89,14 @@ it("does not notify the beneficiary of an internal note", async () => {
 
 it("does not notify a deactivated advisor", async () => {
   const { user } = await createActor(server, { role: "advisor", isActive: false });
-  const { owner, path } = await createScenario(server, { advisorId: user.id });
+  const { owner, path } = await createRequestScenario(server, { advisorId: user.id });
   await sendMessage(owner, path);
   await waitForEarlierNotifications();
   expect(getNotifications(user.authId)).toEqual([]);
 });
 
 it("sends one notification for several simultaneous replies", async () => {
-  const { owner, advisor, path } = await createScenario(server, { notifyOnReply: true });
+  const { owner, advisor, path } = await createRequestScenario(server, { notifyOnReply: true });
   await Promise.all(Array.from({ length: 5 }, () => sendMessage(advisor, path)));
   await waitForEarlierNotifications();
   expect(getNotifications(owner.user.authId)).toHaveLength(1);
@@ -99,7 +104,7 @@ it("sends one notification for several simultaneous replies", async () => {
 
 it("does not notify again within the hour", async () => {
   const lastNotifiedAt = addMilliseconds(server.clock.now(), -55 * MINUTE_MS);
-  const { owner, advisor, path } = await createScenario(
+  const { owner, advisor, path } = await createRequestScenario(
     server,
     { notifyOnReply: true },
     { lastNotifiedAt },
@@ -111,7 +116,7 @@ it("does not notify again within the hour", async () => {
 
 it("notifies again after an hour", async () => {
   const lastNotifiedAt = addMilliseconds(server.clock.now(), -HOUR_MS);
-  const { owner, advisor, path } = await createScenario(
+  const { owner, advisor, path } = await createRequestScenario(
     server,
     { notifyOnReply: true },
     { lastNotifiedAt },
@@ -121,7 +126,7 @@ it("notifies again after an hour", async () => {
 });
 
 it("accepts the message and logs the failure when the sender rejects", async () => {
-  const { owner, path } = await createScenario(server);
+  const { owner, path } = await createRequestScenario(server);
   vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(new Error("SMTP is down"));
   await sendMessage(owner, path).expect(201);
   await expect
@@ -130,7 +135,7 @@ it("accepts the message and logs the failure when the sender rejects", async () 
 });
 
 it("answers without waiting for a stalled sender", async () => {
-  const { owner, path } = await createScenario(server);
+  const { owner, path } = await createRequestScenario(server);
   vi.spyOn(server.context.emailSender, "sendEmail").mockReturnValue(new Promise(() => {}));
   expect((await sendMessage(owner, path)).status).toBe(201);
 });

@@ -5,22 +5,22 @@ import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 import { updateUser } from "../../src/modules/users/repository.ts";
 import { disconnectRevokedStaff } from "../../src/realtime/jobs.ts";
 import {
+  assignAdvisor,
+  createRequestScenario,
+  sendMessage,
+  submitRequest,
+} from "../support/requests.ts";
+import {
   collectEvents,
   connectSocket,
+  connectToRequest,
   joinRequest,
   openSocket,
   waitForEvent,
 } from "../support/socketClient.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
-import { assignAdvisor, createScenario, sendMessage, submitRequest } from "./support.ts";
 
 const server = setUpTestServer();
-
-async function connectToRequest(actor, request) {
-  const socket = await connectSocket(server, actor.user);
-  expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
-  return socket;
-}
 
 describe("the connection", () => {
   it.each([undefined, "not-a-token", { token: 1 }])("is refused for token %j", async (token) => {
@@ -37,8 +37,11 @@ describe("the connection", () => {
   });
 
   it("ends when the advisor is deactivated", async () => {
-    const { advisor, coordinator, request } = await createScenario(server);
-    const disconnection = waitForEvent(await connectToRequest(advisor, request), "disconnect");
+    const { advisor, coordinator, request } = await createRequestScenario(server);
+    const disconnection = waitForEvent(
+      await connectToRequest(server, advisor.user, request),
+      "disconnect",
+    );
     await coordinator.client
       .patch(`/coordinator/staff/${advisor.user.id}`)
       .send({ isActive: false });
@@ -59,7 +62,7 @@ describe("disconnectRevokedStaff", () => {
   });
 
   it.each(["owner", "advisor", "coordinator"])("keeps the %s connected", async (actorName) => {
-    const { request, [actorName]: actor } = await createScenario(server);
+    const { request, [actorName]: actor } = await createRequestScenario(server);
     const socket = await connectSocket(server, actor.user);
     await disconnectRevokedStaff(server.context);
     expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
@@ -68,7 +71,7 @@ describe("disconnectRevokedStaff", () => {
 
 describe("request:join", () => {
   it.each(["beneficiary", "advisor"])("gives another %s a refusal and no events", async (role) => {
-    const { advisor, request, path } = await createScenario(server);
+    const { advisor, request, path } = await createRequestScenario(server);
     const socket = await connectSocket(server, await createUser(server.context, { role }));
     expect(await joinRequest(socket, request.id)).toEqual({ ok: false });
     expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([]);
@@ -80,7 +83,7 @@ describe("request:join", () => {
   });
 
   it("keeps serving a client that sent no acknowledgement callback", async () => {
-    const { owner, request } = await createScenario(server);
+    const { owner, request } = await createRequestScenario(server);
     const socket = await connectSocket(server, owner.user);
     socket.emit("request:join", { requestId: request.id });
     expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
@@ -89,8 +92,8 @@ describe("request:join", () => {
 
 describe("events", () => {
   it("deliver the first reply and its state change to the beneficiary", async () => {
-    const { owner, advisor, request, path } = await createScenario(server);
-    const socket = await connectToRequest(owner, request);
+    const { owner, advisor, request, path } = await createRequestScenario(server);
+    const socket = await connectToRequest(server, owner.user, request);
     expect(
       await collectEvents(socket, () => sendMessage(advisor, path, { body: "Bonjour" })),
     ).toMatchObject([
@@ -101,8 +104,8 @@ describe("events", () => {
   });
 
   it("keep lists current after the beneficiary leaves the request's room", async () => {
-    const { owner, advisor, request, path } = await createScenario(server);
-    const socket = await connectToRequest(owner, request);
+    const { owner, advisor, request, path } = await createRequestScenario(server);
+    const socket = await connectToRequest(server, owner.user, request);
     await collectEvents(socket, () => socket.emit("request:leave", { requestId: request.id }));
     expect(await collectEvents(socket, () => sendMessage(advisor, path))).toEqual([
       ["requests:changed", { requestId: request.id }],
@@ -110,8 +113,8 @@ describe("events", () => {
   });
 
   it("never reach the beneficiary for an internal note", async () => {
-    const { owner, advisor, request, path } = await createScenario(server);
-    const socket = await connectToRequest(owner, request);
+    const { owner, advisor, request, path } = await createRequestScenario(server);
+    const socket = await connectToRequest(server, owner.user, request);
     expect(
       await collectEvents(socket, () => sendMessage(advisor, path, { internal: true }).expect(201)),
     ).toEqual([]);
@@ -123,16 +126,19 @@ describe("events", () => {
     ["note", "advisor"],
     ["note", "coordinator"],
   ])("deliver a %s to the %s", async (kind, readerName) => {
-    const { advisor, request, path, [readerName]: reader } = await createScenario(server);
+    const { advisor, request, path, [readerName]: reader } = await createRequestScenario(server);
     const internal = kind === "note";
-    const message = waitForEvent(await connectToRequest(reader, request), "message:new");
+    const message = waitForEvent(
+      await connectToRequest(server, reader.user, request),
+      "message:new",
+    );
     await sendMessage(advisor, path, { internal });
     expect(await message).toMatchObject({ internal });
   });
 
   it("stop for the previous advisor after a reassignment", async () => {
-    const { owner, advisor, coordinator, request, path } = await createScenario(server);
-    const socket = await connectToRequest(advisor, request);
+    const { owner, advisor, coordinator, request, path } = await createRequestScenario(server);
+    const socket = await connectToRequest(server, advisor.user, request);
     const listInvalidation = waitForEvent(socket, "requests:changed");
     await assignAdvisor(coordinator, path, await createActor(server, { role: "advisor" }));
     await listInvalidation;

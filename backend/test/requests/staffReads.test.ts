@@ -4,8 +4,8 @@ import { createQuestionnaireResult } from "../../dev/questionnaireFactories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { accessLog } from "../../src/db/tables/accessLog.ts";
 import { MINUTE_MS } from "../../src/domain/calendar.ts";
+import { createRequestScenario, getBody } from "../support/requests.ts";
 import { setUpTestServer } from "../support/testServer.ts";
-import { createScenario, getBody } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -20,7 +20,7 @@ async function listLoggedReads(request) {
 
 describe("the access log", () => {
   it("records each resource in an advisor's read of the detail", async () => {
-    const { owner, advisor, request, path } = await createScenario(server);
+    const { owner, advisor, request, path } = await createRequestScenario(server);
     await createQuestionnaireResult(server.context, owner.user);
     await getBody(advisor, path);
     expect(await listLoggedReads(request)).toEqual([
@@ -31,13 +31,13 @@ describe("the access log", () => {
   });
 
   it("records a staff read of the messages", async () => {
-    const { coordinator, request, path } = await createScenario(server);
+    const { coordinator, request, path } = await createRequestScenario(server);
     await getBody(coordinator, `${path}/messages`);
     expect(await listLoggedReads(request)).toEqual([[coordinator.user.id, "request"]]);
   });
 
   it("does not record the owner's reads", async () => {
-    const { owner, request, path } = await createScenario(server);
+    const { owner, request, path } = await createRequestScenario(server);
     for (const url of ["/requests", path, `${path}/messages`]) await getBody(owner, url);
     expect(await listLoggedReads(request)).toEqual([]);
   });
@@ -45,13 +45,13 @@ describe("the access log", () => {
 
 describe("a row of a staff list", () => {
   it.each(["/requests", "/coordinator/unassigned-requests"])("is recorded for %s", async (url) => {
-    const { coordinator, request } = await createScenario(server, { advisorId: null });
+    const { coordinator, request } = await createRequestScenario(server, { advisorId: null });
     await getBody(coordinator, url);
     expect(await listLoggedReads(request)).toEqual([[coordinator.user.id, "request"]]);
   });
 
   it("is recorded for each staff member who sees it", async () => {
-    const { advisor, coordinator, request } = await createScenario(server);
+    const { advisor, coordinator, request } = await createRequestScenario(server);
     await getBody(advisor, "/requests");
     await getBody(coordinator, "/requests");
     expect(await listLoggedReads(request)).toEqual([
@@ -65,7 +65,7 @@ describe("a row of a staff list", () => {
     ["again after midnight in Douala", "2027-01-05T22:55:00Z", 2],
   ])("is recorded %s", async (_description, firstReadAt, expectedCount) => {
     server.clock.setTime(firstReadAt);
-    const { advisor, request } = await createScenario(server);
+    const { advisor, request } = await createRequestScenario(server);
     await getBody(advisor, "/requests");
     server.clock.advanceTime(10 * MINUTE_MS);
     await getBody(advisor, "/requests");
@@ -73,7 +73,7 @@ describe("a row of a staff list", () => {
   });
 
   it("is not recorded when it is beyond the page", async () => {
-    const { owner, advisor } = await createScenario(server);
+    const { owner, advisor } = await createRequestScenario(server);
     const answeredRequest = await createRequest(server.context, owner.user, {
       advisorId: advisor.user.id,
       state: "in_progress",

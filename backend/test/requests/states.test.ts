@@ -2,8 +2,14 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "../../src/domain/calendar.ts";
 import { closeExpiredRequests } from "../../src/modules/requests/jobs.ts";
+import {
+  assignAdvisor,
+  createRequestScenario,
+  getBody,
+  sendMessage,
+  setState,
+} from "../support/requests.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
-import { assignAdvisor, createScenario, getBody, sendMessage, setState } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -14,7 +20,7 @@ describe("a state change", () => {
     ["advisor", "in_progress", "resolved"],
     ["owner", "resolved", "closed"],
   ])("by the %s from %s to %s is recorded as an event", async (actorName, fromState, toState) => {
-    const { path, [actorName]: actor } = await createScenario(server, { state: fromState });
+    const { path, [actorName]: actor } = await createRequestScenario(server, { state: fromState });
     const { body } = await setState(actor, path, toState).expect(200);
     expect(body.state).toBe(toState);
     expect(body.events.at(-1)).toMatchObject({ fromState, toState, actorId: actor.user.id });
@@ -29,20 +35,20 @@ describe("a state change", () => {
     ["advisor", "assigned", "cancelled"],
     ["advisor", "resolved", "closed"],
   ])("by the %s from %s to %s gets invalid_transition", async (actorName, fromState, toState) => {
-    const { path, [actorName]: actor } = await createScenario(server, { state: fromState });
+    const { path, [actorName]: actor } = await createRequestScenario(server, { state: fromState });
     const { body } = await setState(actor, path, toState).expect(409);
     expect(body.code).toBe("invalid_transition");
   });
 
   it("adds no event when replayed", async () => {
-    const { owner, path } = await createScenario(server);
+    const { owner, path } = await createRequestScenario(server);
     const original = await setState(owner, path, "cancelled");
     const replay = await setState(owner, path, "cancelled").expect(200);
     expect(replay.body.events).toEqual(original.body.events);
   });
 
   it("is not repeated by a replay that arrives after the beneficiary reopened the request", async () => {
-    const { owner, advisor, path } = await createScenario(server, { state: "in_progress" });
+    const { owner, advisor, path } = await createRequestScenario(server, { state: "in_progress" });
     const eventId = randomUUID();
     await setState(advisor, path, "resolved", eventId).expect(200);
     await sendMessage(owner, path);
@@ -51,14 +57,14 @@ describe("a state change", () => {
   });
 
   it("answers 404 to the id of another request's event", async () => {
-    const otherScenario = await createScenario(server);
+    const otherScenario = await createRequestScenario(server);
     const [otherEvent] = (await getBody(otherScenario.owner, otherScenario.path)).events;
-    const { owner, path } = await createScenario(server);
+    const { owner, path } = await createRequestScenario(server);
     expect((await setState(owner, path, "cancelled", otherEvent.id)).status).toBe(404);
   });
 
   it("accepts only one of a simultaneous cancellation and first reply", async () => {
-    const { owner, advisor, path } = await createScenario(server);
+    const { owner, advisor, path } = await createRequestScenario(server);
     const responses = await Promise.all([
       setState(owner, path, "cancelled"),
       sendMessage(advisor, path),
@@ -71,14 +77,14 @@ describe("a state change", () => {
 
 describe("an assignment", () => {
   it("moves a submitted request to assigned", async () => {
-    const { coordinator, advisor, path } = await createScenario(server, { advisorId: null });
+    const { coordinator, advisor, path } = await createRequestScenario(server, { advisorId: null });
     const { body } = await assignAdvisor(coordinator, path, advisor).expect(200);
     expect(body).toMatchObject({ state: "assigned", advisorId: advisor.user.id });
     expect(body.events.at(-1)).toMatchObject({ toState: "assigned", actorId: coordinator.user.id });
   });
 
   it("keeps the state and the events on reassignment", async () => {
-    const { coordinator, path } = await createScenario(server, { state: "in_progress" });
+    const { coordinator, path } = await createRequestScenario(server, { state: "in_progress" });
     const { events } = await getBody(coordinator, path);
     const { body } = await assignAdvisor(
       coordinator,
@@ -89,7 +95,7 @@ describe("an assignment", () => {
   });
 
   it("ends the previous advisor's access", async () => {
-    const { coordinator, advisor, path } = await createScenario(server);
+    const { coordinator, advisor, path } = await createRequestScenario(server);
     await assignAdvisor(coordinator, path, await createActor(server, { role: "advisor" }));
     expect((await advisor.client.get(path)).status).toBe(404);
   });
@@ -97,7 +103,7 @@ describe("an assignment", () => {
   it.each([{ role: "advisor", isActive: false }, { role: "coordinator" }, { role: "beneficiary" }])(
     "rejects the assignee %j",
     async (assigneeFields) => {
-      const { coordinator, path } = await createScenario(server);
+      const { coordinator, path } = await createRequestScenario(server);
       const { body } = await assignAdvisor(
         coordinator,
         path,
@@ -108,7 +114,7 @@ describe("an assignment", () => {
   );
 
   it("leaves a cancelled request without an advisor", async () => {
-    const { coordinator, advisor, path } = await createScenario(server, {
+    const { coordinator, advisor, path } = await createRequestScenario(server, {
       state: "cancelled",
       advisorId: null,
     });
@@ -120,7 +126,7 @@ describe("an assignment", () => {
 describe("the closing job", () => {
   const runJob = () => closeExpiredRequests(server.context);
   const createResolvedScenario = (ageMs) =>
-    createScenario(server, {
+    createRequestScenario(server, {
       state: "resolved",
       createdAt: addMilliseconds(server.clock.now(), -ageMs),
     });

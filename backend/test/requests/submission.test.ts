@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createRequest } from "../../dev/requestFactories.ts";
+import { createRequestScenario, listAllIds, submitRequest } from "../support/requests.ts";
+import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
-import { createScenario, listAllIds, submitRequest } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -89,10 +90,7 @@ describe("the limit of open requests", () => {
   it("creates exactly three requests from twenty simultaneous submissions", async () => {
     const owner = await createActor(server);
     const responses = await Promise.all(Array.from({ length: 20 }, () => submitRequest(owner)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([
-      ...Array(3).fill(201),
-      ...Array(17).fill(409),
-    ]);
+    expect(getSortedStatuses(responses)).toEqual([...Array(3).fill(201), ...Array(17).fill(409)]);
     expect(await listAllIds(owner, "/requests")).toHaveLength(3);
   });
 });
@@ -111,11 +109,11 @@ describe("a replay", () => {
     const responses = await Promise.all(
       Array.from({ length: 4 }, () => submitRequest(owner, { id })),
     );
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 200, 200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 200, 200, 201]);
   });
 
   it("never returns another user's request", async () => {
-    const { request } = await createScenario(server);
+    const { request } = await createRequestScenario(server);
     const { body } = await submitRequest(await createActor(server), { id: request.id }).expect(404);
     expect(body.code).toBe("not_found");
   });

@@ -4,6 +4,7 @@ import { createQuestionnaireResult } from "../../dev/questionnaireFactories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { users } from "../../src/db/tables/users.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
+import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
@@ -72,7 +73,7 @@ describe("adding staff", () => {
 
   it("accepts one of two simultaneous additions of an identifier", async () => {
     const responses = await Promise.all([addMember(), addMember()]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
+    expect(getSortedStatuses(responses)).toEqual([201, 409]);
   });
 });
 
@@ -120,10 +121,7 @@ describe("editing staff", () => {
       updateMember(colleague.user, { isActive: false }),
       updateMember(coordinator.user, { isActive: false }, colleague),
     ]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([
-      200,
-      expect.toBeOneOf([401, 409]),
-    ]);
+    expect(getSortedStatuses(responses)).toEqual([200, expect.toBeOneOf([401, 409])]);
   });
 });
 

@@ -1,5 +1,5 @@
 import { io } from "socket.io-client";
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 
 /** The socket is closed when the test ends. */
@@ -9,6 +9,8 @@ export function openSocket(server, token) {
     auth: { token },
     reconnection: false,
     forceNew: true,
+    ca: server.certificate,
+    extraHeaders: server.headers,
   });
   onTestFinished(() => void socket.close());
   return socket;
@@ -26,6 +28,20 @@ export async function connectSocket(server, user) {
 
 export function joinRequest(socket, requestId) {
   return socket.emitWithAck("request:join", { requestId });
+}
+
+export async function connectToRequest(server, user, request) {
+  const socket = await connectSocket(server, user);
+  expect(await joinRequest(socket, request.id)).toEqual({ ok: true });
+  return socket;
+}
+
+/** Returns the array that collects the bodies of the request's new messages. */
+export async function subscribeToMessages(server, user, request) {
+  const socket = await connectToRequest(server, user, request);
+  const messageBodies = [];
+  socket.on("message:new", (message) => messageBodies.push(message.body));
+  return messageBodies;
 }
 
 /** Returns the `[eventName, payload]` pairs that the socket's own server process emitted during `runAction`. */

@@ -1,39 +1,52 @@
+import { randomUUID } from "node:crypto";
 import supertest from "supertest";
-import { afterAll, afterEach, beforeAll, vi } from "vitest";
+import { afterEach, beforeAll, inject, vi } from "vitest";
+import { buildDatabaseUrl, deleteAllRows } from "../../dev/database.ts";
 import { createUser } from "../../dev/factories.ts";
 import { startTemporaryServer, type TemporaryServer } from "../../dev/temporaryServer.ts";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 
-/** Gives the calling file or `describe` block its own server and database. The fields are set in `beforeAll`. */
+/** This worker's migrated, empty databases. Migrating a new one takes longer than most test files. */
+const idleDatabaseUrls: string[] = [];
+
+function acquireDatabaseUrl() {
+  return (
+    idleDatabaseUrls.pop() ?? buildDatabaseUrl(inject("databasePrefix") + randomUUID().slice(0, 8))
+  );
+}
+
+/** Gives the calling file or `describe` block its own server and an empty database. The fields are set in `beforeAll`. */
 export function setUpTestServer(options = {}) {
   const server = {} as TemporaryServer;
   beforeAll(async () => {
-    Object.assign(server, await startTemporaryServer(options));
+    const databaseUrl = acquireDatabaseUrl();
+    Object.assign(server, await startTemporaryServer({ ...options, databaseUrl }));
+    return async function stopServer() {
+      await server.stop();
+      await deleteAllRows(databaseUrl);
+      idleDatabaseUrls.push(databaseUrl);
+    };
   });
   afterEach(() => {
     server.clock.setTime(new Date());
     vi.restoreAllMocks();
   });
-  afterAll(() => server.stop?.());
   return server;
 }
 
-export function createAnonymousClient(server) {
-  return supertest(server.url);
+/** A deployment test's `server` also has a `certificate` to trust or `headers` to send. */
+export function createAnonymousClient({ url, certificate, headers = {} }) {
+  return supertest.agent(url).ca(certificate).set(headers);
 }
 
 /** The token is valid for 15 minutes of the server's clock; create another client after advancing it. */
 export async function createClient(server, user) {
   const accessToken = await signAccessToken(server.context, user);
-  return supertest.agent(server.url).auth(accessToken, { type: "bearer" });
+  return createAnonymousClient(server).auth(accessToken, { type: "bearer" });
 }
 
 /** Creates a user (a beneficiary by default) and a client that sends their token. */
 export async function createActor(server, userOverrides = {}) {
   const user = await createUser(server.context, userOverrides);
   return { user, client: await createClient(server, user) };
-}
-
-export function getLastCode(server, recipient) {
-  return server.sentMessages.findLast((message) => message.to === recipient).text.match(/\d{6}/)[0];
 }

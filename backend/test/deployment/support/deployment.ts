@@ -3,13 +3,11 @@ import { randomUUID } from "node:crypto";
 import { promisify } from "node:util";
 import { inject, onTestFinished } from "vitest";
 import { buildDatabaseUrl, createDatabaseIfMissing, dropDatabase } from "../../../dev/database.ts";
-import { createProfile, createUser } from "../../../dev/factories.ts";
-import { createRequest } from "../../../dev/requestFactories.ts";
 import { createDevSettings } from "../../../dev/settings.ts";
 import { connectDatabase } from "../../../src/db/connection.ts";
 import { systemClock } from "../../../src/domain/calendar.ts";
 import { createTemporaryDirectory, findFreePort, startService } from "./processes.ts";
-import { startSmtpServer } from "./services.ts";
+import { startRecordingSmtpServer } from "./services.ts";
 
 /** A migrated database, a photo directory and an SMTP server, which any number of server processes share. */
 export async function createDeployment({ mysqlUrl, variables } = {}) {
@@ -22,7 +20,7 @@ export async function createDeployment({ mysqlUrl, variables } = {}) {
   };
   onTestFinished(() => context.database.$client.end().then(() => dropDatabase(databaseUrl)));
 
-  const smtp = await startSmtpServer();
+  const smtp = await startRecordingSmtpServer();
   const environment = {
     DATABASE_URL: databaseUrl,
     JWT_SECRET: context.settings.jwtSecret,
@@ -48,20 +46,15 @@ export async function createDeployment({ mysqlUrl, variables } = {}) {
       cwd,
       env: { ...environment, PORT: port },
     });
-    return Object.assign(server, { url: `http://127.0.0.1:${port}`, context });
+    return Object.assign(server, {
+      url: `http://127.0.0.1:${port}`,
+      // The header that the proxy would add.
+      headers: { "X-Forwarded-Proto": "https" },
+      context,
+      sentMessages: smtp.messages,
+    });
   }
 
   await runScript("dist/cli/migrate.js");
   return { context, environment, smtp, runScript, startServer };
-}
-
-export async function createAssignedRequest({ context }, overrides = {}) {
-  const beneficiary = await createUser(context);
-  await createProfile(context, beneficiary);
-  const advisor = await createUser(context, { role: "advisor" });
-  const request = await createRequest(context, beneficiary, {
-    advisorId: advisor.id,
-    ...overrides,
-  });
-  return { beneficiary, advisor, request };
 }

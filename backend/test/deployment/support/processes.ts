@@ -20,12 +20,6 @@ export async function findFreePort() {
   return port;
 }
 
-export async function listenUntilTestEnds(server) {
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  onTestFinished(() => void server.close());
-  return server.address().port;
-}
-
 async function checkPort(port) {
   const socket = connect(port, "127.0.0.1");
   await once(socket, "connect");

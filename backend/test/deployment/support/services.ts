@@ -3,13 +3,8 @@ import { chmod, readFile, writeFile } from "node:fs/promises";
 import { userInfo } from "node:os";
 import { join } from "node:path";
 import { text as readText } from "node:stream/consumers";
-import { SMTPServer } from "smtp-server";
-import {
-  createTemporaryDirectory,
-  findFreePort,
-  listenUntilTestEnds,
-  startService,
-} from "./processes.ts";
+import { startSmtpServer } from "../../support/loopbackServer.ts";
+import { createTemporaryDirectory, findFreePort, startService } from "./processes.ts";
 
 export const DEPLOY_DIRECTORY = join(import.meta.dirname, "../../../../deploy");
 
@@ -43,23 +38,19 @@ export async function startMysql() {
 }
 
 /** While `isStalled` is true, a new connection gets no greeting. */
-export async function startSmtpServer() {
+export async function startRecordingSmtpServer() {
   const smtp = { messages: [], connectionCount: 0, isStalled: false };
-  const server = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
+  smtp.url = await startSmtpServer({
     onConnect(_session, sendGreeting) {
       smtp.connectionCount += 1;
       smtp.sendGreeting = sendGreeting;
       if (!smtp.isStalled) sendGreeting();
     },
     async onData(stream, _session, callback) {
-      smtp.messages.push(await readText(stream));
+      smtp.messages.push({ text: await readText(stream) });
       callback();
     },
   });
-  smtp.url = `smtp://127.0.0.1:${await listenUntilTestEnds(server.server)}`;
   return smtp;
 }
 

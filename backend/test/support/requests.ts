@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { createProfile } from "../../dev/factories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
-import { createActor } from "../support/testServer.ts";
+import { drawJpeg } from "../../dev/sampleImages.ts";
+import { createActor } from "./testServer.ts";
+
+export const SAMPLE_JPEG = await drawJpeg("house");
 
 /** Creates an assigned request and an actor for each role that can read it. */
-export async function createScenario(server, requestOverrides = {}, ownerOverrides = {}) {
+export async function createRequestScenario(server, requestOverrides = {}, ownerOverrides = {}) {
   const owner = await createActor(server, ownerOverrides);
   const advisor = await createActor(server, { role: "advisor" });
   const coordinator = await createActor(server, { role: "coordinator" });
@@ -16,18 +19,18 @@ export async function createScenario(server, requestOverrides = {}, ownerOverrid
   return { owner, advisor, coordinator, request, path: `/requests/${request.id}` };
 }
 
-function buildRequestBody(overrides = {}) {
-  return {
+export function submitRequest(actor, overrides = {}) {
+  return actor.client.post("/requests").send({
     id: randomUUID(),
     theme: "stability",
     description: "I need help finding a room for my family.",
     contactChannel: "in_app",
     ...overrides,
-  };
+  });
 }
 
-export function submitRequest(actor, overrides = {}) {
-  return actor.client.post("/requests").send(buildRequestBody(overrides));
+export function uploadPhoto(actor, path, content = SAMPLE_JPEG, photoId: string = randomUUID()) {
+  return actor.client.put(`${path}/photos/${photoId}`).attach("photo", content, "photo.jpg");
 }
 
 export function sendMessage(actor, path, overrides = {}) {
