@@ -137,17 +137,17 @@ describe("erasure", () => {
     });
   });
 
-  it("keeps the state and dates of a request that had ended", async () => {
+  it.each(["resolved", "cancelled"])("keeps the state and dates of a %s request", async (state) => {
     const account = await createEmptyAccount(server);
     const createdAt = "2026-03-02T08:00:00.000Z";
     const request = await createRequest(server.context, account.user, {
-      state: "cancelled",
+      state,
       createdAt: new Date(createdAt),
     });
     await eraseAccount(account);
     const { body } = await account.coordinator.client.get(`/requests/${request.id}`).expect(200);
     expect(body).toMatchObject({
-      state: "cancelled",
+      state,
       createdAt,
       updatedAt: createdAt,
       description: "",

@@ -101,6 +101,13 @@ describe("POST /auth/request-code", () => {
     expect(getSortedStatuses(responses)).toEqual([202, 202, 202, 202, 202, 429]);
   });
 
+  it("accepts 40 identifiers from one IP address, as in a training room", async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 40 }, () => requestCode(server, createIdentifier())),
+    );
+    expect(getSortedStatuses(responses)).toEqual(Array(40).fill(202));
+  });
+
   it("answers delivery_failed when the sender fails", async () => {
     vi.spyOn(server.context.emailSender, "sendEmail").mockRejectedValue(
       new Error("Connection refused"),
@@ -155,6 +162,13 @@ describe("POST /auth/verify", () => {
   it("rejects a code that a newer one replaced", async () => {
     const identifier = await createIdentifierWithCode();
     await storeCode(server.context, identifier, "543210");
+    expect((await verifyCode(server, identifier, CODE)).body.code).toBe("invalid_code");
+  });
+
+  it("rejects a code that was hashed with another secret", async () => {
+    const identifier = createIdentifier();
+    const settings = { ...server.context.settings, jwtSecret: "another-secret" };
+    await storeCode({ ...server.context, settings }, identifier, CODE);
     expect((await verifyCode(server, identifier, CODE)).body.code).toBe("invalid_code");
   });
 

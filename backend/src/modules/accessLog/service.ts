@@ -1,18 +1,13 @@
 import { z } from "zod";
 import type { AppContext } from "../../context.ts";
-import {
-  createPage,
-  decodeCursor,
-  type Page,
-  type pageQuerySchema,
-} from "../../http/pagination.ts";
+import { createPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
 import { findDailyAccessEntries } from "./repository.ts";
 import type { AccessLogEntry } from "./schemas.ts";
 
 export async function listAccessLog(
   { database }: AppContext,
   beneficiaryId: string,
-  { cursor, limit }: z.infer<typeof pageQuerySchema>,
+  { cursor, limit }: PageQuery,
 ): Promise<Page<AccessLogEntry>> {
   const beforeId = decodeCursor(cursor, z.int());
   const entries = await findDailyAccessEntries(database, beneficiaryId, {

@@ -1,10 +1,9 @@
-import type { z } from "zod";
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { getToday } from "../../domain/calendar.ts";
 import { ApiError } from "../../http/errors.ts";
-import { createPage, decodeCursor, type pageQuerySchema } from "../../http/pagination.ts";
+import { createPage, decodeCursor, type PageQuery } from "../../http/pagination.ts";
 import { publishRequestChange, publishWorkloadChange } from "../../realtime/publish.ts";
 import { disconnectUserSockets } from "../../realtime/rooms.ts";
 import { deleteCode } from "../auth/repository.ts";
@@ -46,7 +45,7 @@ export function withdrawDeletion(context: AppContext, user: UserRow): Promise<Us
 
 export async function listPendingDeletions(
   { database, clock }: AppContext,
-  { cursor, limit }: z.infer<typeof pageQuerySchema>,
+  { cursor, limit }: PageQuery,
 ): Promise<PendingDeletionPage> {
   const rows = await findPendingDeletions(database, {
     after: decodeCursor(cursor, sortKeySchema),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import type { RequestState, Theme } from "../../domain/enums.ts";
-import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
+import { createPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
 import { uuidSchema } from "../../http/schemas.ts";
 import { recordStaffListReads } from "../accessLog/recordingService.ts";
 import {
@@ -15,7 +15,7 @@ import {
   type RankedRequestRow,
   type RequestOrder,
 } from "./listRepository.ts";
-import type { PageQuery, RequestCounts, RequestListQuery, RequestSummary } from "./schemas.ts";
+import type { RequestCounts, RequestListQuery, RequestSummary } from "./schemas.ts";
 import { OPEN_STATES } from "./stateMachine.ts";
 import { summariseRequests } from "./summaries.ts";
 

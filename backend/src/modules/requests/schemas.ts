@@ -18,8 +18,6 @@ import { timestampSchema, uuidSchema } from "../../http/schemas.ts";
 import { photoSchema } from "../photos/schemas.ts";
 import { questionnaireResultSchema } from "../questionnaires/schemas.ts";
 
-export type PageQuery = z.infer<typeof pageQuerySchema>;
-
 export const requestMessageSchema = z
   .object({
     id: uuidSchema,

@@ -1,12 +1,12 @@
 import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { ApiError } from "../../http/errors.ts";
-import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
+import { createPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
 import { uuidSchema } from "../../http/schemas.ts";
 import { recordStaffReads } from "../accessLog/recordingService.ts";
 import { getReadableRequest } from "./access.ts";
 import { advanceReadMarker, findMessages, findMessageSequence } from "./messageRepository.ts";
-import type { PageQuery, RequestMessage } from "./schemas.ts";
+import type { RequestMessage } from "./schemas.ts";
 
 export function createMessageNotFoundError(): ApiError {
   return new ApiError("not_found", "No message with this id is available to the caller.");
