@@ -1,18 +1,18 @@
-import { createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createUser } from "../../backend/dev/factories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
 import { seedDeletions } from "../../backend/dev/seed/deletions.ts";
 import { DAY_MS } from "../../backend/src/domain/calendar.ts";
 import { insertAccessLogEntries } from "../../backend/src/modules/accessLog/repository.ts";
+import { openTab } from "../support/controls.ts";
+import { LONG_NAME } from "../support/longText.ts";
+import { deferRefusal } from "../support/network.ts";
 import { enterPin } from "../support/pin.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test as screenTest } from "../support/screenFixtures.ts";
 
-const LONG_NAME =
-  "Marie-Bernadette Ngo Mbock Essomba Tchoumbou Abdoulaye Nkoulou Mballa Etoundi Ze";
-
 const test = screenTest.extend({
-  /** `pressButton(key)` presses the last button whose name holds the translation of `key`. */
-  async pressButton({ page, t }, provideFixture) {
+  /** `pressLastButton(key)` presses the last button whose name holds the translation of `key`. */
+  async pressLastButton({ page, t }, provideFixture) {
     await provideFixture((key) =>
       page
         .getByRole("button", { name: t(key) })
@@ -34,7 +34,7 @@ const test = screenTest.extend({
     await provideFixture(async () => {
       const user = await createBeneficiary(server, {}, { authId: "+237671234567" });
       await openApp(user);
-      await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+      await openTab(page, t("common.tabs.Profile"));
       return user;
     });
   },
@@ -45,21 +45,21 @@ test("settings, language, about and sign-out", async ({
   context,
   t,
   openProfileTab,
-  pressButton,
+  pressLastButton,
   captureWhenVisible,
 }) => {
   await openProfileTab();
   await page.getByText(t("settings.sections.settings")).evaluate((title) => title.scrollIntoView());
   await captureWhenVisible(t("settings.sections.data"), "settings-sections");
-  await pressButton("settings.language.title");
+  await pressLastButton("settings.language.title");
   await captureWhenVisible(t("settings.language.message"), "settings-language");
-  await pressButton("common.close");
-  await pressButton("settings.about.title");
+  await pressLastButton("common.close");
+  await pressLastButton("settings.about.title");
   await captureWhenVisible(t("settings.about.credits"), "settings-about");
-  await pressButton("common.back");
-  await pressButton("settings.signOut.action");
+  await pressLastButton("common.back");
+  await pressLastButton("settings.signOut.action");
   await captureWhenVisible(t("settings.signOut.title"), "settings-sign-out");
-  await pressButton("settings.signOut.cancel");
+  await pressLastButton("settings.signOut.cancel");
   // In a browser, a sheet holds the focus until it has closed, then scrolls back to its row.
   await expect(
     page.getByRole("button", { name: t("settings.signOut.action"), exact: true }),
@@ -68,19 +68,25 @@ test("settings, language, about and sign-out", async ({
   await context.setOffline(true);
   await page.getByRole("switch").click();
   await captureWhenVisible(t("common.writeStatus.pending"), "settings-pending");
-  await pressButton("settings.signOut.action");
+  await pressLastButton("settings.signOut.action");
   await captureWhenVisible(t("settings.signOut.unsentTitle"), "settings-sign-out-unsent");
 });
 
-test("identifier change", async ({ page, t, openProfileTab, pressButton, captureWhenVisible }) => {
+test("identifier change", async ({
+  page,
+  t,
+  openProfileTab,
+  pressLastButton,
+  captureWhenVisible,
+}) => {
   await openProfileTab();
-  await pressButton("settings.identifier.phone");
+  await pressLastButton("settings.identifier.phone");
   const phoneInput = page.getByRole("textbox", { name: t("auth.phoneNumber") });
   await phoneInput.fill("99 88 77 66");
-  await pressButton("auth.signIn.sendCode");
+  await pressLastButton("auth.signIn.sendCode");
   await captureWhenVisible(t("auth.invalidPhone"), "settings-identifier-invalid");
   await phoneInput.fill("6 99 88 77 66");
-  await pressButton("auth.signIn.sendCode");
+  await pressLastButton("auth.signIn.sendCode");
   await captureWhenVisible(t("auth.code.title"), "settings-identifier-code");
 });
 
@@ -95,18 +101,28 @@ test("staff account", async ({ page, server, t, openApp, captureWhenVisible }) =
       authId,
     }),
   );
-  await page.getByRole("tab", { name: t("common.tabs.Account") }).click();
+  await openTab(page, t("common.tabs.Account"));
   await captureWhenVisible(LONG_NAME, "settings-staff-account");
 });
 
-test("access log", async ({ page, server, t, openProfileTab, pressButton, captureWhenVisible }) => {
+test("access log", async ({
+  page,
+  server,
+  t,
+  openProfileTab,
+  pressLastButton,
+  captureWhenVisible,
+}) => {
   const user = await openProfileTab();
-  await page.route("**/me/access-log*", (route) => route.fulfill({ status: 503 }), { times: 1 });
-  await pressButton("settings.accessLog.title");
+  const sendRefusal = await deferRefusal(page, "**/me/access-log*");
+  await pressLastButton("settings.accessLog.title");
+  await captureWhenVisible(t("settings.accessLog.title"), "data-access-log-loading");
+  sendRefusal();
   await captureWhenVisible(t("common.loadFailed"), "data-access-log-error");
-  await pressButton("common.retry");
+  await page.unrouteAll();
+  await pressLastButton("common.retry");
   await captureWhenVisible(t("settings.accessLog.emptyTitle"), "data-access-log-empty");
-  await pressButton("common.back");
+  await pressLastButton("common.back");
 
   const advisor = await createUser(server.context, { role: "advisor" });
   const coordinator = await createUser(server.context, {
@@ -126,7 +142,7 @@ test("access log", async ({ page, server, t, openProfileTab, pressButton, captur
       (resource) => ({ ...read, resource }),
     ),
   ]);
-  await pressButton("settings.accessLog.title");
+  await pressLastButton("settings.accessLog.title");
   await captureWhenVisible(advisor.staffName, "data-access-log");
 });
 
@@ -134,25 +150,25 @@ test("export and deletion request", async ({
   context,
   t,
   openProfileTab,
-  pressButton,
+  pressLastButton,
   captureWhenVisible,
 }) => {
   await openProfileTab();
-  await pressButton("settings.export.title");
+  await pressLastButton("settings.export.title");
   await captureWhenVisible(t("settings.export.heading"), "data-export");
-  await pressButton("common.back");
-  await pressButton("deletions.request.title");
+  await pressLastButton("common.back");
+  await pressLastButton("deletions.request.title");
   await captureWhenVisible(t("deletions.request.heading"), "data-deletion");
-  await pressButton("deletions.request.action");
+  await pressLastButton("deletions.request.action");
   await captureWhenVisible(t("deletions.request.confirmTitle"), "data-deletion-confirm");
-  await pressButton("deletions.request.confirm");
+  await pressLastButton("deletions.request.confirm");
   await captureWhenVisible(t("deletions.pending.heading"), "data-deletion-pending");
-  await pressButton("common.back");
+  await pressLastButton("common.back");
   await captureWhenVisible(t("deletions.pending.hint"), "data-read-only");
 
-  await pressButton("settings.export.title");
+  await pressLastButton("settings.export.title");
   await context.setOffline(true);
-  await pressButton("settings.export.action");
+  await pressLastButton("settings.export.action");
   await captureWhenVisible(t("errors.network_error"), "data-export-offline");
 });
 
@@ -160,14 +176,14 @@ test("PIN offer, choice and lock", async ({
   page,
   t,
   openProfileTab,
-  pressButton,
+  pressLastButton,
   captureWhenVisible,
 }) => {
   await openProfileTab();
-  await page.getByRole("tab", { name: t("common.tabs.Support") }).click();
-  await pressButton("support.newRequest");
+  await openTab(page, t("common.tabs.Support"));
+  await pressLastButton("support.newRequest");
   await captureWhenVisible(t("pin.offer.title"), "pin-offer");
-  await pressButton("pin.offer.accept");
+  await pressLastButton("pin.offer.accept");
   await enterPin(page, "25");
   await captureWhenVisible(t("pin.choose.message"), "pin-choose");
   await enterPin(page, "80");
@@ -177,12 +193,12 @@ test("PIN offer, choice and lock", async ({
   await page.reload();
   await enterPin(page, "1111");
   await captureWhenVisible(t("pin.incorrect", { count: 4 }), "pin-lock-incorrect");
-  await pressButton("pin.forgotten.action");
+  await pressLastButton("pin.forgotten.action");
   await captureWhenVisible(t("pin.forgotten.title"), "pin-forgotten");
-  await pressButton("common.back");
+  await pressLastButton("common.back");
   await enterPin(page, "2580");
-  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
-  await pressButton("pin.title");
+  await openTab(page, t("common.tabs.Profile"));
+  await pressLastButton("pin.title");
   await enterPin(page, "2580");
   await captureWhenVisible(t("pin.manage.title"), "pin-manage");
 });
@@ -193,27 +209,27 @@ test("Deletions tab", async ({
   server,
   t,
   openApp,
-  pressButton,
+  pressLastButton,
   captureWhenVisible,
 }) => {
-  const heldRoutes = [];
-  await page.route("**/coordinator/deletions", (route) => heldRoutes.push(route));
+  const sendRefusal = await deferRefusal(page, "**/coordinator/deletions");
   await openApp(await createUser(server.context, { role: "coordinator" }));
-  await page.getByRole("tab", { name: t("common.tabs.Deletions") }).click();
+  await openTab(page, t("common.tabs.Deletions"));
   await captureWhenVisible(t("deletions.list.title"), "deletions-loading");
-  for (const route of heldRoutes) await route.fulfill({ status: 503 });
+  sendRefusal();
   await captureWhenVisible(t("common.loadFailed"), "deletions-error");
   await page.unrouteAll();
-  await pressButton("common.retry");
+  await pressLastButton("common.retry");
   await captureWhenVisible(t("deletions.list.emptyTitle"), "deletions-empty");
 
   await seedDeletions(server.context);
-  const user = await createUser(server.context, {
-    deletionRequestedAt: new Date(Date.now() - 29 * DAY_MS),
-  });
-  await createProfile(server.context, user, { fullName: LONG_NAME });
+  const user = await createBeneficiary(
+    server,
+    { fullName: LONG_NAME },
+    { deletionRequestedAt: new Date(Date.now() - 29 * DAY_MS) },
+  );
   await createRequest(server.context, user);
-  await pressButton("deletions.list.refresh");
+  await pressLastButton("deletions.list.refresh");
   await captureWhenVisible("Hervé Nkoulou", "deletions-list");
   await page
     .getByRole("button", { name: t("deletions.list.erase") })
@@ -221,6 +237,6 @@ test("Deletions tab", async ({
     .click();
   await captureWhenVisible(t("deletions.list.confirmTitle"), "deletions-confirm");
   await context.setOffline(true);
-  await pressButton("deletions.list.confirm");
+  await pressLastButton("deletions.list.confirm");
   await captureWhenVisible(t("errors.network_error"), "deletions-offline");
 });

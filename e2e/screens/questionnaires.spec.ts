@@ -1,10 +1,12 @@
 import { seedQuestionnaires } from "../../backend/dev/seed/questionnaires.ts";
+import { openTab, pressButton } from "../support/controls.ts";
+import { refuseRoute } from "../support/network.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
 async function startQuestionnaire(page, t) {
   await page.getByRole("checkbox").click();
-  await page.getByRole("button", { name: t("questionnaires.introduction.start") }).click();
+  await pressButton(page, t("questionnaires.introduction.start"));
 }
 
 async function answerItems(page, t, answerName, itemCount) {
@@ -20,14 +22,14 @@ test("introduction, item and results", async ({ page, server, t, openApp, captur
   const beneficiary = await createBeneficiary(server);
   await seedQuestionnaires(server.context, { establishedBeneficiary: beneficiary });
   await openApp(beneficiary);
-  await page.getByRole("tab", { name: t("common.tabs.Support") }).click();
-  await page.getByRole("button", { name: t("enums.scoreBand.medium") }).click();
+  await openTab(page, t("common.tabs.Support"));
+  await pressButton(page, t("enums.scoreBand.medium"));
   await expect(page.getByText(t("questionnaires.result.trendTitle"))).toBeVisible();
   await captureScreen("questionnaire-result-medium");
 
-  await page.getByRole("button", { name: t("questionnaires.result.retake") }).click();
+  await pressButton(page, t("questionnaires.result.retake"));
   await captureScreen("questionnaire-introduction");
-  await page.getByRole("button", { name: t("questionnaires.introduction.start") }).click();
+  await pressButton(page, t("questionnaires.introduction.start"));
   await captureScreen("questionnaire-introduction-error");
 
   await startQuestionnaire(page, t);
@@ -42,8 +44,8 @@ test("introduction, item and results", async ({ page, server, t, openApp, captur
 
 test("pending and first result", async ({ page, context, server, t, openApp, captureScreen }) => {
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: t("common.tabs.Support") }).click();
-  await page.getByRole("button", { name: t("enums.theme.soft_skills") }).click();
+  await openTab(page, t("common.tabs.Support"));
+  await pressButton(page, t("enums.theme.soft_skills"));
   await startQuestionnaire(page, t);
   await context.setOffline(true);
   await answerItems(page, t, "often", 10);
@@ -57,12 +59,10 @@ test("pending and first result", async ({ page, context, server, t, openApp, cap
 
 test("refused answers", async ({ page, server, t, openApp, captureScreen }) => {
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: t("common.tabs.Support") }).click();
-  await page.getByRole("button", { name: t("enums.theme.stability") }).click();
+  await openTab(page, t("common.tabs.Support"));
+  await pressButton(page, t("enums.theme.stability"));
   await startQuestionnaire(page, t);
-  await page.route("**/questionnaire-results", (route) =>
-    route.fulfill({ status: 409, json: { code: "retake_cooldown" } }),
-  );
+  await refuseRoute(page, "**/questionnaire-results", 409, "retake_cooldown");
   await answerItems(page, t, "often", 10);
   await expect(
     page.getByRole("heading", { name: t("questionnaires.unscored.refused") }),

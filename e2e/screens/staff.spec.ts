@@ -1,34 +1,32 @@
-import { createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createUser } from "../../backend/dev/factories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
 import { seedAccounts } from "../../backend/dev/seed/accounts.ts";
 import { seedRequests } from "../../backend/dev/seed/requests.ts";
-import { updateUser } from "../../backend/src/modules/users/repository.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
+import { LONG_NAME } from "../support/longText.ts";
+import { deferRefusal } from "../support/network.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
-const LONG_NAME =
-  "Marie-Christelle Bernadette Ngo Bassong Epse Tchoumi Nkoulou Mbarga Atangana Eto";
-
-async function seedStaffUser({ context }, accountName, locale) {
+async function seedStaffUser({ context }, accountName) {
   const accounts = await seedAccounts(context);
   await seedRequests(context, accounts);
-  const changes = { language: locale.slice(0, 2) };
-  await updateUser(context.database, accounts[accountName].id, changes);
-  return { ...accounts[accountName], ...changes };
+  return accounts[accountName];
 }
 
-test("an advisor's inbox", async ({ page, context, server, locale, t, openApp, captureScreen }) => {
-  await openApp(await seedStaffUser(server, "advisor", locale));
+test("an advisor's inbox", async ({ page, context, server, t, openApp, captureScreen }) => {
+  await openApp(await seedStaffUser(server, "advisor"));
   await expect(page.getByText("Blaise Tchoupo")).toBeVisible();
   await captureScreen("staff-inbox");
 
-  await page.getByRole("button", { name: t("staff.inbox.filterByTheme") }).click();
+  await pressButton(page, t("staff.inbox.filterByTheme"));
   await captureScreen("staff-inbox-themes");
   await page.getByRole("radio", { name: t("enums.theme.wellbeing") }).click();
   await page.getByRole("radio", { name: t("staff.inbox.stateFilter.resolved") }).click();
   await expect(page.getByText(t("staff.inbox.noResult.title"))).toBeVisible();
   await captureScreen("staff-inbox-no-result");
 
-  await page.getByRole("button", { name: t("staff.inbox.noResult.action") }).click();
+  await pressButton(page, t("staff.inbox.noResult.action"));
   await context.setOffline(true);
   await expect(page.getByText(t("common.offline.notice"))).toBeVisible();
   await captureScreen("staff-inbox-offline");
@@ -37,7 +35,6 @@ test("an advisor's inbox", async ({ page, context, server, locale, t, openApp, c
 test("a coordinator's inbox, assignment and team", async ({
   page,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
@@ -47,17 +44,16 @@ test("a coordinator's inbox, assignment and team", async ({
     staffName: LONG_NAME,
     isActive: false,
   });
-  const owner = await createUser(server.context);
-  await createProfile(server.context, owner, { fullName: LONG_NAME });
+  const owner = await createBeneficiary(server, { fullName: LONG_NAME });
   await createRequest(server.context, owner, {
     advisorId: formerAdvisor.id,
     createdAt: new Date(Date.now() - 60 * 3_600_000),
   });
-  await openApp(await seedStaffUser(server, "coordinator", locale));
+  await openApp(await seedStaffUser(server, "coordinator"));
   await expect(page.getByText("Moussa Hamadou")).toBeVisible();
   await captureScreen("staff-inbox-coordinator");
 
-  await page.getByRole("tab", { name: t("common.tabs.Assign") }).click();
+  await openTab(page, t("common.tabs.Assign"));
   const assignButton = page.getByRole("button", {
     name: t("staff.picker.assignTo", { name: "Clarisse" }),
   });
@@ -67,14 +63,14 @@ test("a coordinator's inbox, assignment and team", async ({
   await expect(page.getByText(t("staff.picker.assignTo", { name: "Paul" }))).toBeVisible();
   await captureScreen("staff-assignment-long-name");
 
-  await page.getByRole("button", { name: t("staff.assignment.openTeam") }).click();
+  await pressButton(page, t("staff.assignment.openTeam"));
   await expect(page.getByText("wellbeing@sanaga.example")).toBeVisible();
   await captureScreen("staff-team");
 
-  await page.getByRole("button", { name: t("staff.team.add") }).click();
+  await pressButton(page, t("staff.team.add"));
   await expect(page.getByText(t("staff.form.add.title"))).toBeVisible();
   await captureScreen("staff-team-add");
-  await page.getByRole("button", { name: t("staff.form.add.submit") }).click();
+  await pressButton(page, t("staff.form.add.submit"));
   await expect(page.getByText(t("auth.invalidPhone"))).toBeVisible();
   await captureScreen("staff-team-add-errors");
 
@@ -82,52 +78,68 @@ test("a coordinator's inbox, assignment and team", async ({
     .getByRole("button", { name: t("common.close") })
     .first()
     .click();
-  await page.getByRole("button", { name: /^Paul Etoundi/ }).click();
+  await pressButton(page, /^Paul Etoundi/);
   await expect(page.getByText(t("staff.form.fixedIdentifierHint"))).toBeVisible();
   await captureScreen("staff-team-edit");
-  await page.getByRole("button", { name: t("staff.deactivate.label") }).click();
+  await pressButton(page, t("staff.deactivate.label"));
   await captureScreen("staff-team-deactivate");
 });
 
 test("loading, error and empty staff lists", async ({
   page,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
 }) => {
   const isInboxUrl = (url) => url.pathname === "/requests";
-  let releaseResponses;
-  const released = new Promise((resolve) => (releaseResponses = resolve));
-  await page.route(isInboxUrl, async (route) => {
-    await released;
-    await route.fulfill({ status: 503, json: { code: "service_unavailable" } });
-  });
-  await openApp(
-    await createUser(server.context, { role: "coordinator", language: locale.slice(0, 2) }),
-  );
+  const sendRefusal = await deferRefusal(page, isInboxUrl);
+  await openApp(await createUser(server.context, { role: "coordinator" }));
   await expect(page.getByText(t("staff.inbox.teamWaiting_zero"))).toBeVisible();
   await captureScreen("staff-inbox-loading");
 
-  releaseResponses();
+  sendRefusal();
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("staff-inbox-error");
 
   await page.unroute(isInboxUrl);
-  await page.getByRole("button", { name: t("common.retry") }).click();
+  await pressButton(page, t("common.retry"));
   await expect(page.getByText(t("staff.inbox.empty.title"))).toBeVisible();
   await captureScreen("staff-inbox-empty");
 
-  await page.getByRole("tab", { name: t("common.tabs.Assign") }).click();
+  await openTab(page, t("common.tabs.Assign"));
   await expect(page.getByText(t("staff.assignment.emptyTitle"))).toBeVisible();
   await captureScreen("staff-assignment-empty");
 });
 
-test("the reassignment sheet", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  await openApp(await seedStaffUser(server, "coordinator", locale));
-  await page.getByRole("button", { name: "Blaise Tchoupo" }).click();
-  await page.getByRole("button", { name: t("support.staff.reassign") }).click();
+test("assignment and team without data", async ({
+  page,
+  context,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const sendRefusal = await deferRefusal(page, "**/coordinator/unassigned-requests");
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await openTab(page, t("common.tabs.Assign"));
+  await captureScreen("staff-assignment-loading");
+
+  sendRefusal();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("staff-assignment-error");
+
+  await context.setOffline(true);
+  await pressButton(page, t("staff.assignment.openTeam"));
+  await expect(getButton(page, t("staff.team.add"))).toBeVisible();
+  await expect(page.getByText(t("common.offline.message")).last()).toBeVisible();
+  await captureScreen("staff-team-offline");
+});
+
+test("the reassignment sheet", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp(await seedStaffUser(server, "coordinator"));
+  await pressButton(page, "Blaise Tchoupo");
+  await pressButton(page, t("support.staff.reassign"));
   await expect(page.getByText(t("staff.picker.assignTo", { name: "Clarisse" }))).toBeVisible();
   await captureScreen("staff-reassign");
 });

@@ -3,11 +3,11 @@ import { createPhoto } from "../../backend/dev/photoFactories.ts";
 import { createMessage, createRequest } from "../../backend/dev/requestFactories.ts";
 import { seedQuestionnaires } from "../../backend/dev/seed/questionnaires.ts";
 import { DAY_MS } from "../../backend/src/domain/calendar.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
+import { LONG_NAME } from "../support/longText.ts";
+import { deferRefusal, refuseRoute } from "../support/network.ts";
 import { createAssignedRequest, createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
-
-const LONG_NAME =
-  "Marie-Bernadette Ngo Bassong Epse Tchoupo Kamdem Mbarga Atangana Essomba Nkoulou";
 
 async function createConversation(server, requestOverrides = {}, profileOverrides = {}) {
   const { context } = server;
@@ -31,14 +31,6 @@ async function createConversation(server, requestOverrides = {}, profileOverride
   return scenario;
 }
 
-function openSupportTab(page, t) {
-  return page.getByRole("tab", { name: t("common.tabs.Support") }).click();
-}
-
-function pressButton(page, name) {
-  return page.getByRole("button", { name }).click();
-}
-
 async function openThread(page, t, cardName) {
   await pressButton(page, cardName);
   await expect(page.getByRole("group", { name: t("support.thread.label") })).toBeVisible();
@@ -52,23 +44,23 @@ async function sendMessage(page, t, text) {
 
 test("list and thread", async ({ page, context, server, t, openApp, captureScreen }) => {
   await openApp((await createConversation(server)).beneficiary);
-  await openSupportTab(page, t);
+  await openTab(page, t("common.tabs.Support"));
   await expect(page.getByText(t("enums.requestState.in_progress"))).toBeVisible();
   await captureScreen("support-list");
 
   await openThread(page, t, t("enums.requestState.in_progress"));
   await captureScreen("thread-live");
 
-  await page.route("**/messages", (route) =>
-    route.fulfill({ status: 409, json: { code: "request_limit" } }),
-  );
+  await refuseRoute(page, "**/messages", 409, "request_limit");
   await sendMessage(page, t, "Oui, après 9 heures.");
-  await expect(page.getByRole("button", { name: t("support.thread.resend") })).toBeVisible();
+  await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
+  // The toast repeats the reason, and covers the message until it times out.
+  await expect(page.getByText(t("errors.request_limit"))).toHaveCount(1);
   await captureScreen("thread-refused");
 
   await context.setOffline(true);
   await expect(page.getByText(t("common.offline.notice")).last()).toBeVisible();
-  await pressButton(page, t("support.thread.resend"));
+  await pressButton(page, t("common.retry"));
   await page
     .getByRole("textbox")
     .fill("Bonjour,\nj’ai trouvé\nune chambre\nà Bonabéri.\nMerci,\nAïcha");
@@ -87,13 +79,12 @@ test("list while loading, failed and empty", async ({
   openApp,
   captureScreen,
 }) => {
-  const heldRoutes = [];
-  await page.route("**/requests", (route) => void heldRoutes.push(route));
+  const sendRefusal = await deferRefusal(page, "**/requests");
   await openApp(await createBeneficiary(server));
-  await openSupportTab(page, t);
+  await openTab(page, t("common.tabs.Support"));
   await captureScreen("support-loading");
 
-  await heldRoutes[0].fulfill({ status: 503 });
+  sendRefusal();
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("support-error");
 
@@ -103,11 +94,21 @@ test("list while loading, failed and empty", async ({
   await captureScreen("support-empty");
 });
 
+test("list with a draft", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp(await createBeneficiary(server));
+  await openTab(page, t("common.tabs.Support"));
+  await pressButton(page, t("support.newRequest"));
+  await page.getByLabel(t("newRequest.description.label")).fill("Je cherche une chambre");
+  await pressButton(page, t("common.close"));
+  await getButton(page, t("support.list.openDraft")).click({ trial: true });
+  await captureScreen("support-draft");
+});
+
 test("submitted, cancelled and resolved", async ({ page, server, t, openApp, captureScreen }) => {
   const { beneficiary } = await createConversation(server, { state: "resolved" });
   await createRequest(server.context, beneficiary, { theme: "wellbeing" });
   await openApp(beneficiary);
-  await openSupportTab(page, t);
+  await openTab(page, t("common.tabs.Support"));
   await openThread(page, t, t("enums.requestState.resolved"));
   await captureScreen("thread-resolved");
 
@@ -129,11 +130,15 @@ test("read-only account", async ({ page, server, t, openApp, captureScreen }) =>
   const beneficiary = await createBeneficiary(server, {}, { deletionRequestedAt: new Date() });
   await createRequest(server.context, beneficiary);
   await openApp(beneficiary);
-  await openSupportTab(page, t);
+  await openTab(page, t("common.tabs.Support"));
   await expect(page.getByText(t("enums.requestState.submitted"))).toBeVisible();
   await captureScreen("support-read-only");
   await openThread(page, t, t("enums.requestState.submitted"));
   await captureScreen("thread-read-only");
+  await pressButton(page, t("common.back"));
+  await pressButton(page, t("enums.theme.wellbeing"));
+  await expect(getButton(page, t("questionnaires.introduction.start"))).toBeDisabled();
+  await captureScreen("questionnaire-read-only");
 });
 
 test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => {
@@ -160,6 +165,16 @@ test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => 
   await captureScreen("staff-thread-profile");
 });
 
+test("advisor's resolution", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp((await createConversation(server)).advisor);
+  await openThread(page, t, "Aïcha Ngono");
+  await pressButton(page, t("support.actions.resolve.label"));
+  await pressButton(page, t("support.actions.resolve.confirm"));
+  await expect(page.getByText(t("support.staff.resolved"))).toBeVisible();
+  await expect(page.getByText(t("support.queued.action"))).toBeHidden();
+  await captureScreen("staff-thread-resolved");
+});
+
 test("coordinator's detail", async ({ page, server, t, openApp, captureScreen }) => {
   await createRequest(server.context, await createBeneficiary(server, { fullName: LONG_NAME }));
   await openApp(await createUser(server.context, { role: "coordinator" }));
@@ -179,7 +194,7 @@ test("erased beneficiary", async ({ page, server, t, openApp, captureScreen }) =
   await captureScreen("staff-thread-erased");
 });
 
-test("detail while loading and unavailable", async ({
+test("detail while loading, failed and unavailable", async ({
   page,
   server,
   t,
@@ -187,13 +202,18 @@ test("detail while loading and unavailable", async ({
   captureScreen,
 }) => {
   const { advisor, request } = await createAssignedRequest(server);
-  const heldRoutes = [];
-  await page.route(`**/requests/${request.id}`, (route) => void heldRoutes.push(route));
+  const detailUrl = `**/requests/${request.id}`;
+  const sendRefusal = await deferRefusal(page, detailUrl);
   await openApp(advisor);
   await pressButton(page, "Aïcha Ngono");
   await captureScreen("staff-thread-loading");
 
-  await heldRoutes[0].fulfill({ status: 404, json: { code: "not_found" } });
+  sendRefusal();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("staff-thread-error");
+
+  await refuseRoute(page, detailUrl, 404, "not_found");
+  await pressButton(page, t("common.retry"));
   await expect(page.getByText(t("support.detail.unavailableTitle"))).toBeVisible();
   await captureScreen("staff-thread-unavailable");
 });

@@ -1,13 +1,14 @@
 import { readFile } from "node:fs/promises";
 import { createUser } from "../../backend/dev/factories.ts";
 import { createMessage, createRequest } from "../../backend/dev/requestFactories.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { enterPin, suspendApp } from "../support/pin.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
 async function submitPhoneNumberAndCode(page, server, phoneNumber) {
   await page.getByRole("textbox", { name: "Phone number" }).fill(phoneNumber);
-  await page.getByRole("button", { name: "Send my code" }).click();
+  await pressButton(page, "Send my code");
   await expect(page.getByLabel("Six-digit code")).toBeVisible();
   await page.getByLabel("Six-digit code").fill(server.sentMessages.at(-1).text);
 }
@@ -34,19 +35,19 @@ test("acceptance 12: a confirmed deletion ends access to the data and removes th
 
   await test.step("the beneficiary requests deletion", async () => {
     await openApp(user);
-    await page.getByRole("tab", { name: "Profile" }).click();
-    await page.getByRole("button", { name: "Delete my account" }).click();
-    await page.getByRole("button", { name: "Ask for deletion" }).click();
-    await page.getByRole("button", { name: "Yes, delete my account" }).click();
+    await openTab(page, "Profile");
+    await pressButton(page, "Delete my account");
+    await pressButton(page, "Ask for deletion");
+    await pressButton(page, "Yes, delete my account");
     await expect(page.getByText("We have your request")).toBeVisible();
   });
 
   await test.step("the coordinator confirms", async () => {
     await openApp(await createUser(server.context, { role: "coordinator" }), secondPage);
-    await secondPage.getByRole("tab", { name: "Deletions, 1 waiting" }).click();
+    await openTab(secondPage, "Deletions, 1 waiting");
     await expect(secondPage.getByText("30 days left")).toBeVisible();
-    await secondPage.getByRole("button", { name: "Erase this account" }).click();
-    await secondPage.getByRole("button", { name: "Yes, erase everything" }).click();
+    await pressButton(secondPage, "Erase this account");
+    await pressButton(secondPage, "Yes, erase everything");
     await expect(secondPage.getByText("No account to erase")).toBeVisible();
   });
 
@@ -66,7 +67,7 @@ test("acceptance 12: a confirmed deletion ends access to the data and removes th
   await test.step("the advisor's view of the old request shows no name", async () => {
     await openApp(advisor, secondPage);
     await secondPage.getByRole("radio", { name: /Closed/ }).click();
-    await secondPage.getByRole("button", { name: /Deleted account/ }).click();
+    await pressButton(secondPage, /Deleted account/);
     await expect(secondPage.getByRole("heading", { name: "Deleted account" })).toBeVisible();
     await expect(secondPage.getByText(/Aïcha|Ngono/)).toHaveCount(0);
   });
@@ -74,11 +75,11 @@ test("acceptance 12: a confirmed deletion ends access to the data and removes th
 
 test("the export is readable JSON of the user's data", async ({ page, server, openApp }) => {
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "Export my data" }).click();
+  await openTab(page, "Profile");
+  await pressButton(page, "Export my data");
 
   const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Create my file" }).click();
+  await pressButton(page, "Create my file");
 
   const json = await readFile(await (await download).path(), "utf8");
   expect(json).toContain('\n    "fullName": "Aïcha Ngono"');
@@ -90,8 +91,8 @@ test("a code sent to a new number changes the sign-in identifier", async ({
   openApp,
 }) => {
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "My phone number" }).click();
+  await openTab(page, "Profile");
+  await pressButton(page, "My phone number");
 
   await submitPhoneNumberAndCode(page, server, "6 99 88 77 66");
 
@@ -106,11 +107,11 @@ test("the PIN lock covers an open sheet, which is still open after unlocking", a
   openApp,
 }) => {
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "PIN lock" }).click();
+  await openTab(page, "Profile");
+  await pressButton(page, "PIN lock");
   await enterPin(page, "2580");
   await enterPin(page, "2580");
-  await page.getByRole("button", { name: "Language" }).click();
+  await pressButton(page, "Language");
   const option = page.getByRole("radio", { name: "Français" });
   const isOptionOnTop = () =>
     option.evaluate((element) => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { signAccessToken } from "../../backend/src/modules/auth/tokens.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
@@ -10,23 +11,23 @@ test("acceptance 6: all answers at 2 give 25, low and a suggestion, with no reta
 }) => {
   const beneficiary = await createBeneficiary(server);
   await openApp(beneficiary);
-  await page.getByRole("tab", { name: "Support" }).click();
-  await page.getByRole("button", { name: "Well-being" }).click();
+  await openTab(page, "Support");
+  await pressButton(page, "Well-being");
   await page.getByRole("checkbox", { name: "I agree" }).click();
-  await page.getByRole("button", { name: "Start" }).click();
+  await pressButton(page, "Start");
 
   for (let itemNumber = 1; itemNumber <= 10; itemNumber += 1) {
     await expect(page.getByText(`${itemNumber} / 10`)).toBeVisible();
     await page.getByRole("radio", { name: "Rarely" }).click();
-    await page.getByRole("button", { name: /^(Next|See my result)$/ }).click();
+    await pressButton(page, /^(Next|See my result)$/);
   }
 
   await expect(page.getByRole("img", { name: "Score: 25 out of 100" })).toBeVisible();
   await expect(page.getByText("An advisor can listen and help")).toBeVisible();
   await expect(page.getByRole("button", { name: "Request support" })).toBeEnabled();
 
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("button", { name: /^Well-being, Today · again on .+, Low$/ }).click();
+  await pressButton(page, "Close");
+  await pressButton(page, /^Well-being, Today · again on .+, Low$/);
   await expect(page.getByText("You can take it again on")).toBeVisible();
   await expect(page.getByRole("button", { name: "Take it again" })).toBeHidden();
 

@@ -1,11 +1,11 @@
-import { createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createUser } from "../../backend/dev/factories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
-async function createNamedRequest({ context }, fullName, overrides = {}) {
-  const owner = await createUser(context);
-  await createProfile(context, owner, { fullName });
-  return createRequest(context, owner, overrides);
+async function createNamedRequest(server, fullName, overrides = {}) {
+  return createRequest(server.context, await createBeneficiary(server, { fullName }), overrides);
 }
 
 function createStaff({ context }, role, staffName) {
@@ -23,8 +23,8 @@ test("an assignment appears live in the advisor's inbox", async ({
   await expect(secondPage.getByText("1 request in your themes")).toBeVisible();
   await openApp(await createStaff(server, "coordinator", "Mireille Abena"));
 
-  await page.getByRole("tab", { name: "Assign, 1 waiting" }).click();
-  await page.getByRole("button", { name: "Assign to Paul" }).click();
+  await openTab(page, "Assign, 1 waiting");
+  await pressButton(page, "Assign to Paul");
 
   await expect(secondPage.getByRole("button", { name: "Moussa Hamadou" })).toBeVisible();
   await expect(secondPage.getByText("1 request in your themes")).toBeHidden();
@@ -42,16 +42,16 @@ test("deactivation signs the advisor out and frees their request", async ({
   await expect(secondPage.getByText("Moussa Hamadou")).toBeVisible();
   await openApp(await createStaff(server, "coordinator", "Mireille Abena"));
 
-  await page.getByRole("tab", { name: "Assign" }).click();
-  await page.getByRole("button", { name: "Manage the team" }).click();
-  await page.getByRole("button", { name: "Paul Etoundi, Advisor" }).click();
-  await page.getByRole("button", { name: "Deactivate this account" }).click();
+  await openTab(page, "Assign");
+  await pressButton(page, "Manage the team");
+  await pressButton(page, "Paul Etoundi, Advisor");
+  await pressButton(page, "Deactivate this account");
   await page.getByRole("button", { name: "Deactivate", exact: true }).click();
 
   await expect(secondPage.getByRole("button", { name: "Send my code" })).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
   await page.getByRole("button", { name: "Close" }).first().click();
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressButton(page, "Back");
   await expect(page.getByText("Was with Paul Etoundi")).toBeVisible();
 });
 

@@ -1,7 +1,8 @@
 import { createUser } from "../../backend/dev/factories.ts";
 import { createMessage } from "../../backend/dev/requestFactories.ts";
-import { assignRequest } from "../../backend/src/modules/requests/stateService.ts";
+import { assignRequest } from "../../backend/src/modules/requests/assignmentService.ts";
 import { disconnectUserSockets, getRequestRoom } from "../../backend/src/realtime/rooms.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { createAssignedRequest } from "../support/requestScenario.ts";
 
@@ -10,8 +11,8 @@ function getThread(page) {
 }
 
 async function openOwnRequest(page) {
-  await page.getByRole("tab", { name: "Support" }).click();
-  await page.getByRole("button", { name: /^Stability, (Assigned|In progress|Resolved)/ }).click();
+  await openTab(page, "Support");
+  await pressButton(page, /^Stability, (Assigned|In progress|Resolved)/);
   await expect(getThread(page)).toBeVisible();
 }
 
@@ -31,7 +32,7 @@ async function openOnBothPages({ page, secondPage, server, openApp }, requestOve
   await openApp(scenario.beneficiary);
   await openOwnRequest(page);
   await openApp(scenario.advisor, secondPage);
-  await secondPage.getByRole("button", { name: "Aïcha Ngono" }).click();
+  await pressButton(secondPage, "Aïcha Ngono");
   await waitForRoomMembers(server, scenario.request, 2);
 }
 
@@ -62,7 +63,7 @@ test("acceptance 9: an internal note is not visible to the beneficiary", async (
   await secondPage
     .getByRole("textbox", { name: "Note for staff" })
     .fill("Ask the housing partner.");
-  await secondPage.getByRole("button", { name: "Add the note" }).click();
+  await pressButton(secondPage, "Add the note");
   // The reply is sent after the note, so its arrival shows that the note was not merely late.
   await secondPage.getByRole("radio", { name: "Reply" }).click();
   await sendMessage(secondPage, "I am looking for a room.");
@@ -86,9 +87,8 @@ test("a reply reopens a request that the advisor resolved", async ({
   openApp,
 }) => {
   await openOnBothPages({ page, secondPage, server, openApp }, { state: "in_progress" });
-  await secondPage.getByRole("button", { name: "Request options" }).click();
-  await secondPage.getByRole("button", { name: "Mark as resolved" }).click();
-  await secondPage.getByRole("button", { name: "Yes, it is resolved" }).click();
+  await pressButton(secondPage, "Mark as resolved");
+  await pressButton(secondPage, "Yes, it is resolved");
   await expect(page.getByRole("button", { name: "Yes, it is solved" })).toBeVisible();
 
   await sendMessage(page, "The room is no longer free.");
@@ -124,7 +124,7 @@ test("a reassignment closes the thread of the previous advisor", async ({
   const coordinator = await createUser(server.context, { role: "coordinator" });
   const nextAdvisor = await createUser(server.context, { role: "advisor" });
   await openApp(advisor);
-  await page.getByRole("button", { name: "Aïcha Ngono" }).click();
+  await pressButton(page, "Aïcha Ngono");
   await waitForRoomMembers(server, request, 1);
 
   await assignRequest(server.context, coordinator, request.id, nextAdvisor.id);

@@ -5,6 +5,7 @@ import { useIsOnline } from "../hooks/useIsOnline";
 import { useIsReadOnly } from "../hooks/user/useCurrentUser";
 import { useUnsentWrites } from "../hooks/useUnsentWrites";
 import { useFormatters } from "../i18n/useFormatters";
+import { ReadOnlyNotice } from "./ReadOnlyNotice";
 import { UnsentWritesNotice } from "./sync/UnsentWritesNotice";
 
 interface StatusNoticesProps {
@@ -25,9 +26,7 @@ export function StatusNotices({ updatedAt }: StatusNoticesProps): ReactElement {
   return (
     <>
       {!isOnline && <Notice icon="cloud-offline-outline" tone="accent" message={offlineMessage} />}
-      {isReadOnly && (
-        <Notice icon="lock-closed-outline" tone="danger" message={t("common.readOnlyNotice")} />
-      )}
+      {isReadOnly && <ReadOnlyNotice />}
       {unsentWrites.length > 0 && <UnsentWritesNotice writes={unsentWrites} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { Schemas } from "../api/types";
 import type { IconName, Tone } from "../design-system";
 
-interface Appearance {
+export interface Appearance {
   tone: Tone;
   icon: IconName;
 }

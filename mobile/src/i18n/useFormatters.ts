@@ -34,10 +34,17 @@ function parseDate(date: DateInput): Date | number {
   return typeof date === "string" ? parseISO(date) : date;
 }
 
+/** Before a month name, the French `do` token gives "1er" for day 1 and a plain number otherwise. */
+function addFrenchOrdinal(pattern: string): string {
+  return pattern.replace("d MMM", "do MMM");
+}
+
 function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language);
   const formatDate: Formatters["formatDate"] = (date, pattern) =>
-    format(parseDate(date), pattern, { locale: language === "fr" ? fr : enGB });
+    language === "fr"
+      ? format(parseDate(date), addFrenchOrdinal(pattern), { locale: fr })
+      : format(parseDate(date), pattern, { locale: enGB });
   const formatTime: Formatters["formatTime"] = (date) => formatDate(date, "HH:mm");
   const formatDay: Formatters["formatDay"] = (date, monthStyle = "short") => {
     const pattern = monthStyle === "short" ? "d MMM" : "d MMMM";

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
-import { HttpResponse } from "msw";
 import { accountState } from "../support/api/account";
 import { addUser } from "../support/api/auth";
-import { getRequests, overrideRoute, refuseRoute, setOnline } from "../support/api/server";
+import { dropResponses, getRequests, refuseRoute, setOnline } from "../support/api/server";
 import { pressControl, renderApp } from "../support/renderApp";
 import { openSettings } from "./openSettings";
 
@@ -45,10 +44,7 @@ describe("deletion request", () => {
   });
 
   it("shows as received when only the response was lost", async () => {
-    overrideRoute("POST /me/deletion", async (runHandler) => {
-      await runHandler();
-      return HttpResponse.error();
-    });
+    dropResponses("POST /me/deletion");
     await openConfirmation();
     await pressControl("Yes, delete my account");
     expect(await screen.findByText("We have your request")).toBeOnTheScreen();
@@ -57,6 +53,19 @@ describe("deletion request", () => {
   it("gives a deadline 30 days after the request's date in Douala", async () => {
     await openPendingRequest("2027-01-01T23:30:00.000Z");
     expect(await screen.findByText(/erased by 1 February/)).toBeOnTheScreen();
+  });
+
+  it("opens from the read-only notice", async () => {
+    await renderApp({ user: addUser({ deletionRequestedAt: "2027-01-05T09:00:00.000Z" }) });
+    await pressControl(/Changed your mind/);
+    expect(await screen.findByRole("button", { name: "Keep my account" })).toBeOnTheScreen();
+  });
+
+  it("shows as withdrawn when only the response was lost", async () => {
+    dropResponses("DELETE /me/deletion");
+    await openPendingRequest();
+    await pressControl("Keep my account");
+    expect(await screen.findByText("Settings")).toBeOnTheScreen();
   });
 
   it("can be withdrawn", async () => {

@@ -123,7 +123,7 @@ describe("identifier change", () => {
     expect(getRequests("PUT /me/identifier")).toHaveLength(1);
   });
 
-  it("forgets an incorrect code when another number is entered", async () => {
+  it("clears the code error when another number is entered", async () => {
     await submitNewNumber();
     await typeText("Six-digit code", "999999");
     await screen.findByText(/That code is not right/);
@@ -207,7 +207,7 @@ describe("export", () => {
     return settings;
   }
 
-  it("hands indented JSON to the share sheet", async () => {
+  it("passes indented JSON to the share sheet", async () => {
     const { user, adapters } = await openExport();
     await pressControl("Create my file");
     await waitFor(() =>

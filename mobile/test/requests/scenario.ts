@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { addUser } from "../support/api/auth";
 import { addRequest } from "../support/api/requests";
 import { getConnectedSockets } from "../support/fakeSocket";
-import { getSession, pressControl, renderApp, typeText } from "../support/renderApp";
+import { pressControl, renderApp, typeText } from "../support/renderApp";
 
 export function addAssignedRequest(overrides = {}) {
   return addRequest({
@@ -47,12 +47,4 @@ export async function selectMenuItem(label) {
 
 export function waitForRoomJoin(request) {
   return waitFor(() => expect(getConnectedSockets()[0]?.joinedRequestIds).toContain(request.id));
-}
-
-export function waitForEmptyQueue() {
-  return waitFor(() => expect(getSession().queue.getWrites()).toEqual([]));
-}
-
-export function waitForIdleQueries() {
-  return waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
 }

@@ -5,16 +5,10 @@ import { addUser } from "../support/api/auth";
 import { addMessage, buildBeneficiary, requestsState } from "../support/api/requests";
 import { getRequests } from "../support/api/server";
 import { addStaffMember } from "../support/api/staff";
+import { waitForEmptyQueue, waitForIdleQueries } from "../support/conditions";
 import { emitRequestsChanged, emitToRequestRoom } from "../support/fakeSocket";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
-import {
-  addAssignedRequest,
-  selectMenuItem,
-  sendMessage,
-  waitForEmptyQueue,
-  waitForIdleQueries,
-  waitForRoomJoin,
-} from "./scenario";
+import { addAssignedRequest, selectMenuItem, sendMessage, waitForRoomJoin } from "./scenario";
 
 const ALLOWED_ACTIONS = {
   advisor: ["reply", "record_call", "add_note", "resolve"],
@@ -98,7 +92,7 @@ describe("advisor", () => {
     expect(screen.getByText("Internal note · staff only")).toBeOnTheScreen();
   });
 
-  it("never finds a note's text in the reply field", async () => {
+  it("has separate drafts for a note and a reply", async () => {
     await renderDetail("advisor");
     await pressControl("Internal note", "radio");
     await typeText("Note for staff", "Ask the partner.");
@@ -108,13 +102,18 @@ describe("advisor", () => {
 
   it("resolves after a confirmation", async () => {
     const request = await renderDetail("advisor");
-    await selectMenuItem("Mark as resolved");
+    await pressControl("Mark as resolved");
     await pressControl("Yes, it is resolved");
     await waitForEmptyQueue();
     expect(request.state).toBe("resolved");
   });
 
-  it("loses the thread when the request is reassigned", async () => {
+  it("is not prompted to resolve while the beneficiary awaits a reply", async () => {
+    await renderDetail("advisor", { waitingSince: "2025-12-08T12:00:00.000Z" });
+    expect(screen.queryByRole("button", { name: "Mark as resolved" })).not.toBeOnTheScreen();
+  });
+
+  it("loses access to the thread when the request is reassigned", async () => {
     await renderDetail("advisor");
     requestsState.requests = [];
     emitRequestsChanged();

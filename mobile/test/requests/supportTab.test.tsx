@@ -6,8 +6,9 @@ import { createQueuedWrite } from "../../src/offline/writeDefinition";
 import { addUser } from "../support/api/auth";
 import { addMessage, addRequest, requestsState } from "../support/api/requests";
 import { clearOverrides, getRequests, refuseRoute, setOnline } from "../support/api/server";
+import { waitForEmptyQueue, waitForIdleQueries } from "../support/conditions";
 import { emitRequestsChanged, getConnectedSockets, socketState } from "../support/fakeSocket";
-import { getSession, pressControl, renderApp, restartApp } from "../support/renderApp";
+import { getSession, pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
 import {
   addAssignedRequest,
   openSupportTab,
@@ -15,8 +16,6 @@ import {
   renderSupportTab,
   selectMenuItem,
   sendMessage,
-  waitForEmptyQueue,
-  waitForIdleQueries,
 } from "./scenario";
 
 const DESCRIPTION = "My landlord has asked us to leave.";
@@ -65,6 +64,25 @@ describe("request list", () => {
     clearOverrides();
     await pressControl("Try again");
     expect(await screen.findByText("No requests yet")).toBeOnTheScreen();
+  });
+
+  it("reports a failed refresh above the cached requests", async () => {
+    addAssignedRequest();
+    await renderSupportTab();
+    await waitForSocketCount(1);
+    await waitForIdleQueries();
+    refuseRoute("GET /requests", 503, "service_unavailable");
+    emitRequestsChanged();
+    expect(await screen.findByText(/not available right now/)).toBeOnTheScreen();
+  });
+
+  it("links to an unsent draft", async () => {
+    await renderSupportTab();
+    await pressControl("New request");
+    await typeText("Tell us what is happening", DESCRIPTION);
+    await pressControl("Close");
+    await pressControl(/Continue my draft/);
+    expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
   });
 
   it("disables New request for a read-only account", async () => {
@@ -180,13 +198,21 @@ describe("socket", () => {
     expect(socketState.sockets).toHaveLength(1);
   });
 
-  it("is closed in the background and reopened in the foreground", async () => {
+  async function connectAndSuspend() {
     addRequest();
     await renderApp({ user: addUser() });
     await waitForSocketCount(1);
     act(() => focusManager.setFocused(false));
+  }
+
+  it("is closed in the background", async () => {
+    await connectAndSuspend();
     expect(getConnectedSockets()).toEqual([]);
+  });
+
+  it("is reopened in the foreground", async () => {
+    await connectAndSuspend();
     act(() => focusManager.setFocused(true));
-    await waitForSocketCount(1);
+    await waitFor(() => expect(getConnectedSockets()).toHaveLength(1));
   });
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { addMessage, requestsState, setRequestState } from "../support/api/requests";
 import { getRequests, refuseRoute, setOnline } from "../support/api/server";
+import { waitForEmptyQueue, waitForIdleQueries } from "../support/conditions";
 import {
   disconnectSockets,
   emitToRequestRoom,
@@ -15,8 +16,6 @@ import {
   renderThread,
   selectMenuItem,
   sendMessage,
-  waitForEmptyQueue,
-  waitForIdleQueries,
   waitForRoomJoin,
 } from "./scenario";
 
@@ -31,11 +30,11 @@ async function renderLiveThread() {
 describe("reading", () => {
   it("shows one separator for each day", async () => {
     const request = addAssignedRequest();
-    addMessage(request, { body: "First" });
-    addMessage(request, { body: "Second" });
+    addMessage(request, { body: "First", createdAt: "2025-12-10T12:00:00.000Z" });
+    addMessage(request, { body: "Second", createdAt: "2025-12-10T12:05:00.000Z" });
     await renderThread();
     await screen.findByText("First");
-    expect(screen.getAllByRole("heading", { name: /December 2025|Today/ })).toHaveLength(2);
+    expect(screen.getAllByRole("heading", { name: /December 2025/ })).toHaveLength(2);
   });
 
   it("requests the older page at the top of the thread", async () => {
@@ -67,6 +66,16 @@ describe("reading", () => {
     refuseRoute("GET /requests/:id/messages", 503, "service_unavailable");
     await renderThread();
     expect(await screen.findByText("Some messages did not load.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ notifyOnReply: false }, /Come back here/],
+    [{ notifyOnReply: true }, /We will tell you/],
+    [{ contactChannel: "sms" }, /We will tell you/],
+  ])("explains how the first reply is announced for %j", async (overrides, expectedText) => {
+    addAssignedRequest(overrides);
+    await renderThread();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it("names a previous advisor above their message", async () => {
@@ -194,15 +203,15 @@ describe("refused message", () => {
 
   it("can be sent again", async () => {
     await sendRefusedMessage();
-    await pressControl("Send again");
+    await pressControl("Try again");
     await waitForEmptyQueue();
     expect(requestsState.messages).toMatchObject([{ body: "I need help again." }]);
   });
 
-  it("can be deleted after a confirmation", async () => {
+  it("can be discarded after a confirmation", async () => {
     await sendRefusedMessage();
-    await pressControl("Delete the message");
-    await pressControl("Delete");
+    await pressControl("Discard");
+    await pressControl("Yes, discard");
     await waitForEmptyQueue();
     expect(screen.queryByText("I need help again.")).not.toBeOnTheScreen();
   });
@@ -215,6 +224,16 @@ describe("actions", () => {
     await pressControl("Yes, cancel it");
     await waitForEmptyQueue();
     expect(request.state).toBe("cancelled");
+  });
+
+  it("sends a state change with an id, which makes a replay idempotent", async () => {
+    const request = await renderLiveThread();
+    await selectMenuItem("Cancel this request");
+    await pressControl("Yes, cancel it");
+    await waitForEmptyQueue();
+    expect(getRequests(`POST /requests/${request.id}/state`)).toMatchObject([
+      { body: { id: expect.any(String) } },
+    ]);
   });
 
   it("shows an offline cancellation as pending", async () => {
@@ -242,6 +261,15 @@ describe("actions", () => {
     await pressControl("Close the request");
     await waitForEmptyQueue();
     expect(request.state).toBe("closed");
+  });
+
+  it("does not offer to close while a reopening message is pending", async () => {
+    addAssignedRequest({ state: "resolved", allowedActions: ["reply", "close"] });
+    await renderThread();
+    setOnline(false);
+    await sendMessage("The room is no longer free.");
+    await screen.findByText("Pending");
+    expect(screen.queryByRole("button", { name: "Yes, it is solved" })).not.toBeOnTheScreen();
   });
 
   it("offers no action that the server omits", async () => {

@@ -39,13 +39,17 @@ export function Composer({ requestId, isNote, onQueued }: ComposerProps): ReactE
   const { t } = useTranslation();
   const maxHeight = useMaxInputHeight();
   const { text, saveText, sendText } = useMessageDraft(requestId, isNote);
-  const length = countCharacters(text);
+  const characterCount = countCharacters(text);
   const { max } = LIMITS.messageBody;
 
   return (
     <>
       <FieldError
-        message={length > max ? t("support.composer.tooLong", { length, max }) : undefined}
+        message={
+          characterCount > max
+            ? t("support.composer.tooLong", { length: characterCount, max })
+            : undefined
+        }
       />
       <Row gap="sm" align="flex-end">
         <TextInput

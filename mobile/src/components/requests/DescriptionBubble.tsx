@@ -5,10 +5,9 @@ import { useSession } from "../../hooks/useSession";
 import { RequestPhotos } from "../photos/RequestPhotos";
 import { Bubble } from "./Bubble";
 
-/** The first bubble of a thread. Renders nothing once the description is erased. */
-export function DescriptionBubble({ request }: { request: RequestDetail }): ReactElement | null {
+/** The first bubble of a thread. */
+export function DescriptionBubble({ request }: { request: RequestDetail }): ReactElement {
   const { role } = useSession();
-  if (request.description === "") return null;
   return (
     <Bubble
       isWide

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from "react";
 import { Text } from "../../design-system";
 import type { ThreadMessage } from "../../hooks/requests/useThread";
 import { useSession } from "../../hooks/useSession";
+import { UnsentWriteActions } from "../sync/UnsentWriteActions";
 import { Bubble } from "./Bubble";
-import { UnsentMessageActions } from "./UnsentMessageActions";
 
 interface MessageBubbleProps {
   message: ThreadMessage;
@@ -17,18 +17,23 @@ export const MessageBubble = memo(function MessageBubble({
   const { userId, role } = useSession();
   const isOwn = authorId === userId;
   const isAuthorInHeader = role === "beneficiary" && authorId === advisorId;
+  const isUnsent = write !== undefined && write.status !== "pending";
 
   return (
-    <>
-      <Bubble isOwn={isOwn} isNote={internal} createdAt={createdAt} writeStatus={write?.status}>
-        {authorName && !isOwn && !isAuthorInHeader ? (
-          <Text variant="captionMedium" tone="info">
-            {authorName}
-          </Text>
-        ) : null}
-        <Text selectable>{body}</Text>
-      </Bubble>
-      {write && write.status !== "pending" && <UnsentMessageActions write={write} />}
-    </>
+    <Bubble
+      isOwn={isOwn}
+      isNote={internal}
+      isWide={isUnsent}
+      createdAt={createdAt}
+      writeStatus={write?.status}
+    >
+      {authorName && !isOwn && !isAuthorInHeader ? (
+        <Text variant="captionMedium" tone="info">
+          {authorName}
+        </Text>
+      ) : null}
+      <Text selectable>{body}</Text>
+      {isUnsent && <UnsentWriteActions write={write} />}
+    </Bubble>
   );
 });

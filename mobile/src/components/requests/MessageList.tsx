@@ -71,8 +71,13 @@ export function MessageList({
         ListFooterComponent={
           <Column gap="sm">
             {leading}
-            <DaySeparator date={request.createdAt} />
-            <DescriptionBubble request={request} />
+            {/* Erasure empties the description. */}
+            {request.description !== "" && (
+              <>
+                <DaySeparator date={request.createdAt} />
+                <DescriptionBubble request={request} />
+              </>
+            )}
             {!isComplete && !loadError && <ThreadSkeleton />}
             {!isComplete && loadError && (
               <Notice

@@ -69,7 +69,7 @@ export function RequestCard({
           {leading}
           <Column gap="sm" fill>
             <Column gap="xs">
-              <Row gap="sm">
+              <Row gap="sm" align="baseline">
                 <Text variant="heading" fill>
                   {title}
                 </Text>

@@ -23,7 +23,7 @@ interface ThreadLayoutProps {
   /** The card above the messages; hidden while the keyboard is open. */
   summary: ReactNode;
   /** Shown after the newest message: what the state means, and the action that it calls for. */
-  prompt: ReactNode;
+  status: ReactNode;
 }
 
 /** The live thread and its composer, for every role. */
@@ -32,7 +32,7 @@ export function ThreadLayout({
   fetchedAt,
   header,
   summary,
-  prompt,
+  status,
 }: ThreadLayoutProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -77,7 +77,7 @@ export function ThreadLayout({
         leading={!isSummaryFixed && !isKeyboardVisible && summary}
         trailing={
           <>
-            {prompt}
+            {status}
             <PendingActionNotice requestId={request.id} />
           </>
         }

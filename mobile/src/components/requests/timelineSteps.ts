@@ -1,7 +1,7 @@
 import type { Schemas } from "../../api/types";
 import { isRequestActive } from "../../domain/requestState";
 
-const USUAL_STATES = ["submitted", "assigned", "in_progress", "resolved"] as const;
+const STATE_SEQUENCE = ["submitted", "assigned", "in_progress", "resolved"] as const;
 
 export interface TimelineStep {
   state: Schemas["RequestState"];
@@ -15,10 +15,10 @@ export function buildTimelineSteps(
   request: Pick<Schemas["RequestDetail"], "state" | "events">,
 ): TimelineStep[] {
   const entryTimes = new Map(request.events.map((event) => [event.toState, event.at]));
-  const reachedStates = USUAL_STATES.filter(
+  const reachedStates = STATE_SEQUENCE.filter(
     (state) => state !== "resolved" && entryTimes.has(state),
   );
-  const states = isRequestActive(request) ? [...USUAL_STATES] : [...reachedStates, request.state];
+  const states = isRequestActive(request) ? [...STATE_SEQUENCE] : [...reachedStates, request.state];
   const currentIndex = states.findIndex((state) => state === request.state);
 
   return states.map((state, index) => {

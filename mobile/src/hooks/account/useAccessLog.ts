@@ -7,32 +7,32 @@ import { getAccessLog } from "../../api/account";
 import type { Schemas } from "../../api/types";
 
 /** What one staff member opened on one day. */
-export interface StaffVisit {
+export interface AccessLogGroup {
   id: string;
   staff: Schemas["AccessLogEntry"]["staff"];
   lastReadAt: string;
   entries: Schemas["AccessLogEntry"][];
 }
 
-type StaffVisitPages = InfiniteData<{ items: StaffVisit[] }>;
+type AccessLogPages = InfiniteData<{ items: AccessLogGroup[] }>;
 
-/** Returns a single page, because the entries of one visit can span two server pages. */
+/** Returns a single page, because the entries of one group can span two server pages. */
 function groupEntries({
   pages,
   pageParams,
-}: InfiniteData<Schemas["AccessLogPage"]>): StaffVisitPages {
-  const visits = new Map<string, StaffVisit>();
+}: InfiniteData<Schemas["AccessLogPage"]>): AccessLogPages {
+  const groups = new Map<string, AccessLogGroup>();
   for (const entry of pages.flatMap((page) => page.items)) {
     const { staff, lastReadAt } = entry;
     const id = `${staff.id}:${new Date(lastReadAt).toDateString()}`;
-    const visit = visits.get(id) ?? { id, staff, lastReadAt, entries: [] };
-    visit.entries.push(entry);
-    visits.set(id, visit);
+    const group = groups.get(id) ?? { id, staff, lastReadAt, entries: [] };
+    group.entries.push(entry);
+    groups.set(id, group);
   }
-  return { pages: [{ items: [...visits.values()] }], pageParams };
+  return { pages: [{ items: [...groups.values()] }], pageParams };
 }
 
-export function useAccessLog(): UseInfiniteQueryResult<StaffVisitPages> {
+export function useAccessLog(): UseInfiniteQueryResult<AccessLogPages> {
   return useInfiniteQuery({
     queryKey: ["accessLog"],
     queryFn: ({ pageParam }) => getAccessLog(pageParam),

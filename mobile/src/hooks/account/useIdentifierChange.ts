@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { changeIdentifier, requestIdentifierCode } from "../../api/account";
 import type { Schemas } from "../../api/types";
-import { cacheCurrentUser } from "./cacheCurrentUser";
+import { cacheCurrentUser } from "../user/cacheCurrentUser";
 
 /** The mutation's variable is the new identifier. */
 export function useRequestIdentifierCode(

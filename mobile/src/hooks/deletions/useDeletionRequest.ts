@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
 import { requestDeletion, withdrawDeletion } from "../../api/deletions";
 import type { Schemas } from "../../api/types";
-import { cacheCurrentUser } from "../account/cacheCurrentUser";
+import { cacheCurrentUser } from "../user/cacheCurrentUser";
 import { currentUserQuery } from "../user/queries";
 
 type DeletionMutation = UseMutationResult<Schemas["User"], Error, void>;

@@ -1,6 +1,6 @@
-import { matchQuery, type QueryClient, type QueryKey } from "@tanstack/react-query";
+import { matchQuery, type QueryClient } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
-import { updateCachedQuery, type CachedQuery } from "../../offline/cachedQuery";
+import { upsertCachedQuery } from "../upsertCachedQuery";
 import {
   createRequestDetailQuery,
   createThreadQuery,
@@ -9,22 +9,6 @@ import {
   SINGLE_REQUEST_QUERY_KEY,
 } from "./queries";
 import { prependMessage } from "./threadPages";
-
-/** As `updateCachedQuery`, starting from `initialData` when the query was never loaded. */
-function upsertCachedQuery<Body extends object>(
-  queryClient: QueryClient,
-  query: CachedQuery<Body>,
-  initialData: Body,
-  updateData: (data: Body) => Body,
-): Promise<void> {
-  const queryKey: QueryKey = query.queryKey;
-  if (!queryClient.getQueryData(queryKey)) {
-    // Without `meta`, a query that `setQueryData` creates is not persisted.
-    queryClient.setQueryDefaults(queryKey, { meta: query.meta });
-    queryClient.setQueryData(queryKey, initialData);
-  }
-  return updateCachedQuery(queryClient, query, updateData);
-}
 
 export async function cacheRequest(
   queryClient: QueryClient,

@@ -2,7 +2,7 @@ import type { Schemas } from "../../api/types";
 import { updateCurrentUser } from "../../api/user";
 import type { WriteDefinition } from "../../offline/writeDefinition";
 import { invalidateScoredQueries } from "../matchQueries";
-import { cacheCurrentUser } from "../account/cacheCurrentUser";
+import { cacheCurrentUser } from "./cacheCurrentUser";
 
 export const updateUserWrite: WriteDefinition<Schemas["UpdateUserBody"]> = {
   type: "user.update",

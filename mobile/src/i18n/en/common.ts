@@ -20,6 +20,7 @@ export const common = {
   loadFailed: "This did not load",
   storageFailed: "This could not be saved on your phone. Free some space and try again.",
   readOnlyNotice: "You asked to delete your account. You can read, but not change anything.",
+  readOnlyAction: "Changed your mind?",
   offline: {
     title: "You are offline",
     message: "This page will load as soon as the network is back.",

@@ -3,7 +3,7 @@ export const deletions = {
     title: "Delete my account",
     heading: "Before you decide",
     message:
-      "We erase your account within {{dayCount}} days, at any time up to {{day}}. You can change your mind until it is erased.",
+      "We will erase your account within {{dayCount}} days: by {{day}} at the latest. You can change your mind until it is erased.",
     erasedTitle: "What is erased",
     erased: {
       profile: "Your profile and your number or e-mail",

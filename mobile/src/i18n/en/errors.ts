@@ -17,7 +17,7 @@ export const errors: Record<ErrorCode, string> = {
   retake_cooldown: "You can take this questionnaire once every 7 days.",
   invalid_transition: "This has changed in the meantime. Open it again to see where it stands.",
   account_read_only: "Nothing can be changed while your account is waiting to be deleted.",
-  identifier_in_use: "Another account already uses this number or e-mail.",
+  identifier_in_use: "Another account already uses this number or e-mail. Enter a different one.",
   edit_conflict: "Someone else has just changed this. Your text has been kept.",
   payload_too_large: "This is too large to send. Make it smaller and try again.",
   validation_failed: "Some details were not accepted. Check them and try again.",

@@ -6,6 +6,7 @@ export const newRequest = {
     label: "What is it about?",
     required: "Choose what your request is about.",
     hints: {
+      none: "Tap a topic to see examples.",
       wellbeing: "Worry, sleep, sadness, feeling alone…",
       stability: "Housing, money, papers, family, safety…",
       soft_skills: "Confidence, interviews, working with others…",

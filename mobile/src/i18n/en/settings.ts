@@ -31,7 +31,7 @@ export const settings = {
   },
   accessLog: {
     title: "Who has seen my file",
-    explanation: "Only your advisor and the coordinators can open your file. Each visit is here.",
+    explanation: "Only your advisor and the coordinators can open your file. Each visit is here, even when they only see your request in a list.",
     emptyTitle: "Nobody has opened your file",
     emptyMessage: "When you ask for support, you will see here who opened what, and when.",
     privacyAction: "Who can see my data?",

@@ -1,6 +1,5 @@
 export const staff = {
   you: "You",
-  erasedAccount: "Deleted account",
   allThemes: "All themes",
   noTheme: "No theme",
   openCount_one: "{{count}} open",
@@ -84,7 +83,11 @@ export const staff = {
     notSignedIn: "No sign-in yet",
   },
   form: {
-    add: { title: "New team member", submit: "Add to the team", done: "{{name}} can now sign in" },
+    add: {
+      title: "New team member",
+      submit: "Add to the team",
+      done: "{{name}} can now sign in. Let them know: no invitation is sent.",
+    },
     edit: { title: "Team member", submit: "Save", done: "Changes saved for {{name}}" },
     fullName: "Full name",
     invalidName: "Write a name of {{min}} to {{max}} characters.",

@@ -21,8 +21,8 @@ export const common: typeof english = {
   stepProgress: "Étape {{step}} sur {{stepCount}}",
   loadFailed: "Le chargement a échoué",
   storageFailed: "Impossible d’enregistrer sur votre téléphone. Libérez de la place et réessayez.",
-  readOnlyNotice:
-    "Vous avez demandé la suppression du compte. Vous pouvez lire, mais pas modifier.",
+  readOnlyNotice: "Votre compte va être supprimé. Vous pouvez lire, mais pas modifier.",
+  readOnlyAction: "Vous avez changé d’avis ?",
   offline: {
     title: "Vous êtes hors ligne",
     message: "Cette page s’affichera dès le retour du réseau.",

@@ -1,7 +1,7 @@
 import type { errors as english } from "../en/errors";
 
 export const errors: typeof english = {
-  network_error: "Sanaga est injoignable. Vérifiez votre connexion et réessayez.",
+  network_error: "Connexion impossible. Vérifiez votre réseau et réessayez.",
   timeout: "Le réseau est très lent. Réessayez.",
   malformed_body: "L’envoi a échoué. Réessayez.",
   unauthenticated: "Veuillez vous reconnecter.",
@@ -12,14 +12,14 @@ export const errors: typeof english = {
   tls_required: "La connexion n’est pas sécurisée. Essayez un autre réseau.",
   not_found: "Ce contenu n’est plus disponible.",
   request_limit:
-    "Vous avez déjà 3 demandes ouvertes. Attendez qu’une soit résolue, ou annulez-en une.",
+    "Vous avez déjà 3 demandes ouvertes. Attendez que l’une d’elles soit résolue, ou annulez-en une.",
   photo_limit: "Une demande peut contenir 3 photos. Retirez-en une pour en ajouter une autre.",
   opportunity_closed: "Cette offre est clôturée : la candidature ne peut pas être enregistrée.",
   retake_cooldown: "Vous pouvez répondre à ce questionnaire une fois tous les 7 jours.",
   invalid_transition:
     "La situation a changé entre-temps. Rouvrez la page pour voir où elle en est.",
   account_read_only: "Rien ne peut être modifié tant que votre compte attend sa suppression.",
-  identifier_in_use: "Un autre compte utilise déjà ce numéro ou cet e-mail.",
+  identifier_in_use: "Un autre compte utilise déjà ce numéro ou cet e-mail. Essayez-en un autre.",
   edit_conflict: "Quelqu’un d’autre vient de faire une modification. Votre texte est conservé.",
   payload_too_large: "C’est trop lourd pour être envoyé. Réduisez la taille et réessayez.",
   validation_failed: "Certaines informations ont été refusées. Vérifiez-les et réessayez.",

@@ -5,9 +5,10 @@ export const newRequest: typeof english = {
   draftSaved: "Gardé",
   send: "Envoyer la demande",
   theme: {
-    label: "De quoi s’agit-il ?",
+    label: "De quoi s’agit-il ?",
     required: "Choisissez le sujet de votre demande.",
     hints: {
+      none: "Touchez un sujet pour voir des exemples.",
       wellbeing: "Soucis, sommeil, tristesse, solitude…",
       stability: "Logement, argent, papiers, famille, sécurité…",
       soft_skills: "Confiance en soi, entretiens, travail en équipe…",
@@ -16,17 +17,17 @@ export const newRequest: typeof english = {
   description: {
     label: "Dites-nous ce qui se passe",
     placeholder: "Quelques phrases, avec vos mots.",
-    tooShort: "Dites-nous un peu plus : au moins {{min}} caractères.",
+    tooShort: "Dites-nous-en un peu plus : au moins {{min}} caractères.",
     tooLong_one: "C’est trop long. Enlevez 1 caractère.",
     tooLong_other: "C’est trop long. Enlevez {{count}} caractères.",
   },
   photos: {
     label: "Photos (facultatif)",
     counter: "{{photoCount}} sur {{maxCount}} · {{size}}",
-    hint: "Leur position GPS est effacée.",
+    hint: "La position GPS est retirée de chaque photo.",
   },
   contact: {
-    label: "Comment vous joindre ?",
+    label: "Comment vous joindre ?",
     phone: "Numéro où vous joindre",
     notify: "Me prévenir quand il y a une réponse",
     notifyHint: "Vous recevez un court SMS ou e-mail, sans votre nom ni le sujet.",
@@ -37,20 +38,20 @@ export const newRequest: typeof english = {
   limit: {
     title: "Vous avez {{maxCount}} demandes ouvertes",
     message:
-      "Vous pourrez en envoyer une autre quand l’une sera résolue ou annulée. En attendant, vous pouvez écrire dans chacune.",
+      "Vous pourrez en envoyer une autre quand l’une d’elles sera résolue ou annulée. En attendant, vous pouvez écrire dans chacune.",
     showRequests: "Voir mes demandes",
     openDraft: "Préparer un brouillon",
   },
   otherDraft: {
     title: "Vous avez un autre brouillon",
     message:
-      "Vous pouvez écrire un seul brouillon à la fois. Si vous gardez l’autre, cette demande reste dans votre liste.",
+      "Vous ne pouvez écrire qu’un brouillon à la fois. Si vous gardez l’autre, cette demande reste dans votre liste.",
     keep: "Ouvrir l’autre brouillon",
     replace: "Remplacer l’autre brouillon",
   },
   discard: {
     action: "Supprimer ce brouillon",
-    title: "Supprimer ce brouillon ?",
+    title: "Supprimer ce brouillon ?",
     message: "Son texte et ses photos seront retirés de Sanaga.",
     confirm: "Oui, le supprimer",
   },

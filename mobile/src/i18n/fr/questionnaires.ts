@@ -5,7 +5,7 @@ export const questionnaires: typeof english = {
     title: "Questionnaires",
     subtitle: "Dix questions chacun, environ deux minutes.",
     notTaken: "Pas encore rempli",
-    takenOn: "Fait le {{day}}",
+    takenOn: "Rempli le {{day}}",
     cooldown: "{{day}} · prochain le {{retakeDay}}",
     resume: "Reprendre à la question {{number}}",
   },
@@ -27,7 +27,7 @@ export const questionnaires: typeof english = {
   },
   erase: {
     action: "Effacer mes réponses",
-    title: "Effacer vos réponses ?",
+    title: "Effacer vos réponses ?",
     message: "Elles n’ont pas été envoyées. Elles seront retirées de ce téléphone.",
     confirm: "Effacer",
   },
@@ -39,12 +39,12 @@ export const questionnaires: typeof english = {
     refused: "Réponses non acceptées",
   },
   result: {
-    score: "Score : {{score}} sur 100",
+    score: "Score : {{score}} sur 100",
     supportSuggestion: "Un conseiller peut vous écouter et vous aider à avancer.",
-    helpline: "Besoin de parler maintenant ?",
+    helpline: "Besoin de parler maintenant ?",
     callHelpline: "Appeler la ligne d’écoute au {{number}}",
     trendTitle: "Votre évolution",
-    trendPoint: "{{day}} : {{score}}",
+    trendPoint: "{{day}} : {{score}}",
     firstResult: "C’est votre premier résultat. La prochaine fois, vous verrez ce qui a changé.",
     cooldown: "Vous pourrez le refaire le {{day}}.",
     retake: "Refaire le questionnaire",
@@ -53,7 +53,7 @@ export const questionnaires: typeof english = {
   },
   kinds: {
     wellbeing: {
-      title: "Comment allez-vous ?",
+      title: "Comment allez-vous ?",
       topics: "Votre moral, votre énergie, votre sommeil et votre entourage.",
       period: "Ces deux dernières semaines…",
       items: [
@@ -62,11 +62,11 @@ export const questionnaires: typeof english = {
         "J’ai eu assez de force pour mes tâches de la journée.",
         "J’ai eu envie de sortir et de faire des choses.",
         "J’ai dormi toute la nuit.",
-        "J’ai cru que des jours meilleurs m’attendent.",
+        "J’ai gardé l’espoir de jours meilleurs.",
         "J’ai eu un projet qui me donnait du courage.",
         "J’ai pu parler à quelqu’un en qui j’ai confiance.",
         "Quelqu’un a pris de mes nouvelles.",
-        "J’ai senti que j’ai ma place là où je vis.",
+        "J’ai senti que j’avais ma place là où je vis.",
       ],
       low: {
         title: "La période semble difficile",
@@ -75,7 +75,7 @@ export const questionnaires: typeof english = {
       medium: {
         title: "Il y a des hauts et des bas",
         message:
-          "C’est fréquent quand la vie change. Reposez-vous et restez proche des personnes de confiance.",
+          "C’est fréquent quand la vie change. Reposez-vous et restez près de personnes de confiance.",
       },
       high: {
         title: "Vous semblez aller bien",
@@ -83,7 +83,7 @@ export const questionnaires: typeof english = {
       },
     },
     stability: {
-      title: "Comment va le quotidien ?",
+      title: "Comment va le quotidien ?",
       topics: "L’argent, les repas, le logement, la sécurité, les papiers et les soins.",
       period: "Depuis un mois…",
       items: [
@@ -113,7 +113,7 @@ export const questionnaires: typeof english = {
       },
     },
     soft_skills: {
-      title: "Comment ça se passe avec les autres ?",
+      title: "Comment ça se passe avec les autres ?",
       topics: "Parler, écouter, travailler en équipe, trouver des solutions et oser.",
       period: "Au travail ou dans la vie…",
       items: [

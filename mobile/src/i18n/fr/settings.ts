@@ -10,7 +10,7 @@ export const settings: typeof english = {
   },
   signOut: {
     action: "Me déconnecter",
-    title: "Vous déconnecter de ce téléphone ?",
+    title: "Vous déconnecter de ce téléphone ?",
     message:
       "Vos données sont retirées de ce téléphone et restent en sécurité dans votre compte. Il vous faudra un nouveau code pour revenir.",
     confirm: "Oui, me déconnecter",
@@ -25,8 +25,9 @@ export const settings: typeof english = {
     email: "Mon e-mail",
     title: "Numéro ou e-mail",
     current: "Pour l’instant, vous vous connectez avec {{identifier}}.",
-    heading: "Nouvelle SIM ou nouvel e-mail ?",
-    message: "Nous y envoyons un code. Tout ce qui est dans votre compte reste en place.",
+    heading: "Nouvelle SIM ou nouvel e-mail ?",
+    message:
+      "Nous enverrons un code à ce nouveau contact. Vous gardez tout ce qui est dans votre compte.",
     unchanged: "C’est déjà celui que vous utilisez.",
     confirm: "Confirmer le changement",
     changed: "Vous vous connectez maintenant avec {{identifier}}.",
@@ -34,17 +35,17 @@ export const settings: typeof english = {
   accessLog: {
     title: "Qui a vu mon dossier",
     explanation:
-      "Seuls votre conseiller et les coordinateurs peuvent ouvrir votre dossier. Chaque visite est notée ici.",
+      "Seuls votre conseiller et les coordinateurs peuvent ouvrir votre dossier. Chaque visite est notée ici, même s’ils voient seulement votre demande dans une liste.",
     emptyTitle: "Personne n’a ouvert votre dossier",
     emptyMessage: "Après une demande de soutien, vous verrez ici qui a ouvert quoi, et quand.",
-    privacyAction: "Qui peut voir mes données ?",
+    privacyAction: "Qui peut voir mes données ?",
     resource: {
       request: "Votre demande",
       profile: "Le résumé de votre profil",
       photo: "Vos photos",
       questionnaire_results: "Vos résultats aux questionnaires",
     },
-    themedRequest: "Votre demande « {{theme}} »",
+    themedRequest: "Votre demande « {{theme}} »",
     readCount_one: "À {{time}}",
     readCount_other: "{{count}} fois, la dernière à {{time}}",
   },
@@ -60,7 +61,7 @@ export const settings: typeof english = {
       accessLog: "Qui a vu votre dossier",
     },
     warning:
-      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga n’en laisse aucune copie sur ce téléphone.",
+      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga n’en laisse aucune copie sur ce téléphone.",
     action: "Créer mon fichier",
     failed: "Le fichier n’a pas pu être créé. Libérez de la place sur le téléphone et réessayez.",
   },
@@ -68,7 +69,7 @@ export const settings: typeof english = {
     title: "À propos de Sanaga",
     version: "Version {{version}}",
     message: "Emplois, formations et soutien au Cameroun. Gratuit, sans publicité ni traceur.",
-    agency: "Proposé par {{agency}}. Questions sur vos données : {{contact}}",
+    agency: "Proposé par {{agency}}. Questions sur vos données : {{contact}}",
     credits: "Crédits",
     subjects: {
       towns: "Villes (liste adaptée)",
@@ -76,6 +77,6 @@ export const settings: typeof english = {
       fonts: "Polices",
       icons: "Icônes",
     },
-    licence: "Licence : {{licence}}",
+    licence: "Licence : {{licence}}",
   },
 };

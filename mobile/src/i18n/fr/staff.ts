@@ -2,7 +2,6 @@ import type { staff as english } from "../en/staff";
 
 export const staff: typeof english = {
   you: "Vous",
-  erasedAccount: "Compte supprimé",
   allThemes: "Tous les thèmes",
   noTheme: "Aucun thème",
   openCount_one: "{{count}}\u00a0ouverte",
@@ -58,7 +57,7 @@ export const staff: typeof english = {
     subtitle_other: "{{count}} demandes attendent un conseiller",
     openTeam: "Gérer l’équipe",
     readRequest: "Lire la demande",
-    previousAdvisor: "Avant : {{name}}",
+    previousAdvisor: "Avant : {{name}}",
     language: { fr: "français", en: "anglais" },
     channel: { phone: "préfère un appel", sms: "préfère un SMS" },
     emptyAction: "Voir l’équipe",
@@ -89,7 +88,7 @@ export const staff: typeof english = {
     add: {
       title: "Nouveau membre",
       submit: "Ajouter à l’équipe",
-      done: "{{name}} peut maintenant se connecter",
+      done: "{{name}} peut se connecter. Dites-le-lui : aucune invitation n’est envoyée.",
     },
     edit: {
       title: "Membre de l’équipe",
@@ -99,7 +98,7 @@ export const staff: typeof english = {
     fullName: "Nom complet",
     invalidName: "Écrivez un nom de {{min}} à {{max}} caractères.",
     identifier: "Se connecte avec",
-    identifierHint: "Vérifiez bien : la personne qui reçoit le code aura les accès de l’équipe.",
+    identifierHint: "Vérifiez bien : la personne qui reçoit le code aura les accès de l’équipe.",
     fixedIdentifierHint: "Seul le titulaire du compte peut le modifier.",
     role: "Rôle",
     roleHint: {
@@ -108,13 +107,13 @@ export const staff: typeof english = {
     },
     themes: "Thèmes",
     themesHint: "Ce conseiller est proposé en premier pour les demandes de ces thèmes.",
-    deactivatedNotice: "Ce compte est désactivé : la connexion est impossible.",
+    deactivatedNotice: "Ce compte est désactivé : la connexion est impossible.",
     ownAccountNotice:
       "Pour changer votre rôle ou désactiver votre compte, demandez à un autre coordinateur.",
   },
   deactivate: {
     label: "Désactiver ce compte",
-    title: "Retirer l’accès à {{name}} ?",
+    title: "Retirer l’accès à {{name}} ?",
     message_zero: "Son accès s’arrête tout de suite. Vous pourrez réactiver le compte plus tard.",
     message_one:
       "Son accès s’arrête tout de suite, et sa demande ouverte sera à attribuer de nouveau.",
@@ -125,7 +124,7 @@ export const staff: typeof english = {
   },
   reactivate: {
     label: "Réactiver ce compte",
-    title: "Rendre l’accès à {{name}} ?",
+    title: "Rendre l’accès à {{name}} ?",
     message:
       "Cette personne pourra se reconnecter et retrouvera les demandes qui n’ont pas été réattribuées.",
     confirm: "Réactiver",

@@ -10,14 +10,16 @@ export const support: typeof english = {
     openCount_other: "{{count}} ouvertes sur {{max}}",
     emptyTitle: "Aucune demande",
     emptyMessage: "Dites-nous ce qui est difficile. Un conseiller vous répondra, en privé.",
-    ownPreview: "Vous : {{text}}",
-    advisorPreview: "{{name}} : {{text}}",
+    ownPreview: "Vous : {{text}}",
+    advisorPreview: "{{name}} : {{text}}",
     unreadCount_one: "{{count}} message non lu",
     unreadCount_other: "{{count}} messages non lus",
+    unsentDraft: "Votre brouillon n’est pas encore envoyé.",
+    openDraft: "Reprendre mon brouillon",
     showEnded: "Voir les anciennes demandes ({{number}})",
   },
   emergency: {
-    question: "En danger en ce moment ?",
+    question: "Vous êtes en danger ?",
     open: "Voir les numéros d’urgence",
     title: "Numéros d’urgence",
     message:
@@ -29,13 +31,16 @@ export const support: typeof english = {
   },
   detail: {
     title: "Demande",
-    advisorSubtitle: "Conseil · {{theme}}",
+    advisorSubtitle: "Conseiller · {{theme}}",
     ownTitle: "Votre demande",
     options: "Options de la demande",
-    currentState: "État : {{state}}",
-    awaitingAdvisor: "Nous avons reçu votre demande. Un conseiller vous répondra ici.",
+    currentState: "État : {{state}}",
+    awaitingAdvisor:
+      "Nous avons reçu votre demande. Revenez ici pour lire la réponse de votre conseiller.",
+    awaitingNotification:
+      "Nous avons reçu votre demande. Nous vous préviendrons quand votre conseiller répondra.",
     resolvedQuestion:
-      "Votre problème est-il réglé ? Sinon, écrivez ci-dessous et le suivi reprendra.",
+      "Votre problème est-il réglé ? Sinon, écrivez ci-dessous et le suivi reprendra.",
     confirmResolved: "Oui, c’est réglé",
     backToList: "Retour à la liste",
     closed: "Cette demande est clôturée.",
@@ -45,38 +50,38 @@ export const support: typeof english = {
   },
   queued: {
     request: "Votre demande est gardée sur ce téléphone. Elle sera envoyée dès que possible.",
-    action: "En attente : ce changement sera envoyé dès que possible.",
+    action: "En attente : ce changement sera envoyé dès que possible.",
     editRequest: "Modifier le brouillon",
   },
   actions: {
     cancel: {
       label: "Annuler cette demande",
-      title: "Annuler cette demande ?",
+      title: "Annuler cette demande ?",
       message: "Elle ne sera plus suivie. Vous pourrez en envoyer une autre à tout moment.",
       confirm: "Oui, l’annuler",
     },
     close: {
       label: "Clôturer cette demande",
-      title: "Clôturer cette demande ?",
+      title: "Clôturer cette demande ?",
       message: "Vous pourrez encore la lire, mais plus y écrire.",
       confirm: "Clôturer la demande",
     },
     discard: {
       label: "Supprimer cette demande",
-      title: "Supprimer cette demande ?",
+      title: "Supprimer cette demande ?",
       message: "Elle n’a pas été envoyée. Son texte et ses photos seront retirés de ce téléphone.",
       confirm: "Supprimer",
     },
     resolve: {
       label: "Marquer comme résolue",
-      title: "Marquer comme résolue ?",
+      title: "Marquer comme résolue ?",
       message:
         "La personne peut confirmer, ou rouvrir la demande en écrivant. Sans réponse, elle sera clôturée après 14 jours.",
       confirm: "Oui, elle est résolue",
     },
     record_call: {
       label: "J’ai appelé",
-      title: "Noter votre appel ?",
+      title: "Noter votre appel ?",
       message:
         "Un court message sur l’appel sera ajouté dans la langue de la personne. Il compte comme une réponse.",
       confirm: "Noter l’appel",
@@ -85,12 +90,8 @@ export const support: typeof english = {
   thread: {
     label: "Messages",
     sent: "Envoyé à {{time}}",
-    resend: "Renvoyer",
-    delete: "Supprimer le message",
-    deleteTitle: "Supprimer ce message ?",
-    deleteMessage: "Il n’a pas été envoyé. Son texte sera perdu.",
     noteLabel: "Note interne · équipe seulement",
-    loadFailed: "Des messages n’ont pas été chargés.",
+    loadFailed: "Certains messages n’ont pas été chargés.",
     showNewest: "Aller au dernier message",
   },
   composer: {
@@ -103,16 +104,18 @@ export const support: typeof english = {
     noteText: "Note pour l’équipe",
     notePlaceholder: "Note pour l’équipe",
     addNote: "Ajouter la note",
-    tooLong: "Trop long : {{length}} caractères sur {{max}}.",
+    tooLong: "Trop long : {{length}} caractères sur {{max}}.",
   },
   staff: {
     erased: "Compte supprimé",
     erasedMessage:
       "Les données de cette personne ont été effacées. Seuls le thème, l’état et les dates restent.",
+    resolved:
+      "Résolue. Elle sera clôturée quand la personne confirmera, ou après 14 jours sans réponse.",
     unnamed: "Nom non renseigné",
-    born: "Naissance : {{year}}",
+    born: "Naissance : {{year}}",
     language: { fr: "Lit le français", en: "Lit l’anglais" },
-    channel: { in_app: "Préfère l’appli", phone: "Préfère un appel", sms: "Préfère les SMS" },
+    channel: { in_app: "Préfère l’appli", phone: "Préfère un appel", sms: "Préfère un SMS" },
     call: "Appeler",
     callNumber: "Appeler le {{number}}",
     noResults: "Aucun questionnaire rempli",

@@ -1,4 +1,3 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
@@ -8,17 +7,17 @@ import { StatusNotices } from "../../components/StatusNotices";
 import { Screen, StateMessage, TabHeader } from "../../design-system";
 import { usePendingDeletionCount } from "../../hooks/deletions/usePendingDeletionCount";
 import { usePendingDeletions } from "../../hooks/deletions/usePendingDeletions";
+import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
 import { DeletionCard } from "./components/DeletionCard";
 import { ErasureSheet } from "./components/ErasureSheet";
 
 export function DeletionsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePendingDeletions();
-  const { refetch } = query;
   const count = usePendingDeletionCount();
   const [selectedDeletion, setSelectedDeletion] = useState<Schemas["PendingDeletion"] | null>(null);
 
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(query);
 
   const renderDeletion = useCallback(
     (deletion: Schemas["PendingDeletion"]) => (
@@ -33,7 +32,7 @@ export function DeletionsScreen(): ReactElement {
       icon="trash"
       title={t("deletions.list.emptyTitle")}
       message={t("deletions.list.emptyMessage", { dayCount: LIMITS.deletionDeadlineDays })}
-      action={{ label: t("deletions.list.refresh"), onPress: () => void refetch() }}
+      action={{ label: t("deletions.list.refresh"), onPress: () => void query.refetch() }}
     />
   );
 

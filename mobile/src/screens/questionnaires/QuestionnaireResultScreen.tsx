@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
-import { StatusNotices } from "../../components/StatusNotices";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import {
   Button,
   Card,
   IconLabel,
   ScrollScreen,
   SectionTitle,
-  StackHeader,
   StateMessage,
 } from "../../design-system";
 import { useQuestionnaireResults } from "../../hooks/questionnaires/useQuestionnaireResults";
@@ -80,10 +79,11 @@ export function QuestionnaireResultScreen({
     <ScrollScreen
       onRefresh={query.refetch}
       header={
-        <>
-          <StackHeader backKind="close" title={t(`enums.theme.${kind}`)} />
-          <StatusNotices updatedAt={query.dataUpdatedAt} />
-        </>
+        <ScreenHeader
+          backKind="close"
+          title={t(`enums.theme.${kind}`)}
+          updatedAt={query.dataUpdatedAt}
+        />
       }
       footer={
         <Button

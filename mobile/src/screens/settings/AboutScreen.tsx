@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import {
   Column,
   IconTile,
@@ -15,7 +16,6 @@ import {
   Text,
 } from "../../design-system";
 import { useConfig } from "../../hooks/useConfig";
-import { SettingsHeader } from "./components/SettingsHeader";
 
 const CREDITS = [
   {
@@ -39,7 +39,7 @@ export function AboutScreen(): ReactElement {
   const { data: config } = useConfig();
   const version = Constants.expoConfig?.version;
   return (
-    <ScrollScreen header={<SettingsHeader title={t("settings.about.title")} />}>
+    <ScrollScreen header={<ScreenHeader title={t("settings.about.title")} />}>
       <Row gap="lg">
         <Logo size={60} />
         <Column fill>

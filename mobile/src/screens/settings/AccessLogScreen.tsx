@@ -1,20 +1,20 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../components/PagedList";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { Notice, Screen, StateMessage } from "../../design-system";
-import { useAccessLog, type StaffVisit } from "../../hooks/account/useAccessLog";
+import { useAccessLog, type AccessLogGroup } from "../../hooks/account/useAccessLog";
 import type { ScreenProps } from "../../navigation/types";
-import { SettingsHeader } from "./components/SettingsHeader";
-import { StaffVisitCard } from "./components/StaffVisitCard";
+import { AccessLogCard } from "./components/AccessLogCard";
 
-function renderVisit(visit: StaffVisit): ReactElement {
-  return <StaffVisitCard visit={visit} />;
+function renderGroup(group: AccessLogGroup): ReactElement {
+  return <AccessLogCard group={group} />;
 }
 
 export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): ReactElement {
   const { t } = useTranslation();
   const query = useAccessLog();
-  const hasVisits = query.data?.pages.some((page) => page.items.length > 0);
+  const hasEntries = query.data?.pages.some((page) => page.items.length > 0);
   const privacyAction = {
     label: t("settings.accessLog.privacyAction"),
     onPress: () => navigation.navigate("PrivacyNotice"),
@@ -31,15 +31,15 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
   return (
     <Screen
       header={
-        <SettingsHeader title={t("settings.accessLog.title")} updatedAt={query.dataUpdatedAt} />
+        <ScreenHeader title={t("settings.accessLog.title")} updatedAt={query.dataUpdatedAt} />
       }
     >
       <PagedList
         query={query}
-        renderItem={renderVisit}
+        renderItem={renderGroup}
         emptyState={emptyState}
         footer={
-          hasVisits ? (
+          hasEntries ? (
             <Notice
               icon="shield-checkmark-outline"
               message={t("settings.accessLog.explanation")}

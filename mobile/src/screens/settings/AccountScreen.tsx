@@ -1,21 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { THEME_APPEARANCES } from "../../components/appearances";
+import { ThemeBadge } from "../../components/requests/RequestBadges";
 import { SettingsSections } from "../../components/settings/SettingsSections";
 import { StatusNotices } from "../../components/StatusNotices";
 import {
-  Badge,
   Card,
   Column,
   InitialsAvatar,
+  ListGroup,
+  ListRow,
   Row,
   ScrollScreen,
   TabHeader,
   Text,
 } from "../../design-system";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
+import type { TabScreenProps } from "../../navigation/types";
 
-export function AccountScreen(): ReactElement {
+export function AccountScreen({ navigation }: TabScreenProps<"Account">): ReactElement {
   const { t } = useTranslation();
   const { staffName, staffThemes, role } = useCurrentUser();
   return (
@@ -40,11 +42,20 @@ export function AccountScreen(): ReactElement {
         {staffThemes.length > 0 && (
           <Row gap="sm" wrap>
             {staffThemes.map((theme) => (
-              <Badge key={theme} label={t(`enums.theme.${theme}`)} {...THEME_APPEARANCES[theme]} />
+              <ThemeBadge key={theme} theme={theme} />
             ))}
           </Row>
         )}
       </Card>
+      {role === "coordinator" && (
+        <ListGroup>
+          <ListRow
+            icon="people-outline"
+            label={t("staff.assignment.openTeam")}
+            onPress={() => navigation.navigate("StaffList")}
+          />
+        </ListGroup>
+      )}
       <SettingsSections />
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import type { Schemas } from "../../api/types";
 import { CodeForm } from "../../components/identifier/CodeForm";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { showToast } from "../../design-system";
 import { formatIdentifier } from "../../domain/phoneNumber";
 import {
@@ -12,7 +13,6 @@ import {
 import { useDraft } from "../../hooks/useDraft";
 import type { ScreenProps } from "../../navigation/types";
 import { NewIdentifierForm } from "./components/NewIdentifierForm";
-import { SettingsHeader } from "./components/SettingsHeader";
 
 const pendingChangeSchema = z.object({ identifier: z.string(), codeSentAt: z.number() });
 
@@ -49,7 +49,7 @@ export function ChangeIdentifierScreen({
   return (
     <CodeForm
       {...pendingChange}
-      header={<SettingsHeader title={t("settings.identifier.title")} onBack={returnToForm} />}
+      header={<ScreenHeader title={t("settings.identifier.title")} onBack={returnToForm} />}
       submitLabel={t("settings.identifier.confirm")}
       verification={verification}
       codeRequest={codeRequest}

@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApiError } from "../../api/errors";
+import { IconList } from "../../components/IconList";
+import { Introduction } from "../../components/Introduction";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import { Button, Card, FieldError, Notice, ScrollScreen } from "../../design-system";
 import { useDataExport } from "../../hooks/account/useDataExport";
-import { DataCategoryList } from "./components/DataCategoryList";
-import { Introduction } from "./components/Introduction";
-import { SettingsHeader } from "./components/SettingsHeader";
+import { DATA_CATEGORIES } from "./dataCategories";
 
 export function DataExportScreen(): ReactElement {
   const { t } = useTranslation();
   const { mutate: exportData, isPending, error } = useDataExport();
   return (
     <ScrollScreen
-      header={<SettingsHeader title={t("settings.export.title")} />}
+      header={<ScreenHeader title={t("settings.export.title")} />}
       footer={
         <>
           {error && (
@@ -37,7 +38,8 @@ export function DataExportScreen(): ReactElement {
         message={t("settings.export.message")}
       />
       <Card>
-        <DataCategoryList
+        <IconList
+          items={DATA_CATEGORIES}
           tone="accent"
           getLabel={(name) => t(`settings.export.contents.${name}`)}
         />

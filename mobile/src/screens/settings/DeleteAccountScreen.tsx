@@ -1,7 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
 import { getErrorCode } from "../../api/errors";
+import { IconList } from "../../components/IconList";
+import { Introduction } from "../../components/Introduction";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import {
   Button,
   Card,
@@ -19,9 +22,7 @@ import { useRequestDeletion, useWithdrawDeletion } from "../../hooks/deletions/u
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { ScreenProps } from "../../navigation/types";
-import { DataCategoryList } from "./components/DataCategoryList";
-import { Introduction } from "./components/Introduction";
-import { SettingsHeader } from "./components/SettingsHeader";
+import { DATA_CATEGORIES } from "./dataCategories";
 
 function RequestAction(): ReactElement {
   const { t } = useTranslation();
@@ -58,15 +59,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
   const { deletionRequestedAt } = useCurrentUser();
   const withdrawal = useWithdrawDeletion();
   const stage = deletionRequestedAt ? "pending" : "request";
+  // Read from the account, so that a withdrawal whose response was lost is confirmed too.
+  const isWithdrawn = !withdrawal.isIdle && deletionRequestedAt === null;
 
-  function withdrawDeletion(): void {
-    withdrawal.mutate(undefined, {
-      onSuccess() {
-        showToast({ message: t("deletions.pending.withdrawn") });
-        navigation.goBack();
-      },
-    });
-  }
+  useEffect(() => {
+    if (!isWithdrawn) return;
+    showToast({ message: t("deletions.pending.withdrawn") });
+    navigation.goBack();
+  }, [isWithdrawn, navigation, t]);
 
   const withdrawAction = (
     <>
@@ -74,14 +74,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
       <Button
         label={t("deletions.pending.withdraw")}
         isLoading={withdrawal.isPending}
-        onPress={withdrawDeletion}
+        onPress={() => withdrawal.mutate()}
       />
     </>
   );
 
   return (
     <ScrollScreen
-      header={<SettingsHeader title={t(`deletions.${stage}.title`)} />}
+      header={<ScreenHeader title={t(`deletions.${stage}.title`)} />}
       footer={stage === "pending" ? withdrawAction : <RequestAction />}
     >
       <Introduction
@@ -95,7 +95,8 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<"DeleteAccount">
       />
       <Card>
         <SectionTitle title={t("deletions.request.erasedTitle")} />
-        <DataCategoryList
+        <IconList
+          items={DATA_CATEGORIES}
           tone="danger"
           getLabel={(name) => t(`deletions.request.erased.${name}`)}
         />

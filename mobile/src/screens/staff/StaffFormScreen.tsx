@@ -4,15 +4,8 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../../api/errors";
 import { DiscardChangesGuard } from "../../components/DiscardChangesGuard";
-import { StatusNotices } from "../../components/StatusNotices";
-import {
-  Button,
-  FieldError,
-  Notice,
-  ScrollScreen,
-  showToast,
-  StackHeader,
-} from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { Button, FieldError, Notice, ScrollScreen, showToast } from "../../design-system";
 import { useSaveStaffMember } from "../../hooks/staff/useStaff";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
@@ -58,12 +51,7 @@ export function StaffFormScreen({ navigation, route }: ScreenProps<"StaffForm">)
 
   return (
     <ScrollScreen
-      header={
-        <>
-          <StackHeader backKind="close" title={t(`staff.form.${mode}.title`)} />
-          <StatusNotices />
-        </>
-      }
+      header={<ScreenHeader backKind="close" title={t(`staff.form.${mode}.title`)} />}
       footer={
         <>
           <FieldError message={formState.errors.root?.message} />

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
-import { StatusNotices } from "../../components/StatusNotices";
-import { Button, List, Screen, StackHeader } from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { Button, List, Screen } from "../../design-system";
 import { useStaff } from "../../hooks/staff/useStaff";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
@@ -15,12 +15,7 @@ export function StaffListScreen({ navigation }: ScreenProps<"StaffList">): React
   const query = useStaff();
   return (
     <Screen
-      header={
-        <>
-          <StackHeader title={t("staff.team.title")} />
-          <StatusNotices updatedAt={query.dataUpdatedAt} />
-        </>
-      }
+      header={<ScreenHeader title={t("staff.team.title")} updatedAt={query.dataUpdatedAt} />}
       footer={
         <Button
           icon="add"

@@ -1,8 +1,7 @@
 import type { Schemas } from "../../api/types";
-import type { IconName, Tone } from "../../design-system";
+import type { Appearance } from "../../components/appearances";
 
-export const STAFF_ROLE_APPEARANCES: Record<Schemas["StaffRole"], { tone: Tone; icon: IconName }> =
-  {
-    advisor: { tone: "info", icon: "chatbubbles" },
-    coordinator: { tone: "violet", icon: "shield-checkmark" },
-  };
+export const STAFF_ROLE_APPEARANCES: Record<Schemas["StaffRole"], Appearance> = {
+  advisor: { tone: "info", icon: "chatbubbles" },
+  coordinator: { tone: "violet", icon: "shield-checkmark" },
+};

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../../api/errors";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ThreadSkeleton } from "../../components/requests/ThreadSkeleton";
-import { StatusNotices } from "../../components/StatusNotices";
-import { ScrollScreen, StackHeader, StateMessage } from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { ScrollScreen, StateMessage } from "../../design-system";
 import { useRequestDetail } from "../../hooks/requests/useRequestDetail";
 import { useSession } from "../../hooks/useSession";
 import type { ScreenProps } from "../../navigation/types";
@@ -26,14 +26,7 @@ export function RequestDetailScreen({
     return <Detail key={request.id} request={request} fetchedAt={query.dataUpdatedAt} />;
   }
   return (
-    <ScrollScreen
-      header={
-        <>
-          <StackHeader title={t("support.detail.title")} />
-          <StatusNotices />
-        </>
-      }
-    >
+    <ScrollScreen header={<ScreenHeader title={t("support.detail.title")} />}>
       {isUnavailable ? (
         <StateMessage
           shape="chat"

@@ -37,7 +37,7 @@ async function runHandlers(request) {
   return createErrorResponse(404, "not_found");
 }
 
-function takeOverride(request) {
+function consumeOverride(request) {
   const override = serverState.overrides.find(({ route, remainingCount }) => {
     const [method, path] = route.split(" ");
     return (
@@ -70,7 +70,7 @@ export const apiServer = setupServer(
   http.all("*", async ({ request }) => {
     if (!serverState.isOnline) return HttpResponse.error();
     const record = await recordRequest(request);
-    const override = takeOverride(request);
+    const override = consumeOverride(request);
     const response = await (override
       ? override.resolve(() => runHandlers(request))
       : runHandlers(request));
@@ -89,6 +89,11 @@ export function overrideRoute(route, resolve, count = Infinity) {
 
 export function refuseRoute(route, status, code, count = Infinity) {
   overrideRoute(route, () => createErrorResponse(status, code), count);
+}
+
+/** The server handles each request to `route`, and the app gets a network error. */
+export function dropResponses(route, count = Infinity) {
+  overrideRoute(route, (runHandler) => runHandler().then(() => HttpResponse.error()), count);
 }
 
 export function clearOverrides() {

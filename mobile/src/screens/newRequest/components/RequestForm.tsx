@@ -1,14 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useForm, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import type { Schemas } from "../../../api/types";
 import { PinOffer } from "../../../components/pin/PinOffer";
 import { Button, Column, Notice, ScrollScreen } from "../../../design-system";
 import { useRequestDraft, type RequestFields } from "../../../hooks/newRequest/useRequestDraft";
 import { useActiveImports } from "../../../hooks/photos/usePhotoImport";
+import { useFieldScroll } from "../../../hooks/useFieldScroll";
 import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
 import {
   createEmptyFields,
@@ -41,8 +41,7 @@ export function RequestForm({
   const isPreparingPhoto = useActiveImports({ kind: "draft" }).length > 0;
   // Fixed for the life of the form, so that a double tap sends a replay and not a second request.
   const [requestId] = useState(() => randomUUID());
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const contactFieldsOffset = useRef(0);
+  const { scrollRef, recordFieldOffset, scrollToFields } = useFieldScroll<"subject" | "contact">();
 
   const storedFields = fields ?? createEmptyFields(user);
   const { control, handleSubmit, subscribe, formState } = useForm({
@@ -64,8 +63,7 @@ export function RequestForm({
   }
 
   function scrollToError(errors: FieldErrors<RequestFields>): void {
-    if (errors.theme || errors.description) scrollRef.current?.scrollTo({ y: 0 });
-    else scrollRef.current?.scrollTo({ y: contactFieldsOffset.current });
+    scrollToFields([errors.theme || errors.description ? "subject" : "contact"]);
   }
 
   return (
@@ -91,13 +89,12 @@ export function RequestForm({
         />
       )}
       <PinOffer />
-      <SubjectFields control={control} />
+      <Column gap="lg" onLayout={(event) => recordFieldOffset("subject", event)}>
+        <SubjectFields control={control} />
+      </Column>
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
       <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
-      <Column
-        gap="lg"
-        onLayout={({ nativeEvent }) => (contactFieldsOffset.current = nativeEvent.layout.y)}
-      >
+      <Column gap="lg" onLayout={(event) => recordFieldOffset("contact", event)}>
         <ContactFields control={control} />
       </Column>
       {hasContent && <DiscardDraftButton onConfirm={() => void clearDraft().then(onDiscarded)} />}

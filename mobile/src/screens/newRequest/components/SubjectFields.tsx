@@ -29,7 +29,7 @@ export function SubjectFields({ control }: SubjectFieldsProps): ReactElement {
     <>
       <Field
         label={t("newRequest.theme.label")}
-        hint={selectedTheme ? t(`newRequest.theme.hints.${selectedTheme}`) : undefined}
+        hint={t(`newRequest.theme.hints.${selectedTheme ?? "none"}`)}
         error={themeState.invalid ? t("newRequest.theme.required") : undefined}
       >
         <Row wrap gap="sm" role="radiogroup" aria-label={t("newRequest.theme.label")}>

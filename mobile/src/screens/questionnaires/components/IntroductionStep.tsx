@@ -2,20 +2,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { THEME_APPEARANCES } from "../../../components/appearances";
+import { IconList } from "../../../components/IconList";
+import { Introduction } from "../../../components/Introduction";
 import { PinOffer } from "../../../components/pin/PinOffer";
-import { StatusNotices } from "../../../components/StatusNotices";
-import {
-  Button,
-  Card,
-  Checkbox,
-  Column,
-  Icon,
-  IconTile,
-  Row,
-  ScrollScreen,
-  StackHeader,
-  Text,
-} from "../../../design-system";
+import { ScreenHeader } from "../../../components/ScreenHeader";
+import { Button, Card, Checkbox, ScrollScreen } from "../../../design-system";
 import { useIsReadOnly } from "../../../hooks/user/useCurrentUser";
 
 const FACTS = [
@@ -35,17 +26,11 @@ export function IntroductionStep({ kind, onStart }: IntroductionStepProps): Reac
   const isReadOnly = useIsReadOnly();
   const [hasConsent, setHasConsent] = useState(false);
   const [hasPressedStart, setHasPressedStart] = useState(false);
-  const { icon, tone } = THEME_APPEARANCES[kind];
   const isConsentMissing = hasPressedStart && !hasConsent;
 
   return (
     <ScrollScreen
-      header={
-        <>
-          <StackHeader backKind="close" title={t(`enums.theme.${kind}`)} />
-          <StatusNotices />
-        </>
-      }
+      header={<ScreenHeader backKind="close" title={t(`enums.theme.${kind}`)} />}
       footer={
         <>
           <Checkbox
@@ -62,22 +47,17 @@ export function IntroductionStep({ kind, onStart }: IntroductionStepProps): Reac
         </>
       }
     >
-      <Column gap="md">
-        <Row gap="md">
-          <IconTile name={icon} tone={tone} />
-          <Text variant="title" role="heading" fill>
-            {t(`questionnaires.kinds.${kind}.title`)}
-          </Text>
-        </Row>
-        <Text tone="secondary">{t(`questionnaires.kinds.${kind}.topics`)}</Text>
-      </Column>
+      <Introduction
+        {...THEME_APPEARANCES[kind]}
+        title={t(`questionnaires.kinds.${kind}.title`)}
+        message={t(`questionnaires.kinds.${kind}.topics`)}
+      />
       <Card>
-        {FACTS.map((fact) => (
-          <Row key={fact.name} gap="md" align="flex-start">
-            <Icon name={fact.icon} tone="accent" />
-            <Text fill>{t(`questionnaires.introduction.${fact.name}`)}</Text>
-          </Row>
-        ))}
+        <IconList
+          items={FACTS}
+          tone="accent"
+          getLabel={(name) => t(`questionnaires.introduction.${name}`)}
+        />
       </Card>
       <PinOffer />
     </ScrollScreen>

@@ -6,14 +6,13 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
 import { ThemeBadge } from "../../../components/requests/RequestBadges";
-import { StatusNotices } from "../../../components/StatusNotices";
+import { ScreenHeader } from "../../../components/ScreenHeader";
 import {
   Button,
   Column,
   ConfirmSheet,
   Row,
   ScrollScreen,
-  StackHeader,
   StepProgress,
   Text,
 } from "../../../design-system";
@@ -73,12 +72,9 @@ export function ItemStep({
     <ScrollScreen
       scrollRef={scrollRef}
       header={
-        <>
-          <StackHeader backKind="close" onBack={() => navigation.dispatch(StackActions.pop())}>
-            <StepProgress step={itemIndex + 1} stepCount={LIMITS.questionnaireItemCount} />
-          </StackHeader>
-          <StatusNotices />
-        </>
+        <ScreenHeader backKind="close" onBack={() => navigation.dispatch(StackActions.pop())}>
+          <StepProgress step={itemIndex + 1} stepCount={LIMITS.questionnaireItemCount} />
+        </ScreenHeader>
       }
       footer={
         <Row gap="sm" align="stretch">

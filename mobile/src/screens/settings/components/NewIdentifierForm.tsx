@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../../../api/errors";
 import { IdentifierField } from "../../../components/identifier/IdentifierField";
+import { Introduction } from "../../../components/Introduction";
+import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Button, Card, FieldError, Notice, ScrollScreen } from "../../../design-system";
 import { formatIdentifier } from "../../../domain/phoneNumber";
 import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
-import { Introduction } from "./Introduction";
-import { SettingsHeader } from "./SettingsHeader";
 
 interface NewIdentifierFormProps {
   codeRequest: UseMutationResult<void, Error, string>;
@@ -40,7 +40,7 @@ export function NewIdentifierForm({ codeRequest }: NewIdentifierFormProps): Reac
 
   return (
     <ScrollScreen
-      header={<SettingsHeader title={t("settings.identifier.title")} />}
+      header={<ScreenHeader title={t("settings.identifier.title")} />}
       footer={
         <>
           <FieldError message={getErrorMessage()} />

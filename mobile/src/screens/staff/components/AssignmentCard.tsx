@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { ThemeBadge } from "../../../components/requests/RequestBadges";
 import { AdvisorPicker } from "../../../components/staff/AdvisorPicker";
 import {
@@ -16,7 +17,7 @@ import {
   Touchable,
 } from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
-import { formatWaitingTime, getBeneficiaryName, getWaitingTone } from "../requestLabels";
+import { formatWaitingTime, getWaitingTone } from "../waitingTime";
 import { BadgeRow, PersonRow } from "./PersonRow";
 
 interface AssignmentCardProps {
@@ -46,7 +47,7 @@ export function AssignmentCard({
   ].filter(Boolean);
   const previousAdvisorLabel =
     advisorName && t("staff.assignment.previousAdvisor", { name: advisorName });
-  const spokenLabel = [
+  const accessibilityLabel = [
     name,
     t(`enums.theme.${theme}`),
     t("staff.waitingFor", { duration }),
@@ -70,7 +71,7 @@ export function AssignmentCard({
 
   if (!isExpanded) {
     return (
-      <Touchable label={spokenLabel} aria-expanded={false} onPress={onExpand}>
+      <Touchable label={accessibilityLabel} aria-expanded={false} onPress={onExpand}>
         <Card>
           <PersonRow title={name} avatarName={beneficiary?.fullName ?? null} trailing={waitingTime}>
             {detailLine}
@@ -87,7 +88,7 @@ export function AssignmentCard({
   return (
     <Card isHighlighted>
       <Touchable
-        label={`${spokenLabel}, ${t("staff.assignment.readRequest")}`}
+        label={`${accessibilityLabel}, ${t("staff.assignment.readRequest")}`}
         onPress={() => navigation.navigate("RequestDetail", { requestId: request.id })}
       >
         <Column gap="sm">

@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { RequestCard } from "../../../components/requests/RequestCard";
 import { InitialsAvatar } from "../../../design-system";
-import { formatWaitingTime, getBeneficiaryName, getWaitingTone } from "../requestLabels";
+import { formatWaitingTime, getWaitingTone } from "../waitingTime";
 
 interface InboxCardProps {
   request: Schemas["RequestSummary"];

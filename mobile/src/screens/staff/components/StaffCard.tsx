@@ -19,10 +19,10 @@ export function StaffCard({ member, isCurrentUser, onPress }: StaffCardProps): R
   const workload = member.role === "advisor" && describeAdvisor(t, member);
   const deactivatedLabel = !member.isActive && t("staff.team.deactivated");
   const newMemberLabel = member.isActive && !member.hasSignedIn && t("staff.team.notSignedIn");
-  const spokenParts = [member.fullName, roleLabel, workload, deactivatedLabel, newMemberLabel];
+  const labelParts = [member.fullName, roleLabel, workload, deactivatedLabel, newMemberLabel];
 
   return (
-    <Touchable label={spokenParts.filter(Boolean).join(", ")} onPress={onPress}>
+    <Touchable label={labelParts.filter(Boolean).join(", ")} onPress={onPress}>
       <Card>
         <PersonRow
           title={member.fullName}

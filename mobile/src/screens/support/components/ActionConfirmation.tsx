@@ -53,7 +53,7 @@ export function ActionConfirmation({
         if (creationWrite) void queue.discardWrite(creationWrite.id);
         break;
       default:
-        void enqueueStateChange({ requestId, state: TARGET_STATES[action] });
+        void enqueueStateChange({ requestId, id: randomUUID(), state: TARGET_STATES[action] });
     }
   }
 

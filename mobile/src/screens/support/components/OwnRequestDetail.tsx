@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
 import { ThreadLayout } from "../../../components/requests/ThreadLayout";
-import { Button, Card, IconTile, InitialsAvatar, Notice, Text } from "../../../design-system";
+import { IconTile, InitialsAvatar } from "../../../design-system";
 import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
-import { EndedRequestNotice } from "./EndedRequestNotice";
-import { QueuedRequestNotice } from "./QueuedRequestNotice";
+import { OwnRequestStatus } from "./OwnRequestStatus";
 import { RequestHeader } from "./RequestHeader";
 import { useRequestActions } from "./useRequestActions";
 
@@ -19,33 +18,9 @@ export function OwnRequestDetail({
 }): ReactElement {
   const { t } = useTranslation();
   const { menuItems, startAction, confirmation } = useRequestActions(request);
-  const { advisorName, creationWrite, state } = request;
+  const { advisorName, creationWrite } = request;
   const { icon, tone } = THEME_APPEARANCES[request.theme];
   const theme = t(`enums.theme.${request.theme}`);
-
-  function renderPrompt(): ReactElement {
-    if (creationWrite) return <QueuedRequestNotice requestId={request.id} write={creationWrite} />;
-    if (state === "submitted")
-      return (
-        <Notice
-          icon="hourglass-outline"
-          tone="info"
-          message={t("support.detail.awaitingAdvisor")}
-        />
-      );
-    if (!request.allowedActions.includes("close")) return <EndedRequestNotice state={state} />;
-    return (
-      <Card>
-        <Text>{t("support.detail.resolvedQuestion")}</Text>
-        <Button
-          isCompact
-          icon="checkmark"
-          label={t("support.detail.confirmResolved")}
-          onPress={() => startAction("close")}
-        />
-      </Card>
-    );
-  }
 
   const header = advisorName ? (
     <RequestHeader
@@ -70,7 +45,9 @@ export function OwnRequestDetail({
         fetchedAt={fetchedAt}
         header={header}
         summary={!creationWrite && <RequestTimeline request={request} />}
-        prompt={renderPrompt()}
+        status={
+          <OwnRequestStatus request={request} onConfirmResolved={() => startAction("close")} />
+        }
       />
       {confirmation}
     </>

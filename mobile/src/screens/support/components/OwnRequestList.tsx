@@ -6,6 +6,7 @@ import { LIMITS } from "../../../api/constants";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
 import { RequestCard } from "../../../components/requests/RequestCard";
+import { RetryNotice } from "../../../components/RetryNotice";
 import {
   Button,
   Card,
@@ -21,6 +22,8 @@ import {
 } from "../../../design-system";
 import { isRequestActive } from "../../../domain/requestState";
 import { useOwnRequests, type OwnRequest } from "../../../hooks/requests/useOwnRequests";
+import { useIsOnline } from "../../../hooks/useIsOnline";
+import { RequestDraftNotice } from "./RequestDraftNotice";
 
 /** Beyond this many cards, ended requests are collapsed so that the questionnaires stay in reach. */
 const MIN_VISIBLE_COUNT = 3;
@@ -78,6 +81,7 @@ function EmptyRequestList(): ReactElement {
 export function OwnRequestList(): ReactElement {
   const { t } = useTranslation();
   const { query, requests, openCount } = useOwnRequests();
+  const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRequests = requests.filter(
     (request, index) =>
@@ -100,6 +104,10 @@ export function OwnRequestList(): ReactElement {
           )
         }
       />
+      {query.isRefetchError && !query.isFetching && isOnline && (
+        <RetryNotice error={query.error} onRetry={query.refetch} />
+      )}
+      <RequestDraftNotice />
       {visibleRequests.map((request, index) => (
         <FadeInView key={request.id} index={index}>
           <OwnRequestCard request={request} />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BeneficiaryAvatar } from "../../../components/photos/BeneficiaryAvatar";
+import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { openDialler } from "../../../components/requests/openDialler";
 import { ThreadLayout } from "../../../components/requests/ThreadLayout";
 import { ReassignSheet } from "../../../components/staff/ReassignSheet";
@@ -8,9 +9,9 @@ import { formatIdentifier } from "../../../domain/phoneNumber";
 import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
 import { BeneficiarySheet } from "./BeneficiarySheet";
 import { BeneficiarySummary } from "./BeneficiarySummary";
-import { EndedRequestNotice } from "./EndedRequestNotice";
 import { RequestHeader } from "./RequestHeader";
 import type { MenuItem } from "./RequestMenu";
+import { StaffRequestStatus } from "./StaffRequestStatus";
 import { useRequestActions } from "./useRequestActions";
 
 export function StaffRequestDetail({
@@ -24,9 +25,7 @@ export function StaffRequestDetail({
   const actions = useRequestActions(request);
   const [visibleSheet, setVisibleSheet] = useState<"profile" | "assignment" | null>(null);
   const { advisorId, beneficiary, contactPhone, state, theme } = request;
-  const name = beneficiary
-    ? (beneficiary.fullName ?? t("support.staff.unnamed"))
-    : t("support.staff.erased");
+  const name = getBeneficiaryName(t, request);
 
   const menuItems: MenuItem[] = [];
   if (beneficiary) {
@@ -77,7 +76,9 @@ export function StaffRequestDetail({
             onAssign={() => setVisibleSheet("assignment")}
           />
         }
-        prompt={<EndedRequestNotice state={state} />}
+        status={
+          <StaffRequestStatus request={request} onResolve={() => actions.startAction("resolve")} />
+        }
       />
       {actions.confirmation}
       {beneficiary && (

@@ -11,7 +11,7 @@ import {
   Text,
   type IconName,
 } from "../../../design-system";
-import type { StaffVisit } from "../../../hooks/account/useAccessLog";
+import type { AccessLogGroup } from "../../../hooks/account/useAccessLog";
 import { useFormatters } from "../../../i18n/useFormatters";
 
 const RESOURCE_ICONS: Record<Schemas["AccessedResource"], IconName> = {
@@ -21,22 +21,22 @@ const RESOURCE_ICONS: Record<Schemas["AccessedResource"], IconName> = {
   questionnaire_results: "clipboard-outline",
 };
 
-export function StaffVisitCard({ visit }: { visit: StaffVisit }): ReactElement {
+export function AccessLogCard({ group }: { group: AccessLogGroup }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormatters();
   return (
     <Card>
       <Row gap="md">
-        <InitialsAvatar name={visit.staff.name} />
+        <InitialsAvatar name={group.staff.name} />
         <Column fill>
-          <Text variant="heading">{visit.staff.name}</Text>
+          <Text variant="heading">{group.staff.name}</Text>
           <Text variant="caption" tone="secondary">
-            {t(`enums.role.${visit.staff.role}`)} · {formatRelativeDay(visit.lastReadAt, "long")}
+            {t(`enums.role.${group.staff.role}`)} · {formatRelativeDay(group.lastReadAt, "long")}
           </Text>
         </Column>
       </Row>
       <Divider />
-      {visit.entries.map(({ id, resource, theme, readCount, lastReadAt }) => (
+      {group.entries.map(({ id, resource, theme, readCount, lastReadAt }) => (
         <Row key={id} gap="md" align="flex-start" accessible>
           <Icon name={RESOURCE_ICONS[resource]} tone="info" />
           <Column fill>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Column, IconTile, Row, Text, type IconName, type Tone } from "../../../design-system";
+import { Column, IconTile, Row, Text, type IconName, type Tone } from "../design-system";
 
 interface IntroductionProps {
   icon: IconName;

@@ -1,17 +1,8 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { TFunction } from "i18next";
-import type { Schemas } from "../../api/types";
 import type { Tone } from "../../design-system";
 
 const LONG_WAIT_MINUTES = 48 * 60;
-
-export function getBeneficiaryName(
-  t: TFunction,
-  { beneficiary }: Schemas["RequestSummary"],
-): string {
-  if (!beneficiary) return t("staff.erasedAccount");
-  return beneficiary.fullName ?? t("enums.role.beneficiary");
-}
 
 /** The time from `since` to `now` in its largest whole unit, such as "3 hours". */
 export function formatWaitingTime(t: TFunction, since: string, now: number): string {
