@@ -144,7 +144,7 @@ test("read-only account", async ({ page, server, t, openApp, captureScreen }) =>
 test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => {
   const { beneficiary, advisor, request } = await createConversation(
     server,
-    { contactChannel: "phone", contactPhone: "+237670000001" },
+    { contactChannel: "phone", contactPhone: "+237670000001", waitingSince: new Date() },
     { educationLevel: "secondary", experienceYears: 4, skills: ["welding", "driving"] },
   );
   await createMessage(server.context, request, beneficiary, { body: "Oui, après 9 heures." });

@@ -99,6 +99,14 @@ describe("live updates", () => {
     expect(await screen.findByLabelText(/^State: In progress/)).toBeOnTheScreen();
   });
 
+  it("drops the transitions of the previous state on a state event", async () => {
+    const request = await renderLiveThread();
+    const event = setRequestState(request, "in_progress");
+    emitToRequestRoom("request:state", { requestId: request.id, state: "in_progress", event });
+    await screen.findByLabelText(/^State: In progress/);
+    expect(screen.queryByRole("button", { name: "Request options" })).not.toBeOnTheScreen();
+  });
+
   it("fetches a missed message after reconnecting", async () => {
     const request = await renderLiveThread();
     disconnectSockets();

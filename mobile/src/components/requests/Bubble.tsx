@@ -1,7 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { colors, Column, getTint, IconLabel, radii, spacing, Text } from "../../design-system";
+import {
+  colors,
+  Column,
+  Divider,
+  getTint,
+  IconLabel,
+  radii,
+  spacing,
+  Text,
+} from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 
@@ -30,12 +39,15 @@ function DeliveryStatus({ isOwn, createdAt, writeStatus }: DeliveryProps): React
 interface BubbleProps extends DeliveryProps {
   isNote?: boolean;
   isWide?: boolean;
+  /** Rendered under the delivery status. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
 export function Bubble({
   isNote = false,
   isWide = false,
+  actions,
   children,
   ...delivery
 }: BubbleProps): ReactElement {
@@ -52,6 +64,12 @@ export function Bubble({
       {children}
       {/* "Sent" on a note would suggest that the beneficiary received it. */}
       <DeliveryStatus {...delivery} isOwn={delivery.isOwn && !isNote} />
+      {actions ? (
+        <Column gap="sm" style={styles.actions}>
+          <Divider />
+          {actions}
+        </Column>
+      ) : null}
     </Column>
   );
 }
@@ -82,5 +100,6 @@ const styles = StyleSheet.create({
     borderColor: colors.violet,
     backgroundColor: getTint("violet", 0.1),
   },
+  actions: { paddingVertical: spacing.xs },
   wide: { width: "94%", maxWidth: "94%" },
 });

@@ -24,6 +24,7 @@ export const MessageBubble = memo(function MessageBubble({
       isOwn={isOwn}
       isNote={internal}
       isWide={isUnsent}
+      actions={isUnsent && <UnsentWriteActions write={write} />}
       createdAt={createdAt}
       writeStatus={write?.status}
     >
@@ -33,7 +34,6 @@ export const MessageBubble = memo(function MessageBubble({
         </Text>
       ) : null}
       <Text selectable>{body}</Text>
-      {isUnsent && <UnsentWriteActions write={write} />}
     </Bubble>
   );
 });

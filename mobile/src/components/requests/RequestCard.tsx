@@ -6,6 +6,7 @@ import { Card, Column, CountBadge, Row, Text, Touchable, type Tone } from "../..
 import { useSession } from "../../hooks/useSession";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
+import { TitleLine } from "../TitleLine";
 import { WriteStatusBadge } from "../WriteStatusBadge";
 import { RequestStateBadge, ThemeBadge } from "./RequestBadges";
 
@@ -69,14 +70,14 @@ export function RequestCard({
           {leading}
           <Column gap="sm" fill>
             <Column gap="xs">
-              <Row gap="sm" align="baseline">
-                <Text variant="heading" fill>
-                  {title}
-                </Text>
-                <Text variant="caption" tone={timeTone}>
-                  {timeText}
-                </Text>
-              </Row>
+              <TitleLine
+                title={title}
+                trailing={
+                  <Text variant="caption" tone={timeTone}>
+                    {timeText}
+                  </Text>
+                }
+              />
               {previewText !== "" && (
                 <Row gap="sm" align="flex-start">
                   <Text

@@ -10,6 +10,12 @@ import {
 } from "./queries";
 import { prependMessage } from "./threadPages";
 
+const TRANSITION_ACTIONS: Schemas["RequestDetail"]["allowedActions"] = [
+  "cancel",
+  "close",
+  "resolve",
+];
+
 export async function cacheRequest(
   queryClient: QueryClient,
   request: Schemas["RequestDetail"],
@@ -43,7 +49,11 @@ export function cacheStateChange(
 ): void {
   queryClient.setQueryData(createRequestDetailQuery(requestId).queryKey, (request) => {
     if (!request || request.events.some(({ id }) => id === event.id)) return request;
-    return { ...request, state, events: [...request.events, event] };
+    // The transitions of the new state are unknown until the request is refetched.
+    const allowedActions = request.allowedActions.filter(
+      (action) => !TRANSITION_ACTIONS.includes(action),
+    );
+    return { ...request, state, allowedActions, events: [...request.events, event] };
   });
 }
 

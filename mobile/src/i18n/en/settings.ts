@@ -31,7 +31,8 @@ export const settings = {
   },
   accessLog: {
     title: "Who has seen my file",
-    explanation: "Only your advisor and the coordinators can open your file. Each visit is here, even when they only see your request in a list.",
+    explanation:
+      "Only your advisor and the coordinators can open your file. Each visit is here, even when they only see your request in a list.",
     emptyTitle: "Nobody has opened your file",
     emptyMessage: "When you ask for support, you will see here who opened what, and when.",
     privacyAction: "Who can see my data?",
@@ -57,7 +58,7 @@ export const settings = {
       accessLog: "Who has seen your file",
     },
     warning:
-      "Anyone who gets this file can read it, so send it somewhere private. Sanaga leaves no copy on this phone.",
+      "Anyone who gets this file can read it, so send it somewhere private. Sanaga deletes its own copy afterwards, at the latest when you sign out.",
     action: "Create my file",
     failed: "The file could not be created. Free some space on your phone and try again.",
   },

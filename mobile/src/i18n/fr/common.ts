@@ -26,8 +26,8 @@ export const common: typeof english = {
   offline: {
     title: "Vous êtes hors ligne",
     message: "Cette page s’affichera dès le retour du réseau.",
-    notice: "Vous êtes hors ligne.",
-    noticeWithTime: "Vous êtes hors ligne. Mis à jour {{time}}.",
+    notice: "Pas de réseau.",
+    noticeWithTime: "Pas de réseau. Mis à jour {{time}}.",
   },
   writeStatus: { pending: "En attente", failed: "Non envoyé", refused: "Brouillon" },
   crash: {

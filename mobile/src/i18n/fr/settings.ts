@@ -61,7 +61,7 @@ export const settings: typeof english = {
       accessLog: "Qui a vu votre dossier",
     },
     warning:
-      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga n’en laisse aucune copie sur ce téléphone.",
+      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga efface ensuite sa propre copie, au plus tard à la déconnexion.",
     action: "Créer mon fichier",
     failed: "Le fichier n’a pas pu être créé. Libérez de la place sur le téléphone et réessayez.",
   },

@@ -31,7 +31,7 @@ export const support: typeof english = {
   },
   detail: {
     title: "Demande",
-    advisorSubtitle: "Conseiller · {{theme}}",
+    advisorSubtitle: "Vous aide · {{theme}}",
     ownTitle: "Votre demande",
     options: "Options de la demande",
     currentState: "État : {{state}}",

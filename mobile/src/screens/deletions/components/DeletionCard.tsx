@@ -12,6 +12,7 @@ import {
   InitialsAvatar,
   radii,
   Row,
+  spacing,
   Text,
   type Tone,
 } from "../../../design-system";
@@ -79,7 +80,7 @@ export function DeletionCard({ deletion, onErase }: DeletionCardProps): ReactEle
             style={[styles.bar, { width: `${elapsedPercent}%`, backgroundColor: colors[tone] }]}
           />
         </View>
-        <Row gap="xs" justify="space-between" wrap>
+        <Row justify="space-between" wrap style={styles.dates}>
           <Text variant="caption" tone="secondary">
             {t("deletions.list.requestedOn", { day: formatDay(deletion.requestedAt) })}
           </Text>
@@ -100,6 +101,7 @@ export function DeletionCard({ deletion, onErase }: DeletionCardProps): ReactEle
 }
 
 const styles = StyleSheet.create({
+  dates: { columnGap: spacing.md },
   track: { borderRadius: radii.full, backgroundColor: colors.border },
   bar: { minWidth: 6, height: 6, borderRadius: radii.full },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Column, InitialsAvatar, Row, spacing, Text } from "../../../design-system";
+import { StyleSheet } from "react-native";
+import { TitleLine } from "../../../components/TitleLine";
+import { Column, InitialsAvatar, Row, spacing } from "../../../design-system";
 
 interface PersonRowProps {
   title: string;
   /** Null shows a person icon in place of initials. */
   avatarName: string | null;
-  /** Follows the title, on the next line when both do not fit. */
   trailing?: ReactNode;
   children: ReactNode;
 }
@@ -17,10 +17,7 @@ export function PersonRow({ title, avatarName, trailing, children }: PersonRowPr
     <Row gap="md" align="flex-start">
       <InitialsAvatar name={avatarName} />
       <Column gap="xs" fill>
-        <View style={styles.titleLine}>
-          <Text variant="heading">{title}</Text>
-          {trailing}
-        </View>
+        <TitleLine title={title} trailing={trailing} />
         {children}
       </Column>
     </Row>
@@ -35,13 +32,4 @@ export function BadgeRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  titleLine: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.sm,
-  },
-  badges: { gap: 6, marginTop: spacing.xs },
-});
+const styles = StyleSheet.create({ badges: { gap: 6, marginTop: spacing.xs } });

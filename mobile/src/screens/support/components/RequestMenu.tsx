@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { IconButton, ListGroup, ListRow, Sheet, type IconName } from "../../../design-system";
 
 export interface MenuItem {
@@ -17,11 +16,6 @@ export function RequestMenu({ items }: { items: MenuItem[] }): ReactElement | nu
   const selectedItem = useRef<MenuItem>(null);
   if (items.length === 0) return null;
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsVisible(true);
-  }
-
   function selectItem(item: MenuItem): void {
     selectedItem.current = item;
     setIsVisible(false);
@@ -37,7 +31,7 @@ export function RequestMenu({ items }: { items: MenuItem[] }): ReactElement | nu
       <IconButton
         icon="ellipsis-horizontal"
         label={t("support.detail.options")}
-        onPress={openMenu}
+        onPress={() => setIsVisible(true)}
       />
       <Sheet
         isVisible={isVisible}
