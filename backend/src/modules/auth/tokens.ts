@@ -1,3 +1,4 @@
+import { webcrypto } from "node:crypto";
 import { jwtVerify, SignJWT } from "jose";
 import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
@@ -9,11 +10,18 @@ const ALGORITHM = "HS256";
 
 type TokenContext = Pick<AppContext, "settings" | "clock">;
 
-function getSigningKey({ settings }: TokenContext): Uint8Array {
-  return Buffer.from(settings.jwtSecret);
+/** Given the secret's bytes, jose would import a new native key for each token. */
+const signingKeysBySecret = new Map<string, webcrypto.CryptoKey>();
+
+async function getSigningKey({ settings: { jwtSecret } }: TokenContext): Promise<webcrypto.CryptoKey> {
+  const key =
+    signingKeysBySecret.get(jwtSecret) ??
+    (await webcrypto.subtle.importKey("raw", Buffer.from(jwtSecret), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]));
+  signingKeysBySecret.set(jwtSecret, key);
+  return key;
 }
 
-export function signAccessToken(
+export async function signAccessToken(
   context: TokenContext,
   user: Pick<UserRow, "id" | "role">,
 ): Promise<string> {
@@ -24,11 +32,11 @@ export function signAccessToken(
     .setSubject(user.id)
     .setIssuedAt(now)
     .setExpirationTime(addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS))
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
 }
 
 /** The token has no `exp` claim: its row in `sessions` holds the sliding expiry. */
-export function signRefreshToken(
+export async function signRefreshToken(
   context: TokenContext,
   userId: string,
   sessionId: string,
@@ -38,7 +46,7 @@ export function signRefreshToken(
     .setAudience("refresh")
     .setSubject(userId)
     .setJti(sessionId)
-    .sign(getSigningKey(context));
+    .sign(await getSigningKey(context));
 }
 
 async function verifyToken<Claims>(
@@ -48,7 +56,7 @@ async function verifyToken<Claims>(
 ): Promise<Claims> {
   try {
     const options = { algorithms: [ALGORITHM], audience, currentDate: context.clock.now() };
-    const { payload } = await jwtVerify<Claims>(token, getSigningKey(context), options);
+    const { payload } = await jwtVerify<Claims>(token, await getSigningKey(context), options);
     return payload;
   } catch (cause) {
     throw new ApiError("unauthenticated", `The ${audience} token is invalid or expired.`, {
