@@ -1,7 +1,11 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { createScoringProfile } from "../../src/modules/matching/matchScore.ts";
-import { rankOpportunities } from "../../src/modules/matching/ranking.ts";
+import {
+  countScoresAtLeast,
+  partitionOpportunities,
+  rankPartitions,
+} from "../../src/modules/matching/partitions.ts";
 import { createIndexedOpportunity } from "../../src/modules/opportunities/indexedOpportunity.ts";
 import {
   computeExpectedScore,
@@ -23,9 +27,9 @@ function getIds(items) {
 
 function rankIds(profile, rows, limit) {
   return getIds(
-    rankOpportunities(
+    rankPartitions(
       profile && createScoringProfile(profile),
-      rows.map(createIndexedOpportunity),
+      partitionOpportunities(rows.map(createIndexedOpportunity)),
       limit,
     ),
   );
@@ -64,6 +68,18 @@ describe("ranking", () => {
     fc.assert(
       fc.property(rowsArbitrary, limitArbitrary, (rows, limit) => {
         expect(rankIds(null, rows, limit)).toEqual(getIds(sortNewestFirst(rows).slice(0, limit)));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it("counts every opportunity that reaches a minimum score", () => {
+    fc.assert(
+      fc.property(profileArbitrary, rowsArbitrary, fc.nat(100), (profile, rows, minScore) => {
+        const partitions = partitionOpportunities(rows.map(createIndexedOpportunity));
+        expect(countScoresAtLeast(createScoringProfile(profile), partitions, minScore)).toBe(
+          rows.filter((row) => computeExpectedScore(profile, row) >= minScore).length,
+        );
       }),
       PROPERTY_OPTIONS,
     );

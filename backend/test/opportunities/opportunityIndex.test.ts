@@ -9,10 +9,7 @@ describe("opportunity index", () => {
   it("shares one load between concurrent calls", async () => {
     const index = createOpportunityIndex(server.context);
 
-    const [first, second] = await Promise.all([
-      index.getOpenOpportunities(),
-      index.getOpenOpportunities(),
-    ]);
+    const [first, second] = await Promise.all([index.getContent(), index.getContent()]);
 
     expect(first).toBe(second);
   });
@@ -20,11 +17,11 @@ describe("opportunity index", () => {
   it("keeps an unchanged entry when another opportunity is published", async () => {
     const index = createOpportunityIndex(server.context);
     await createOpportunity(server.context);
-    const [unchangedEntry] = await index.getOpenOpportunities();
+    const [unchangedEntry] = (await index.getContent()).opportunities;
 
     await createOpportunity(server.context);
 
-    const entries = await index.getOpenOpportunities();
+    const entries = (await index.getContent()).opportunities;
     expect(entries).toHaveLength(2);
     expect(entries).toContain(unchangedEntry);
   });
@@ -34,9 +31,9 @@ describe("opportunity index", () => {
     const pool = server.context.database.$client;
     const { id } = await createOpportunity(server.context);
     await pool.query("RENAME TABLE opportunities TO unavailable_opportunities");
-    await expect(index.getOpenOpportunities()).rejects.toThrow();
+    await expect(index.getContent()).rejects.toThrow();
     await pool.query("RENAME TABLE unavailable_opportunities TO opportunities");
 
-    expect(await index.getOpenOpportunities()).toMatchObject([{ id }]);
+    expect((await index.getContent()).opportunities).toMatchObject([{ id }]);
   });
 });

@@ -13,10 +13,18 @@ type TokenContext = Pick<AppContext, "settings" | "clock">;
 /** Given the secret's bytes, jose would import a new native key for each token. */
 const signingKeysBySecret = new Map<string, webcrypto.CryptoKey>();
 
-async function getSigningKey({ settings: { jwtSecret } }: TokenContext): Promise<webcrypto.CryptoKey> {
+async function getSigningKey({
+  settings: { jwtSecret },
+}: TokenContext): Promise<webcrypto.CryptoKey> {
   const key =
     signingKeysBySecret.get(jwtSecret) ??
-    (await webcrypto.subtle.importKey("raw", Buffer.from(jwtSecret), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]));
+    (await webcrypto.subtle.importKey(
+      "raw",
+      Buffer.from(jwtSecret),
+      { name: "HMAC", hash: "SHA-256" },
+      false,
+      ["sign", "verify"],
+    ));
   signingKeysBySecret.set(jwtSecret, key);
   return key;
 }

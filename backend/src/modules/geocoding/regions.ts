@@ -38,7 +38,9 @@ function computeDistanceKm(region: Region, position: number[]): number {
 /** Returns the regions within 5 km of the point, nearest first; none when it is outside Cameroon. */
 export function findRegionsNear({ lat, lng }: { lat: number; lng: number }): Region[] {
   const position = [lng, lat];
-  return BOUNDING_BOXES.filter((box) => isInRange(lng, box.lngRange) && isInRange(lat, box.latRange))
+  return BOUNDING_BOXES.filter(
+    (box) => isInRange(lng, box.lngRange) && isInRange(lat, box.latRange),
+  )
     .map(({ region }) => ({ region, distanceKm: computeDistanceKm(region, position) }))
     .filter(({ distanceKm }) => distanceKm <= TOLERANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm)

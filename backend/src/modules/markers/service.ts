@@ -7,7 +7,7 @@ function roundCoordinate(degrees: number): number {
 }
 
 export async function listMarkers(context: AppContext): Promise<OpportunityMarker[]> {
-  const opportunities = await context.opportunityIndex.getOpenOpportunities();
+  const { opportunities } = await context.opportunityIndex.getContent();
   return opportunities.map(({ id, type, region, lat, lng }) => ({
     id,
     type,

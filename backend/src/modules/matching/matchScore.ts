@@ -122,7 +122,7 @@ export function computeMatchScore(
   return points.type + points.region + points.skills + points.sector + points.education;
 }
 
-/** Never below `computeMatchScore`, and much cheaper: it compares neither skills nor sectors. */
+/** Returns the highest score possible with the type and the region of `opportunity`. */
 export function computeScoreUpperBound(
   profile: ScoringProfile,
   opportunity: ScoringOpportunity,

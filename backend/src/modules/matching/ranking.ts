@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { IndexedOpportunity } from "../opportunities/indexedOpportunity.ts";
-import { computeMatchScore, computeScoreUpperBound, type ScoringProfile } from "./matchScore.ts";
+import { computeMatchScore, type ScoringProfile } from "./matchScore.ts";
 
 /** Compares after every real deadline. */
 const NO_DEADLINE = "9999-99-99";
@@ -62,14 +62,8 @@ export function rankOpportunities(
 ): IndexedOpportunity[] {
   const topEntries: RankingEntry[] = [];
   for (const opportunity of opportunities) {
-    const cutoffKey = topEntries[limit - 1]?.sortKey;
-    if (
-      profile &&
-      cutoffKey &&
-      computeScoreUpperBound(profile, opportunity.scoring) < cutoffKey.score
-    )
-      continue;
     const sortKey = getSortKey(profile, opportunity);
+    const cutoffKey = topEntries[limit - 1]?.sortKey;
     if (cutoffKey && compareSortKeys(sortKey, cutoffKey) > 0) continue;
 
     insertEntry(topEntries, { opportunity, sortKey });

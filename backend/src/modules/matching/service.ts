@@ -4,8 +4,8 @@ import type { OpportunityType } from "../../domain/enums.ts";
 import { LIMITS } from "../../domain/limits.ts";
 import { presentOpenCard, type OpportunityCard } from "../opportunities/cards.ts";
 import { loadScoringProfile } from "./loadScoringProfile.ts";
-import { computeMatchScore, createScoringProfile, type MatchProfile } from "./matchScore.ts";
-import { rankOpportunities } from "./ranking.ts";
+import { createScoringProfile, type MatchProfile } from "./matchScore.ts";
+import { countScoresAtLeast, rankPartitions } from "./partitions.ts";
 
 const RECOMMENDATION_COUNT = 20;
 
@@ -14,16 +14,14 @@ export async function listRecommendations(
   user: UserRow,
   type: OpportunityType | undefined,
 ): Promise<{ isPersonalised: boolean; items: OpportunityCard[] }> {
-  const [profile, openOpportunities] = await Promise.all([
+  const [profile, { partitions }] = await Promise.all([
     loadScoringProfile(context, user),
-    context.opportunityIndex.getOpenOpportunities(),
+    context.opportunityIndex.getContent(),
   ]);
-  const candidates = type
-    ? openOpportunities.filter((opportunity) => opportunity.type === type)
-    : openOpportunities;
+  const candidates = partitions.filter(([opportunity]) => !type || opportunity.type === type);
   return {
     isPersonalised: profile !== null,
-    items: rankOpportunities(profile, candidates, RECOMMENDATION_COUNT).map((opportunity) =>
+    items: rankPartitions(profile, candidates, RECOMMENDATION_COUNT).map((opportunity) =>
       presentOpenCard(profile, opportunity),
     ),
   };
@@ -37,8 +35,6 @@ export async function countStrongMatches(
 ): Promise<number | null> {
   if (!user.personalisationEnabled) return null;
   const profile = createScoringProfile(profileFields);
-  const openOpportunities = await context.opportunityIndex.getOpenOpportunities();
-  return openOpportunities.filter(
-    ({ scoring }) => computeMatchScore(profile, scoring) >= LIMITS.strongMatchScore,
-  ).length;
+  const { partitions } = await context.opportunityIndex.getContent();
+  return countScoresAtLeast(profile, partitions, LIMITS.strongMatchScore);
 }

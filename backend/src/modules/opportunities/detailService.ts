@@ -16,10 +16,10 @@ export async function listOpportunityDetails(
   ids: string[],
 ): Promise<OpportunityDetail[]> {
   const today = getToday(context.clock);
-  const [rows, profile, trainingsBySkillKey] = await Promise.all([
+  const [rows, profile, { trainingsBySkillKey }] = await Promise.all([
     listReadableOpportunities(context.database, user.id, ids, today),
     loadScoringProfile(context, user),
-    context.opportunityIndex.getTrainingsBySkillKey(),
+    context.opportunityIndex.getContent(),
   ]);
   return rows.map((row) => ({
     ...presentPublishedCard(profile, row, today),

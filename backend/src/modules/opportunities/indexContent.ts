@@ -1,14 +1,18 @@
 import type { Database } from "../../db/connection.ts";
+import { groupByKeys } from "../../domain/groupByKeys.ts";
+import { partitionOpportunities, type Partition } from "../matching/partitions.ts";
 import { createIndexedOpportunity, type IndexedOpportunity } from "./indexedOpportunity.ts";
 import { listOpenOpportunityVersions, listSummariesByIds } from "./repository.ts";
 
 /** Other requests are served between two batches. */
 const LOAD_BATCH_SIZE = 500;
 
-export type OpportunityGroups = ReadonlyMap<string, IndexedOpportunity[]>;
+type OpportunityGroups = ReadonlyMap<string, IndexedOpportunity[]>;
 
 export interface IndexContent {
-  opportunities: IndexedOpportunity[];
+  /** Newest first. */
+  opportunities: readonly IndexedOpportunity[];
+  partitions: Partition[];
   opportunitiesByWord: OpportunityGroups;
   trainingsBySkillKey: OpportunityGroups;
 }
@@ -17,7 +21,7 @@ export interface IndexContent {
 async function loadOpenOpportunities(
   database: Database,
   today: string,
-  previousOpportunities: IndexedOpportunity[],
+  previousOpportunities: readonly IndexedOpportunity[],
 ): Promise<IndexedOpportunity[]> {
   const opportunitiesById = new Map(
     previousOpportunities.map((opportunity) => [opportunity.id, opportunity]),
@@ -33,30 +37,16 @@ async function loadOpenOpportunities(
   return openVersions.flatMap(({ id }) => opportunitiesById.get(id) ?? []);
 }
 
-function groupByKeys(
-  opportunities: IndexedOpportunity[],
-  getKeys: (opportunity: IndexedOpportunity) => string[],
-): OpportunityGroups {
-  const groups = new Map<string, IndexedOpportunity[]>();
-  for (const opportunity of opportunities) {
-    for (const key of getKeys(opportunity)) {
-      const group = groups.get(key);
-      if (group) group.push(opportunity);
-      else groups.set(key, [opportunity]);
-    }
-  }
-  return groups;
-}
-
 export async function loadIndexContent(
   database: Database,
   today: string,
-  previousOpportunities: IndexedOpportunity[],
+  previousOpportunities: readonly IndexedOpportunity[],
 ): Promise<IndexContent> {
   const opportunities = await loadOpenOpportunities(database, today, previousOpportunities);
   const trainings = opportunities.filter(({ type }) => type === "training");
   return {
     opportunities,
+    partitions: partitionOpportunities(opportunities),
     opportunitiesByWord: groupByKeys(opportunities, ({ searchWords }) => searchWords),
     trainingsBySkillKey: groupByKeys(trainings, ({ scoring }) => scoring.skillKeys),
   };

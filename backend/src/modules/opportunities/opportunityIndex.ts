@@ -1,14 +1,12 @@
 import type { Dependencies } from "../../context.ts";
 import { getToday } from "../../domain/calendar.ts";
-import { loadIndexContent, type IndexContent, type OpportunityGroups } from "./indexContent.ts";
+import { loadIndexContent, type IndexContent } from "./indexContent.ts";
 import type { IndexedOpportunity } from "./indexedOpportunity.ts";
 import { getOpportunitySetVersion } from "./repository.ts";
 
 export interface OpportunityIndex {
-  /** Newest first. All requests share the array until an opportunity or the date changes. */
-  getOpenOpportunities(): Promise<readonly IndexedOpportunity[]>;
-  getOpportunitiesByWord(): Promise<OpportunityGroups>;
-  getTrainingsBySkillKey(): Promise<OpportunityGroups>;
+  /** All requests share the content until an opportunity or the date changes. */
+  getContent(): Promise<IndexContent>;
 }
 
 interface Snapshot {
@@ -21,7 +19,7 @@ interface Snapshot {
 /** Every call reads the version row, so a write by another server process is visible at once. */
 export function createOpportunityIndex({ database, clock }: Dependencies): OpportunityIndex {
   let snapshot: Snapshot | null = null;
-  let previousOpportunities: IndexedOpportunity[] = [];
+  let previousOpportunities: readonly IndexedOpportunity[] = [];
 
   async function loadContent(today: string): Promise<IndexContent> {
     try {
@@ -35,7 +33,7 @@ export function createOpportunityIndex({ database, clock }: Dependencies): Oppor
     }
   }
 
-  async function getCurrentContent(): Promise<IndexContent> {
+  async function getContent(): Promise<IndexContent> {
     // Read before the rows, so that the rows are never older than the recorded version.
     const version = await getOpportunitySetVersion(database);
     const today = getToday(clock);
@@ -44,9 +42,5 @@ export function createOpportunityIndex({ database, clock }: Dependencies): Oppor
     return snapshot.content;
   }
 
-  return {
-    getOpenOpportunities: async () => (await getCurrentContent()).opportunities,
-    getOpportunitiesByWord: async () => (await getCurrentContent()).opportunitiesByWord,
-    getTrainingsBySkillKey: async () => (await getCurrentContent()).trainingsBySkillKey,
-  };
+  return { getContent };
 }
