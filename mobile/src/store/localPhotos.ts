@@ -1,13 +1,8 @@
-import {
-  aesDecryptAsync,
-  aesEncryptAsync,
-  AESEncryptionKey,
-  AESSealedData,
-  randomUUID,
-} from "expo-crypto";
+import { aesEncryptAsync, AESEncryptionKey, AESSealedData, randomUUID } from "expo-crypto";
 import { z } from "zod";
 import type { PhotoFileStore } from "../device/photos";
 import type { CompressedPhoto } from "../domain/photoCompression";
+import { decryptBytes } from "../offline/encryption";
 
 /** An unsent photo. The record, with the file's key, is stored in an encrypted draft or queued write. */
 export const localPhotoSchema = z.object({
@@ -41,5 +36,5 @@ export async function readLocalPhoto(
   const content = await fileStore.readPhoto(userId, id);
   if (!content) return null;
   const key = await AESEncryptionKey.import(encryptionKey, "hex");
-  return aesDecryptAsync(AESSealedData.fromCombined(content), key);
+  return decryptBytes(AESSealedData.fromCombined(content), key);
 }

@@ -28,10 +28,20 @@ export const AESSealedData = {
     const buffer = Buffer.from(bytes);
     return {
       buffer,
+      combinedSize: buffer.length,
+      ivSize: IV_LENGTH,
+      tagSize: TAG_LENGTH,
       combined: async (encoding) =>
         encoding === "base64" ? buffer.toString("base64") : new Uint8Array(buffer),
     };
   },
+  fromParts: (ivBase64, ciphertextWithTagBase64) =>
+    AESSealedData.fromCombined(
+      Buffer.concat([
+        Buffer.from(ivBase64, "base64"),
+        Buffer.from(ciphertextWithTagBase64, "base64"),
+      ]),
+    ),
 };
 
 export async function aesEncryptAsync(plaintext, key) {
@@ -43,12 +53,13 @@ export async function aesEncryptAsync(plaintext, key) {
   );
 }
 
-export async function aesDecryptAsync({ buffer }, key, options) {
+/** Behaves as on an Android provider whose output size includes the tag: zeros follow the plaintext. */
+export async function aesDecryptAsync({ buffer }, key) {
   const decipher = createDecipheriv("aes-256-gcm", key.buffer, buffer.subarray(0, IV_LENGTH));
   decipher.setAuthTag(buffer.subarray(-TAG_LENGTH));
   const plaintext = Buffer.concat([
     decipher.update(buffer.subarray(IV_LENGTH, -TAG_LENGTH)),
     decipher.final(),
   ]);
-  return options?.output === "base64" ? plaintext.toString("base64") : new Uint8Array(plaintext);
+  return new Uint8Array(Buffer.concat([plaintext, Buffer.alloc(TAG_LENGTH)]));
 }
