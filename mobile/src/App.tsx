@@ -34,7 +34,7 @@ function useStartup({ adapters, apiUrl }: AppProps): boolean {
 
   useEffect(() => {
     configureApiClient(apiUrl, checkConnectivity);
-    // Android may have killed the app while the share sheet held a data export.
+    // The previous process may have ended before it deleted a data export.
     adapters.sharing.deleteTemporaryFiles();
     Promise.all([loadFonts(), restoreLanguage(), restoreSession(adapters)])
       .then(() => setStartup({ isComplete: true }))
@@ -42,7 +42,7 @@ function useStartup({ adapters, apiUrl }: AppProps): boolean {
         setStartup({ isComplete: false, error: new Error("App startup failed.", { cause }) }),
       )
       .finally(hideSplashScreen);
-    return monitorConnectivity(apiUrl);
+    return monitorConnectivity();
   }, [adapters, apiUrl]);
 
   if (startup.error) throw startup.error;

@@ -2,6 +2,7 @@ import { create, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import { ApiError, convertAxiosError, isConnectionError, isTokenError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 20_000;
+const HEALTH_CHECK_TIMEOUT_MS = 15_000;
 
 export interface TokenProvider {
   /** Refreshes the token first when it has expired. */
@@ -56,6 +57,14 @@ async function sendWithToken<Body>(config: AxiosRequestConfig): Promise<AxiosRes
     if (!isTokenError(error)) throw error;
     return sendAs(await provider.refreshAccessToken());
   }
+}
+
+/** Resolves to false on any failure, without calling `onConnectionError`. */
+export function isServerReachable(signal: AbortSignal): Promise<boolean> {
+  return httpClient.head("/health", { signal, timeout: HEALTH_CHECK_TIMEOUT_MS }).then(
+    () => true,
+    () => false,
+  );
 }
 
 export async function sendPublicRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
