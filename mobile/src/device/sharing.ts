@@ -4,8 +4,8 @@ interface JsonFile {
 }
 
 export interface SharingAdapter {
-  /** Writes a temporary file, opens the share sheet, and deletes the file when the sheet closes. */
+  /** Writes a temporary file and opens the share sheet. The file is deleted some minutes after the sheet closes. */
   shareJsonFile(file: JsonFile): Promise<void>;
-  /** Deletes the file that remains when the process was killed while the share sheet was open. */
+  /** Deletes the file now. Called at startup and at the end of a session. */
   deleteTemporaryFiles(): void;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { AESEncryptionKey } from "expo-crypto";
 import type { SecureStorage } from "../device/secureStorage";
 import { decryptJson, encryptJson } from "./encryption";
+import { createSerialExecutor } from "./serialExecutor";
 
 /** Part of every entry's key. A release that changes a stored format increments it and migrates the entries. */
 const FORMAT_VERSION = 1;
@@ -81,14 +82,12 @@ export async function openEncryptedStorage(
   const encryptionKey = await loadEncryptionKey(userId, secureStorage);
   const keyPrefix = getKeyPrefix(userId);
   const keysByName = await loadKeysByName(keyPrefix, encryptionKey);
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialExecutor();
   let isClosed = false;
 
   function runInOrder<Result>(operation: () => Promise<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new Error(`The storage of user ${userId} is closed.`));
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
+    return runSerially(operation);
   }
 
   return {
@@ -119,7 +118,7 @@ export async function openEncryptedStorage(
       runInOrder(async () => [...keysByName.keys()].filter((name) => name.startsWith(namePrefix))),
     async close() {
       isClosed = true;
-      await lastOperation;
+      await runSerially(() => Promise.resolve());
     },
   };
 }

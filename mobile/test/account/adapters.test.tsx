@@ -47,6 +47,11 @@ beforeEach(() => mockContentsByUri.clear());
 
 describe("sharing adapter", () => {
   const file = { fileName: "sanaga.json", json: '{"fullName":"Aïcha"}' };
+  const MINUTE_MS = 60_000;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
 
   it("shares a file that holds the JSON", async () => {
     let sharedContent;
@@ -62,8 +67,23 @@ describe("sharing adapter", () => {
     expect(wasActivityOpen).toBe(true);
   });
 
-  it("deletes the file when the share sheet closes", async () => {
+  it("keeps the file for a receiver that reads it after the share sheet closes", async () => {
     await expoSharingAdapter.shareJsonFile(file);
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+    expect(mockContentsByUri.size).toBe(1);
+  });
+
+  it("restarts the deletion delay at a second export", async () => {
+    await expoSharingAdapter.shareJsonFile(file);
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+    await expoSharingAdapter.shareJsonFile(file);
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+    expect(mockContentsByUri.size).toBe(1);
+  });
+
+  it("deletes the file ten minutes after the share sheet closes", async () => {
+    await expoSharingAdapter.shareJsonFile(file);
+    jest.advanceTimersByTime(10 * MINUTE_MS);
     expect(mockContentsByUri.size).toBe(0);
   });
 

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Linking, Platform } from "react-native";
+import { createSerialExecutor } from "../../offline/serialExecutor";
 import type { NotificationAdapter, Reminder, ReminderText } from "../notifications";
 import { runSystemActivity } from "../systemActivity";
 
@@ -15,14 +16,8 @@ Notifications.setNotificationHandler({
   }),
 });
 
-let lastScheduleChange: Promise<unknown> = Promise.resolve();
-
 /** Interleaved changes could schedule a reminder after sign-out has cancelled them all. */
-function changeScheduleInOrder(change: () => Promise<void>): Promise<void> {
-  const result = lastScheduleChange.then(change);
-  lastScheduleChange = Promise.allSettled([result]);
-  return result;
-}
+const changeScheduleInOrder = createSerialExecutor();
 
 async function createChannel(name: string): Promise<void> {
   if (Platform.OS !== "android") return;
