@@ -1,8 +1,38 @@
 import type { ExpoConfig } from "expo/config";
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from "expo/config-plugins";
 import englishPrompts from "./assets/locales/en.json";
 
 const BACKGROUND_COLOR = "#0A1628";
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+
+// Expo sets NODE_ENV to "production" when it bundles a release, which could not start without this address.
+if (process.env.NODE_ENV === "production" && !apiUrl.startsWith("https://")) {
+  throw new Error(`A release bundle needs an https:// EXPO_PUBLIC_API_URL; got "${apiUrl}".`);
+}
+
+/** Reminders are local. expo-notifications also links Firebase Messaging, which must never register with Google. */
+const withoutFirebaseRegistration: ConfigPlugin = (expoConfig) =>
+  withAndroidManifest(expoConfig, (manifestConfig) => {
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults),
+      "firebase_messaging_auto_init_enabled",
+      "false",
+    );
+    return manifestConfig;
+  });
+
+/** expo-notifications adds the entitlement for remote notifications, which local ones do not need. */
+const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
+  withEntitlementsPlist(expoConfig, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
 
 const config: ExpoConfig = {
   name: "Sanaga",
@@ -28,6 +58,7 @@ const config: ExpoConfig = {
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
     ],
   },
   ios: {
@@ -68,4 +99,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutPushEntitlement(withoutFirebaseRegistration(config));

@@ -9,6 +9,7 @@ import { resolveApiUrl } from "./src/device/expo/apiUrl";
 const apiUrl = resolveApiUrl({
   configuredUrl: process.env.EXPO_PUBLIC_API_URL,
   metroHost: Constants.expoConfig?.hostUri,
+  isRelease: !__DEV__,
 });
 
 void preventAutoHideAsync();

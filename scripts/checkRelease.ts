@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { existsSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { before, test } from "node:test";
@@ -33,6 +33,7 @@ const EXPECTED_IOS_PROMPTS = [
 function runTool(...commandArguments) {
   return execFileSync("npx", commandArguments, {
     cwd: APP_DIRECTORY,
+    env: { ...process.env, EXPO_PUBLIC_API_URL: "https://api.sanaga.example" },
     encoding: "utf8",
     maxBuffer: 50_000_000,
   });
@@ -92,6 +93,26 @@ test("Android backup and cleartext traffic are off", () => {
     [attributes["android:allowBackup"], attributes["android:usesCleartextTraffic"]],
     ["false", "false"],
   );
+});
+
+test("Firebase Messaging does not register at startup", () => {
+  const entry = manifest.application[0]["meta-data"].find(
+    ({ $ }) => $["android:name"] === "firebase_messaging_auto_init_enabled",
+  );
+  assert.equal(entry?.$["android:value"], "false");
+});
+
+test("iOS has no push entitlement", () => {
+  assert.deepEqual(nativeConfig.ios.entitlements, {});
+});
+
+test("a release bundle is refused for an API address without TLS", () => {
+  const { stderr } = spawnSync("npx", ["expo", "export", "--platform", "android"], {
+    cwd: APP_DIRECTORY,
+    env: { ...process.env, EXPO_PUBLIC_API_URL: "http://api.sanaga.example" },
+    encoding: "utf8",
+  });
+  assert.match(stderr, /needs an https:\/\/ EXPO_PUBLIC_API_URL/);
 });
 
 test("iOS declares the expected permission prompts only", () => {
