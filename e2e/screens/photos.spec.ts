@@ -2,7 +2,8 @@ import { createUser } from "../../backend/dev/factories.ts";
 import { createPhoto } from "../../backend/dev/photoFactories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
 import { drawJpeg } from "../../backend/dev/sampleImages.ts";
-import { chooseImages, denyCamera, getButton } from "../support/photos.ts";
+import { getButton } from "../support/controls.ts";
+import { chooseImages, denyCamera } from "../support/photos.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 

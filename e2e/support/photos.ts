@@ -1,7 +1,3 @@
-export function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
-
 /** Clicks `sourceButton` and gives the file chooser that it opens one file for each of `contents`. */
 export async function chooseImages(sourceButton, contents, mimeType = "image/jpeg") {
   const [fileChooser] = await Promise.all([

@@ -11,7 +11,8 @@ import { photos } from "../../backend/src/db/tables/photos.ts";
 import { supportRequests } from "../../backend/src/db/tables/requests.ts";
 import { readPhotoFile } from "../../backend/src/modules/photos/photoFiles.ts";
 import { expect, test } from "../support/fixtures.ts";
-import { chooseImages, denyCamera, getButton } from "../support/photos.ts";
+import { getButton } from "../support/controls.ts";
+import { chooseImages, denyCamera } from "../support/photos.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
 const DESCRIPTION = "My landlord has asked us to leave by the end of the month.";

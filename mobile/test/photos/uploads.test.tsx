@@ -11,6 +11,7 @@ import {
   serverState,
   setOnline,
 } from "../support/api/server";
+import { waitForEmptyQueue } from "../support/conditions";
 import { getSession, pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
 import {
   addPhotos,
@@ -47,10 +48,6 @@ async function queueRequestOffline(...photoNames) {
 
 function listPhotoCalls() {
   return serverState.requests.filter(({ path }) => path.includes("/photos/"));
-}
-
-function waitForEmptyQueue() {
-  return waitFor(() => expect(getSession().queue.getWrites()).toEqual([]));
 }
 
 describe("photos of a new request", () => {

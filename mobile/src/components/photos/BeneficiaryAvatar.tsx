@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { PhotoAvatar } from "./PhotoAvatar";
+import { PhotoThumbnail } from "./PhotoThumbnail";
 
 interface BeneficiaryAvatarProps {
   name: string | null;
@@ -9,5 +10,9 @@ interface BeneficiaryAvatarProps {
 
 /** A beneficiary as staff see them. The server records the download in the access log. */
 export function BeneficiaryAvatar({ photoId, ...props }: BeneficiaryAvatarProps): ReactElement {
-  return <PhotoAvatar {...props} photo={photoId ? { id: photoId } : null} />;
+  return (
+    <PhotoAvatar {...props}>
+      {photoId ? <PhotoThumbnail photo={{ id: photoId }} /> : null}
+    </PhotoAvatar>
+  );
 }

@@ -1,20 +1,19 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { InitialsAvatar, radii } from "../../design-system";
-import type { PhotoReference } from "../../hooks/photos/queries";
-import { PhotoThumbnail } from "./PhotoThumbnail";
 
 interface PhotoAvatarProps {
   name: string | null;
-  photo: PhotoReference | null;
   size?: number;
+  /** The thumbnail, which covers the initials once it has loaded. */
+  children: ReactNode;
 }
 
-export function PhotoAvatar({ name, photo, size = 44 }: PhotoAvatarProps): ReactElement {
+export function PhotoAvatar({ name, size = 44, children }: PhotoAvatarProps): ReactElement {
   return (
     <View style={[styles.circle, { width: size, height: size }]}>
       <InitialsAvatar name={name} size={size} />
-      {photo && <PhotoThumbnail photo={photo} />}
+      {children}
     </View>
   );
 }

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
-import { useProfilePhoto } from "../../hooks/photos/useProfilePhoto";
 import { PhotoAvatar } from "./PhotoAvatar";
+import { ProfileThumbnail } from "./ProfileThumbnail";
 
-/** The signed-in beneficiary's photo, sent or not, or their initials. */
+/** The signed-in beneficiary's photo, or their initials. */
 export function ProfileAvatar(props: { name: string; size: number }): ReactElement {
-  return <PhotoAvatar {...props} photo={useProfilePhoto().photo} />;
+  return (
+    <PhotoAvatar {...props}>
+      <ProfileThumbnail />
+    </PhotoAvatar>
+  );
 }

@@ -9,8 +9,8 @@ import { useProfilePhoto } from "../../hooks/photos/useProfilePhoto";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
 import { WriteStatusBadge } from "../WriteStatusBadge";
 import { PhotoPicker } from "./PhotoPicker";
-import { PhotoThumbnail } from "./PhotoThumbnail";
 import { PhotoWriteNotice } from "./PhotoWriteNotice";
+import { ProfileThumbnail } from "./ProfileThumbnail";
 
 const TARGET: PhotoTarget = { kind: "profile" };
 const DIAMETER = 76;
@@ -40,7 +40,7 @@ export function ProfilePhotoField(): ReactElement {
           <Text variant="small" tone="accent" maxFontSizeMultiplier={1.4}>
             {t("photos.profile.label")}
           </Text>
-          {photo && <PhotoThumbnail photo={photo} />}
+          <ProfileThumbnail />
           {isPreparing && (
             <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
           )}

@@ -19,7 +19,7 @@ export type ViewablePhoto = Schemas["Photo"] & PhotoReference;
 
 export const profilePhotoQuery = createCachedQuery(["profilePhoto"], getProfilePhoto);
 
-function encodeDataUri(jpeg: Uint8Array): string {
+export function encodeDataUri(jpeg: Uint8Array): string {
   const chunks: string[] = [];
   for (let offset = 0; offset < jpeg.length; offset += BASE64_CHUNK_SIZE) {
     const bytes = jpeg.subarray(offset, offset + BASE64_CHUNK_SIZE);
@@ -29,7 +29,11 @@ function encodeDataUri(jpeg: Uint8Array): string {
   return `data:image/jpeg;base64,${btoa(chunks.join(""))}`;
 }
 
-/** The data is a data URI. It is held in memory only: no disk cache may keep a photo. */
+export function getPhotoQueryKey(photoId: string, size: Schemas["PhotoSize"]): string[] {
+  return ["photo", photoId, size];
+}
+
+/** The data is a data URI. It is held in memory only: no disk cache may keep a request's photo. */
 export function createPhotoQuery(
   fileStore: PhotoFileStore,
   userId: string,
@@ -37,7 +41,7 @@ export function createPhotoQuery(
   size: Schemas["PhotoSize"],
 ): UnusedSkipTokenOptions<string, Error, string, string[]> {
   return queryOptions({
-    queryKey: ["photo", id, size],
+    queryKey: getPhotoQueryKey(id, size),
     staleTime: Infinity,
     gcTime: UNUSED_PHOTO_LIFETIME_MS,
     async queryFn({ signal }) {
