@@ -23,7 +23,7 @@ export { ScoreRing } from "./components/ScoreRing";
 export { Screen, ScrollScreen } from "./components/Screen";
 export { SegmentedControl } from "./components/SegmentedControl";
 export { PickerField, SelectField } from "./components/SelectField";
-export { Sheet } from "./components/Sheet";
+export { Sheet, SheetsHiddenContext } from "./components/Sheet";
 export { SkeletonBlock, SkeletonCards } from "./components/Skeleton";
 export { StateMessage } from "./components/StateMessage";
 export { StepProgress } from "./components/StepProgress";

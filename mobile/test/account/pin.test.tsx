@@ -146,6 +146,22 @@ describe("lock after the background", () => {
     expect(screen.getByText("Settings")).toBeOnTheScreen();
   });
 
+  it("closes an open sheet while locked", async () => {
+    await unlockAndOpenSettings();
+    await pressControl("Sign out");
+    await screen.findByText("Yes, sign out");
+    suspendApp(MINUTE_MS);
+    expect(screen.queryByText("Yes, sign out", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("reopens the sheet after the unlock", async () => {
+    await unlockAndOpenSettings();
+    await pressControl("Sign out");
+    suspendApp(MINUTE_MS);
+    await enterPin("Enter your PIN", PIN);
+    expect(await screen.findByText("Yes, sign out")).toBeOnTheScreen();
+  });
+
   it("returns to the same screen with its typed input", async () => {
     await unlockAndOpenSettings();
     await pressControl(/My phone number/);

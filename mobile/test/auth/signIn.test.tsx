@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
+import { Keyboard } from "react-native";
 import { addUser, authState, VALID_CODE } from "../support/api/auth";
 import { getRequests, refuseRoute, setOnline } from "../support/api/server";
 import { pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
@@ -46,6 +47,15 @@ describe("sign-in form", () => {
     await pressControl("Send my code");
     expect(await screen.findByText("Tick this box to continue.")).toBeOnTheScreen();
     expect(getRequests("POST /auth/request-code")).toEqual([]);
+  });
+
+  it("dismisses the keyboard that would cover the consent error", async () => {
+    await openSignIn();
+    await typeText("Phone number", "650635999");
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+    await pressControl("Send my code");
+    await screen.findByText("Tick this box to continue.");
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it("explains the format of a number that the server rejects", async () => {

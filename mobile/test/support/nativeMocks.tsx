@@ -16,6 +16,12 @@ jest.mock("react-native-reanimated", () => ({
   useReducedMotion: () => true,
 }));
 jest.mock("expo-crypto", () => require("./nodeCrypto"));
+// jest-expo's native module mock lacks the Android-only function.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
 jest.mock("expo-font", () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock("socket.io-client", () => require("./fakeSocket"));

@@ -39,12 +39,15 @@ export function IconLabel({
   );
 }
 
+/** The badge overlaps an icon, which does not scale with the text. */
+const MAX_COUNT_FONT_SCALE = 1.3;
+
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Text variant="small" tone="onAccent">
+      <Text variant="small" tone="onAccent" maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}>
         {count > 99 ? "99+" : count}
       </Text>
     </View>

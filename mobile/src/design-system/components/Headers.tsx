@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextVariant } from "../tokens";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -11,12 +12,16 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-/** The large title of a tab. */
-export function TabHeader({ title, subtitle, trailing }: HeaderProps): ReactElement {
+function TitleRow({
+  variant,
+  title,
+  subtitle,
+  trailing,
+}: HeaderProps & { variant: TextVariant }): ReactElement {
   return (
     <Row gap="sm">
       <Column fill>
-        <Text variant="display" role="heading">
+        <Text variant={variant} role="heading">
           {title}
         </Text>
         {subtitle ? (
@@ -30,22 +35,13 @@ export function TabHeader({ title, subtitle, trailing }: HeaderProps): ReactElem
   );
 }
 
-export function SectionTitle({ title, subtitle, trailing }: HeaderProps): ReactElement {
-  return (
-    <Row gap="sm">
-      <Column fill>
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {trailing}
-    </Row>
-  );
+/** The large title of a tab. */
+export function TabHeader(props: HeaderProps): ReactElement {
+  return <TitleRow {...props} variant="display" />;
+}
+
+export function SectionTitle(props: HeaderProps): ReactElement {
+  return <TitleRow {...props} variant="heading" />;
 }
 
 interface StackHeaderProps {

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { use, useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { NavigationContext, useFocusEffect } from "@react-navigation/native";
+import { use, useCallback, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   KeyboardAvoidingView,
@@ -8,6 +9,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { registerFooter } from "../toastStore";
 import { colors, spacing } from "../tokens";
 import { useRefreshControl } from "../useRefreshControl";
 import { Gradient } from "./Gradient";
@@ -42,10 +44,23 @@ function ScreenFrame({ header, backdrop, children }: Omit<ScreenProps, "footer">
   );
 }
 
+/** Keeps toasts above the footer while its screen is focused. */
+function FooterRegistration({ height }: { height: number }): null {
+  useFocusEffect(useCallback(() => registerFooter(height), [height]));
+  return null;
+}
+
 function Footer({ children }: { children: ReactNode }): ReactElement {
+  const [height, setHeight] = useState(0);
+  const isInNavigator = use(NavigationContext) !== undefined;
   return (
-    <View style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}>
+    <View
+      testID="screen-footer"
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: useBottomInset() + spacing.md }]}
+    >
       {children}
+      {isInNavigator && <FooterRegistration height={height} />}
     </View>
   );
 }

@@ -1,12 +1,16 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, radii, sizes, spacing, type Tone } from "../tokens";
+import { colors, sizes, spacing, type Tone } from "../tokens";
 import { IconTile, type IconName } from "./Icon";
 import { Column } from "./Layout";
+import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
+
+/** While true, the sheets below it stay closed. A sheet is a native window, which would open above the lock screen. */
+export const SheetsHiddenContext = createContext(false);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -14,7 +18,7 @@ export interface SheetProps {
   message?: string;
   icon?: IconName;
   tone?: Tone;
-  /** Called by the backdrop and Android's back button. */
+  /** Called by the backdrop, a drag on the handle and Android's back button. */
   onClose: () => void;
   /** Called once the sheet is gone. Open a system picker or another sheet here: iOS cannot present one earlier. */
   onDismissed?: () => void;
@@ -33,6 +37,12 @@ export function Sheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wasVisible = useRef(isVisible);
+  const isHidden = use(SheetsHiddenContext);
+
+  useEffect(() => {
+    // An input that kept its focus would reopen the keyboard when the sheet closes.
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   useEffect(() => {
     // Android's Modal has no onDismiss event.
@@ -47,9 +57,9 @@ export function Sheet({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      visible={isVisible}
+      visible={isVisible && !isHidden}
       onRequestClose={onClose}
-      onDismiss={onDismissed}
+      onDismiss={isVisible ? undefined : onDismissed}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable
@@ -58,8 +68,7 @@ export function Sheet({
           onPress={onClose}
           style={[styles.backdrop, { minHeight: insets.top + sizes.touchTarget }]}
         />
-        <View style={styles.sheet}>
-          <View style={styles.handle} />
+        <SheetPanel onClose={onClose}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
@@ -76,7 +85,7 @@ export function Sheet({
             </Column>
             {children}
           </ScrollView>
-        </View>
+        </SheetPanel>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -85,20 +94,6 @@ export function Sheet({
 const styles = StyleSheet.create({
   container: { flex: 1, backgroundColor: colors.overlay },
   backdrop: { flexGrow: 1, outlineStyle: "solid", outlineWidth: 0 },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.sheet,
-  },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: radii.full,
-    backgroundColor: colors.borderStrong,
-  },
   content: { gap: 10, paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
   heading: { marginVertical: spacing.xs },
 });

@@ -2,6 +2,13 @@ import type { ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { colors, typography, type TextVariant, type Tone } from "../tokens";
 
+/** A larger heading would break its words on a narrow screen. At 200%, these still exceed the body text. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  display: 1.4,
+  title: 1.6,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
@@ -20,6 +27,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
       style={[
         typography[variant],

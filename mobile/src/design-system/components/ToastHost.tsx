@@ -13,8 +13,7 @@ import { Touchable } from "./Touchable";
 
 const DURATION_MS = 4000;
 const EXTENDED_DURATION_MS = 8000;
-/** Clears the tab bar and a one-button footer. */
-const BOTTOM_OFFSET = 96;
+const TAB_BAR_OFFSET = 84;
 
 const APPEARANCES = {
   success: { icon: "checkmark-circle", tone: "success" },
@@ -25,6 +24,7 @@ const APPEARANCES = {
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const footerHeight = useToastStore((state) => state.footer?.height ?? 0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -39,6 +39,7 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, action, kind = "success" } = toast;
   const { icon, tone } = APPEARANCES[kind];
+  const bottom = Math.max(insets.bottom + TAB_BAR_OFFSET, footerHeight + spacing.md);
 
   function runAction(): void {
     hideToast();
@@ -47,10 +48,9 @@ export function ToastHost(): ReactElement | null {
 
   return (
     <KeyboardStickyView
-      style={[
-        styles.host,
-        { bottom: insets.bottom + BOTTOM_OFFSET, pointerEvents: action ? "auto" : "none" },
-      ]}
+      testID="toast"
+      offset={{ opened: insets.bottom }}
+      style={[styles.host, { bottom, pointerEvents: action ? "auto" : "none" }]}
     >
       <FadeInView key={message}>
         <Row role="alert" gap="md" style={[styles.toast, { borderColor: getTint(tone, 0.45) }]}>

@@ -1,6 +1,12 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from "expo-haptics";
 import type { ReactElement, ReactNode } from "react";
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -17,6 +23,13 @@ interface TouchableProps extends Omit<PressableProps, "style" | "children" | "on
   children?: ReactNode;
 }
 
+/** On Android, `impactAsync` drives the vibrator directly and ignores the system's touch feedback setting. */
+function playTapFeedback(): Promise<void> {
+  return Platform.OS === "android"
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
+
 /** The base of every control: role, label, pressed state and haptic feedback. */
 export function Touchable({
   label,
@@ -29,7 +42,7 @@ export function Touchable({
   const prefersReducedMotion = useReducedMotion();
 
   function handlePress(): void {
-    void impactAsync(ImpactFeedbackStyle.Light);
+    void playTapFeedback();
     onPress();
   }
 
@@ -39,6 +52,8 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
+      // Otherwise Android applies the opacity to each layer, and a gradient button still looks enabled.
+      needsOffscreenAlphaCompositing={disabled === true}
       onPress={handlePress}
       style={({ pressed }) => [
         style,

@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { z } from "zod";
 import { getErrorCode } from "../../api/errors";
 import { IdentifierField } from "../../components/identifier/IdentifierField";
@@ -30,6 +32,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   const { t } = useTranslation();
   const endReason = useAuthStore((state) => state.endReason);
   const codeRequest = useRequestCode((pendingSignIn) => navigation.navigate("Code", pendingSignIn));
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { identifier: "", hasConsented: false },
@@ -42,11 +45,18 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     });
   }
 
+  /** On a small screen, the consent checkbox is behind the keyboard or the footer. */
+  function revealFieldErrors(): void {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   function submitForm(): void {
-    void handleSubmit(({ identifier }) =>
-      codeRequest.mutate(identifier, {
-        onError: showRequestError,
-      }),
+    // The keyboard's submit key stays enabled, and a second request would replace the first code.
+    if (codeRequest.isPending) return;
+    void handleSubmit(
+      ({ identifier }) => codeRequest.mutate(identifier, { onError: showRequestError }),
+      revealFieldErrors,
     )();
   }
 

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SheetsHiddenContext } from "../../design-system";
 import { useAutoLock } from "../../hooks/pin/useAutoLock";
 import { usePinStatus } from "../../hooks/pin/usePin";
 import { useScreenProtection } from "../../hooks/pin/useScreenProtection";
@@ -49,7 +50,9 @@ function PinLock({
         aria-hidden={isContentHidden}
         style={[styles.content, isContentHidden && styles.hidden]}
       >
-        {hasBeenUnlocked && children}
+        <SheetsHiddenContext value={lockState === "locked"}>
+          {hasBeenUnlocked && children}
+        </SheetsHiddenContext>
       </View>
       {lockState === "locked" && (
         <WindowOverlay label={t("pin.title")}>
