@@ -3,37 +3,43 @@ import { addUser } from "../support/api/auth";
 import { addPhoto, photosState } from "../support/api/photos";
 import { getRequests, setOnline } from "../support/api/server";
 import { waitForIdleQueries } from "../support/conditions";
-import { getSession, renderApp, restartApp } from "../support/renderApp";
+import { getSession, pressControl, renderApp, restartApp } from "../support/renderApp";
 import { waitForImages } from "./support";
 
-async function renderHomeWithPhoto() {
+async function renderProfileWithPhoto() {
   const user = addUser();
   const photoId = addPhoto("portrait").id;
   photosState.profilePhotoIdsByUserId.set(user.id, photoId);
   const adapters = await renderApp({ user });
+  await pressControl("Profile", "tab");
   await waitForImages(["portrait"]);
   return { user, photoId, adapters };
 }
 
-it("shows the profile photo after an offline restart", async () => {
-  const { adapters } = await renderHomeWithPhoto();
-  setOnline(false);
+async function restartOnProfile(adapters) {
   await restartApp(adapters);
+  await pressControl("Profile", "tab");
+}
+
+it("shows the profile photo after an offline restart", async () => {
+  const { adapters } = await renderProfileWithPhoto();
+  setOnline(false);
+  await restartOnProfile(adapters);
   await waitForImages(["portrait"]);
 });
 
 it("does not download the profile photo again after a restart", async () => {
-  const { photoId, adapters } = await renderHomeWithPhoto();
-  await restartApp(adapters);
+  const { photoId, adapters } = await renderProfileWithPhoto();
+  await restartOnProfile(adapters);
   await waitForImages(["portrait"]);
   await waitForIdleQueries();
   expect(getRequests(`GET /photos/${photoId}`)).toHaveLength(1);
 });
 
 it("deletes the stored thumbnail of a photo that was removed on another phone", async () => {
-  const { user, photoId, adapters } = await renderHomeWithPhoto();
+  const { user, photoId, adapters } = await renderProfileWithPhoto();
   photosState.profilePhotoIdsByUserId.delete(user.id);
-  await restartApp(adapters);
+  await restartOnProfile(adapters);
   await waitFor(async () =>
     expect((await getSession().storage.listEntryNames("")).join()).not.toContain(photoId),
   );

@@ -62,6 +62,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={<StackHeader />}
       footer={
         <>
