@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { spacing } from "../tokens";
 import { Button } from "./Button";
 import { Illustration, type IllustrationProps } from "./Illustration";
 import { Column } from "./Layout";
 import type { Action } from "./Notice";
 import { Text } from "./Text";
+
+/** In a shorter window (height divided by font scale), the drawing shrinks so that the action stays visible. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 680;
+const COMPACT_SCALE = 0.55;
 
 interface StateMessageProps extends IllustrationProps {
   title: string;
@@ -21,9 +25,11 @@ export function StateMessage({
   message,
   action,
 }: StateMessageProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_SIZE;
   return (
-    <Column gap="lg" align="center" style={styles.container}>
-      <Illustration shape={shape} icon={icon} />
+    <Column gap="lg" align="center" style={[styles.container, isCompact && styles.compact]}>
+      <Illustration shape={shape} icon={icon} scale={isCompact ? COMPACT_SCALE : 1} />
       <Column gap="sm">
         <Text variant="title" role="heading" align="center">
           {title}
@@ -39,4 +45,5 @@ export function StateMessage({
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  compact: { paddingVertical: spacing.sm },
 });
