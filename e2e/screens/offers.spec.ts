@@ -1,15 +1,17 @@
 import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
 import { seedDatabase } from "../../backend/dev/seed/index.ts";
 import { editOpportunity } from "../../backend/src/modules/opportunityAdmin/service.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
+import { LONG_TITLE } from "../support/longText.ts";
+import { deferRefusal } from "../support/network.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
-const LONG_TITLE =
-  "Technicien de maintenance des installations solaires et des groupes électrogènes pour les centres de santé communautaire";
+const LIST_URL = /\/coordinator\/opportunities\?/;
 
 test("offer list and form", async ({ page, server, t, openApp, captureScreen }) => {
   const { coordinator } = await seedDatabase(server.context);
   await openApp(coordinator);
-  await page.getByRole("tab", { name: t("common.tabs.Offers") }).click();
+  await openTab(page, t("common.tabs.Offers"));
   await expect(
     page.getByRole("button", { name: t("offers.actions", { title: "" }) }).first(),
   ).toBeVisible();
@@ -19,19 +21,20 @@ test("offer list and form", async ({ page, server, t, openApp, captureScreen }) 
   await expect(page.getByText(t("offers.noResult.title"))).toBeVisible();
   await captureScreen("offers-no-result");
 
-  await page.getByRole("button", { name: t("offers.add") }).click();
+  await pressButton(page, t("offers.add"));
   await page.getByRole("radio", { name: "Français" }).click();
   await page.getByLabel(t("offers.fields.titleFr")).fill("Formation en pâtisserie");
   await captureScreen("offers-form");
 
-  await page.getByRole("button", { name: t("offers.form.publish") }).click();
-  await expect(page.getByText(t("offers.form.required")).first()).toBeVisible();
+  await page.getByLabel(t("offers.fields.contactUrl")).scrollIntoViewIfNeeded();
+  await pressButton(page, t("offers.form.publish"));
+  await expect(page.getByText(t("offers.form.required")).first()).toBeInViewport();
   await captureScreen("offers-form-errors");
 
   await page
     .getByLabel(t("offers.fields.address"), { exact: true })
     .fill("Carrefour Mvog-Mbi, Yaounde");
-  await expect(page.getByLabel(t("offers.fields.lat"))).not.toHaveValue("");
+  await expect(page.getByLabel(t("map.location.lat"))).not.toHaveValue("");
   await page
     .getByRole("heading", { name: t("offers.form.locationSection"), exact: true })
     .evaluate((element) => element.scrollIntoView());
@@ -48,26 +51,58 @@ test("offer list and form", async ({ page, server, t, openApp, captureScreen }) 
 test("an offer with a long title", async ({ page, server, t, openApp, captureScreen }) => {
   const offer = await createOpportunity(server.context, { titleFr: LONG_TITLE, titleEn: "" });
   await openApp(await createUser(server.context, { role: "coordinator" }));
-  await page.getByRole("tab", { name: t("common.tabs.Offers") }).click();
-  await page.getByRole("button", { name: t("offers.actions", { title: LONG_TITLE }) }).click();
+  await openTab(page, t("common.tabs.Offers"));
+  await pressButton(page, t("offers.actions", { title: LONG_TITLE }));
   await captureScreen("offers-actions");
-  await page.getByRole("button", { name: t("offers.close.label") }).click();
+  await pressButton(page, t("offers.close.label"));
   await captureScreen("offers-close");
-  await page.getByRole("button", { name: t("common.cancel") }).click();
+  await pressButton(page, t("common.cancel"));
 
-  await page.getByRole("button", { name: /^Technicien/ }).click();
+  await pressButton(page, /^Technicien/);
   await page.getByLabel(t("offers.fields.organiser")).fill("Soleil du Wouri");
   await editOpportunity(server.context, offer.id, { ...offer, town: "Edéa" });
-  await page.getByRole("button", { name: t("common.save") }).click();
+  await pressButton(page, t("common.save"));
   await expect(page.getByText(t("errors.edit_conflict"))).toBeVisible();
   await captureScreen("offers-conflict");
-  await page.getByRole("button", { name: t("offers.form.viewStoredVersion") }).click();
+  await pressButton(page, t("offers.form.viewStoredVersion"));
   await captureScreen("offers-preview");
 });
 
-test("no offers", async ({ page, server, t, openApp, captureScreen }) => {
+test("loading, error and empty list", async ({ page, server, t, openApp, captureScreen }) => {
+  const sendRefusal = await deferRefusal(page, LIST_URL);
   await openApp(await createUser(server.context, { role: "coordinator" }));
-  await page.getByRole("tab", { name: t("common.tabs.Offers") }).click();
+  await openTab(page, t("common.tabs.Offers"));
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureScreen("offers-loading");
+
+  sendRefusal();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("offers-error");
+
+  await page.unroute(LIST_URL);
+  await pressButton(page, t("common.retry"));
   await expect(page.getByText(t("offers.empty.title"))).toBeVisible();
   await captureScreen("offers-empty");
+});
+
+test("offline list and form", async ({ page, context, server, t, openApp, captureScreen }) => {
+  await createOpportunity(server.context);
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await openTab(page, t("common.tabs.Offers"));
+  await pressButton(page, "Ateliers du Wouri");
+  await page.getByLabel(t("offers.fields.organiser")).fill("Soleil du Wouri");
+
+  await context.setOffline(true);
+  await pressButton(page, t("common.save"));
+  await expect(page.getByText(t("errors.network_error"))).toBeVisible();
+  await captureScreen("offers-form-offline");
+
+  await pressButton(page, t("common.close"));
+  await pressButton(page, t("common.discard.confirm"));
+  await expect(getButton(page, t("offers.add"))).toBeVisible();
+  await captureScreen("offers-offline");
+
+  await pressButton(page, "Ateliers du Wouri");
+  await expect(page.getByText(t("common.offline.message"))).toBeVisible();
+  await captureScreen("offers-form-unavailable");
 });

@@ -1,5 +1,9 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
-import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts";
+import { createOpportunity } from "../../backend/dev/factories.ts";
+import { getButton } from "../support/controls.ts";
+import { LONG_NAME, LONG_TITLE } from "../support/longText.ts";
+import { deferRefusal } from "../support/network.ts";
+import { insertSeedOpportunities } from "../support/opportunities.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
 const PROFILE_FIELDS = {
@@ -9,39 +13,16 @@ const PROFILE_FIELDS = {
   preferredTypes: ["job", "training"],
   preferredRegions: ["west"],
 };
-const LONG_TITLE =
-  "Technicienne ou technicien de maintenance des installations photovoltaïques et hydrauliques des centres de santé du Nord";
+
 const DETAIL_URL_PATTERN = /\/opportunities\/(details|[\da-f-]{36})/;
-
-async function createBeneficiary({ context }, locale, profileFields, userFields = {}) {
-  const user = await createUser(context, { language: locale.slice(0, 2), ...userFields });
-  await createProfile(context, user, profileFields);
-  return user;
-}
-
-async function insertSeedOpportunities({ context }) {
-  for (const row of buildSeedOpportunities(new Date())) await createOpportunity(context, row);
-}
-
-function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
 
 async function scrollToHeading(page, name) {
   await page.getByRole("heading", { name }).evaluate((heading) => heading.scrollIntoView());
 }
 
-test("ranked Home and detail", async ({
-  page,
-  context,
-  server,
-  locale,
-  t,
-  openApp,
-  captureScreen,
-}) => {
+test("ranked Home and detail", async ({ page, context, server, t, openApp, captureScreen }) => {
   await insertSeedOpportunities(server);
-  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+  await openApp(await createBeneficiary(server, PROFILE_FIELDS));
   await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
   await captureScreen("home-ranked");
 
@@ -59,9 +40,9 @@ test("ranked Home and detail", async ({
   await captureScreen("home-offline");
 });
 
-test("Home with an empty profile", async ({ page, server, locale, openApp, captureScreen }) => {
+test("Home with an empty profile", async ({ page, server, openApp, captureScreen }) => {
   await insertSeedOpportunities(server);
-  await openApp(await createBeneficiary(server, locale, {}));
+  await openApp(await createBeneficiary(server, {}));
   await expect(getButton(page, "Coopérative de la Mefou")).toBeVisible();
   await captureScreen("home-empty-profile");
 });
@@ -69,14 +50,11 @@ test("Home with an empty profile", async ({ page, server, locale, openApp, captu
 test("Home without opportunities or personalisation", async ({
   page,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
 }) => {
-  await openApp(
-    await createBeneficiary(server, locale, PROFILE_FIELDS, { personalisationEnabled: false }),
-  );
+  await openApp(await createBeneficiary(server, PROFILE_FIELDS, { personalisationEnabled: false }));
   await expect(page.getByText(t("opportunities.home.empty.title"))).toBeVisible();
   await captureScreen("home-empty");
 
@@ -85,27 +63,18 @@ test("Home without opportunities or personalisation", async ({
   await captureScreen("home-empty-type");
 });
 
-test("Home loading and failing", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  const heldRoutes = [];
-  await page.route("**/me/recommendations*", (route) => heldRoutes.push(route));
-  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+test("Home loading and failing", async ({ page, server, t, openApp, captureScreen }) => {
+  const sendRefusal = await deferRefusal(page, "**/me/recommendations*");
+  await openApp(await createBeneficiary(server, PROFILE_FIELDS));
   await expect(page.getByText(t("opportunities.home.welcome"))).toBeVisible();
   await captureScreen("home-loading");
 
-  for (const route of heldRoutes)
-    await route.fulfill({ status: 500, json: { code: "internal_error" } });
+  sendRefusal();
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("home-error");
 });
 
-test("long texts and missing skills", async ({
-  page,
-  server,
-  locale,
-  t,
-  openApp,
-  captureScreen,
-}) => {
+test("long texts and missing skills", async ({ page, server, t, openApp, captureScreen }) => {
   await insertSeedOpportunities(server);
   await createOpportunity(server.context, {
     titleFr: LONG_TITLE,
@@ -118,10 +87,13 @@ test("long texts and missing skills", async ({
     sectors: ["construction"],
     skills: ["welding", "driving", "electrical_wiring", "solar_installation", "water_systems"],
   });
-  const fullName =
-    "Marie-Bernadette Ngo Bassong épouse Tchoumbou Njoya Abdoulaye Mbarga Essomba Eto";
+
   await openApp(
-    await createBeneficiary(server, locale, { ...PROFILE_FIELDS, fullName, region: "far_north" }),
+    await createBeneficiary(server, {
+      ...PROFILE_FIELDS,
+      fullName: LONG_NAME,
+      region: "far_north",
+    }),
   );
   await expect(getButton(page, "Groupement")).toBeVisible();
   await captureScreen("home-long-text");
@@ -141,27 +113,25 @@ test("long texts and missing skills", async ({
 test("detail loading and closed, on a read-only account", async ({
   page,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
 }) => {
-  const heldRoutes = [];
-  await page.route(DETAIL_URL_PATTERN, (route) => heldRoutes.push(route));
+  const sendRefusal = await deferRefusal(page, DETAIL_URL_PATTERN, 404, "not_found");
   await createOpportunity(server.context);
-  await openApp(await createBeneficiary(server, locale, {}, { deletionRequestedAt: new Date() }));
+  await openApp(await createBeneficiary(server, {}, { deletionRequestedAt: new Date() }));
   await getButton(page, "Ateliers du Wouri").click();
   await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
   await captureScreen("opportunity-loading");
 
-  for (const route of heldRoutes) await route.fulfill({ status: 404, json: { code: "not_found" } });
+  sendRefusal();
   await expect(page.getByText(t("opportunities.detail.unavailable.title"))).toBeVisible();
   await captureScreen("opportunity-unavailable");
 });
 
-test("search", async ({ page, context, server, locale, t, openApp, captureScreen }) => {
+test("search", async ({ page, context, server, t, openApp, captureScreen }) => {
   await insertSeedOpportunities(server);
-  await openApp(await createBeneficiary(server, locale, PROFILE_FIELDS));
+  await openApp(await createBeneficiary(server, PROFILE_FIELDS));
   await getButton(page, t("opportunities.search.label")).click();
   await page.getByRole("textbox").fill("yaounde");
   await expect(getButton(page, "Net Services Mfoundi")).toBeVisible();

@@ -1,21 +1,14 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
+import { openTab, pressButton } from "../support/controls.ts";
+import { LONG_NAME } from "../support/longText.ts";
+import { refuseRoute } from "../support/network.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
-const LONG_NAME =
-  "Marie-Antoinette Épiphanie Ngo Bassong Mbarga Atangana épouse Tchoumi Nkoulou II";
-
-function createBeneficiary(server, locale, overrides = {}) {
-  return createUser(server.context, { language: locale.slice(0, 2), ...overrides });
-}
-
-async function pressButton(page, name) {
-  await page.getByRole("button", { name }).click();
-}
-
-test("profile setup", async ({ page, server, locale, t, openApp, captureScreen }) => {
+test("profile setup", async ({ page, server, t, openApp, captureScreen }) => {
   await createOpportunity(server.context, { skills: ["welding", "driving"] });
   await createOpportunity(server.context, { skills: ["welding"] });
-  await openApp(await createBeneficiary(server, locale));
+  await openApp(await createUser(server.context));
   await expect(page.getByText(t("profile.identity.title"))).toBeVisible();
   await captureScreen("profile-setup-1");
 
@@ -64,18 +57,16 @@ test("Profile tab with a change that is pending, then refused", async ({
   page,
   context,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
 }) => {
-  const user = await createBeneficiary(server, locale);
-  await createProfile(server.context, user, {
+  const user = await createBeneficiary(server, {
     skills: ["welding", "driving"],
     preferredTypes: ["job"],
   });
   await openApp(user);
-  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await openTab(page, t("common.tabs.Profile"));
   await captureScreen("profile-tab");
 
   await pressButton(page, t("profile.identity.name"));
@@ -86,9 +77,7 @@ test("Profile tab with a change that is pending, then refused", async ({
   await expect(page.getByRole("heading", { name: LONG_NAME })).toBeVisible();
   await captureScreen("profile-tab-pending");
 
-  await page.route("**/me/profile", (route) =>
-    route.fulfill({ status: 422, json: { code: "validation_failed" } }),
-  );
+  await refuseRoute(page, "**/me/profile", 422, "validation_failed");
   await context.setOffline(false);
   await expect(page.getByText(t("profile.unsent.title"))).toBeVisible();
   await captureScreen("profile-tab-refused");
@@ -97,14 +86,13 @@ test("Profile tab with a change that is pending, then refused", async ({
 test("Profile tab while loading, after an error and without a profile", async ({
   page,
   server,
-  locale,
   t,
   openApp,
   captureScreen,
 }) => {
-  await page.route("**/me/profile", (route) => route.fulfill({ status: 503 }));
-  await openApp(await createBeneficiary(server, locale));
-  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await refuseRoute(page, "**/me/profile", 503, "service_unavailable");
+  await openApp(await createUser(server.context));
+  await openTab(page, t("common.tabs.Profile"));
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("profile-tab-error");
 
@@ -119,11 +107,10 @@ test("Profile tab while loading, after an error and without a profile", async ({
   await captureScreen("profile-tab-empty");
 });
 
-test("skill limit", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  const user = await createBeneficiary(server, locale);
-  await createProfile(server.context, user);
+test("skill limit", async ({ page, server, t, openApp, captureScreen }) => {
+  const user = await createBeneficiary(server);
   await openApp(user);
-  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await openTab(page, t("common.tabs.Profile"));
   await pressButton(page, t("profile.skills.name"));
   await expect(page.getByText(t("profile.skills.suggestions"))).toBeVisible();
   for (let skillCount = 1; skillCount <= 16; skillCount++) {
@@ -133,11 +120,10 @@ test("skill limit", async ({ page, server, locale, t, openApp, captureScreen }) 
   await captureScreen("profile-skills-limit");
 });
 
-test("read-only profile", async ({ page, server, locale, t, openApp, captureScreen }) => {
-  const user = await createBeneficiary(server, locale, { deletionRequestedAt: new Date() });
-  await createProfile(server.context, user);
+test("read-only profile", async ({ page, server, t, openApp, captureScreen }) => {
+  const user = await createBeneficiary(server, {}, { deletionRequestedAt: new Date() });
   await openApp(user);
-  await page.getByRole("tab", { name: t("common.tabs.Profile") }).click();
+  await openTab(page, t("common.tabs.Profile"));
   await pressButton(page, t("profile.identity.name"));
   await expect(page.getByText(t("profile.identity.title"))).toBeVisible();
   await captureScreen("profile-tab-read-only");

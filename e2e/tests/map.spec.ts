@@ -1,14 +1,10 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
 const YAOUNDE = { region: "centre", town: "Yaoundé", lat: 3.848, lng: 11.502 };
 const MAROUA = { region: "far_north", town: "Maroua", lat: 10.591, lng: 14.316 };
-
-async function createBeneficiary(server) {
-  const user = await createUser(server.context, { language: "en" });
-  await createProfile(server.context, user);
-  return user;
-}
 
 test("opens each of three opportunities on identical coordinates", async ({
   page,
@@ -23,13 +19,13 @@ test("opens each of three opportunities on identical coordinates", async ({
       descriptionEn: `Work as a ${titleEn}.`,
     });
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: "Map" }).click();
-  await page.getByRole("button", { name: "Group of 3 opportunities" }).click();
+  await openTab(page, "Map");
+  await pressButton(page, "Group of 3 opportunities");
 
   for (const title of titles) {
-    await page.getByRole("button", { name: new RegExp(`^${title}`) }).click();
+    await pressButton(page, new RegExp(`^${title}`));
     await expect(page.getByText(`Work as a ${title}.`)).toBeVisible();
-    await page.getByRole("button", { name: "Back" }).click();
+    await pressButton(page, "Back");
   }
 });
 
@@ -41,12 +37,12 @@ test("opens the map on the pin of a detail, whatever the map's filters", async (
   await createOpportunity(server.context, { ...MAROUA, titleEn: "Mason" });
   await createOpportunity(server.context, YAOUNDE);
   await openApp(await createBeneficiary(server));
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(page, "Map");
   await page.getByRole("radio", { name: "Internships" }).click();
-  await page.getByRole("tab", { name: "Home" }).click();
-  await page.getByRole("button", { name: /^Mason/ }).click();
+  await openTab(page, "Home");
+  await pressButton(page, /^Mason/);
 
-  await page.getByRole("button", { name: "Show on the map" }).click();
+  await pressButton(page, "Show on the map");
 
   await expect(page.getByRole("button", { name: /^Pin:/ })).toHaveAccessibleName(
     "Pin: Job, Far North",
@@ -67,7 +63,7 @@ test("sorts by distance without sending the position", async ({
   await openApp(await createBeneficiary(server));
   const requestTexts = [];
   page.on("request", (request) => requestTexts.push(request.url() + request.postData()));
-  await page.getByRole("tab", { name: "Map" }).click();
+  await openTab(page, "Map");
 
   await page.getByRole("switch", { name: "Near me" }).click();
 
@@ -77,9 +73,9 @@ test("sorts by distance without sending the position", async ({
 
 test.describe("the coordinator's pin", () => {
   test.beforeEach(async ({ page, server, openApp }) => {
-    await openApp(await createUser(server.context, { role: "coordinator", language: "en" }));
-    await page.getByRole("tab", { name: "Offers" }).click();
-    await page.getByRole("button", { name: "New offer" }).click();
+    await openApp(await createUser(server.context, { role: "coordinator" }));
+    await openTab(page, "Offers");
+    await pressButton(page, "New offer");
     await page.getByLabel("Address", { exact: true }).fill("Carrefour Mvog-Mbi, Yaounde");
     await expect(page.getByLabel("Longitude")).toHaveValue("11.521");
   });

@@ -1,25 +1,8 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
-import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts";
+import { createOpportunity } from "../../backend/dev/factories.ts";
+import { pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
-
-async function createBeneficiary({ context }, profileFields = {}) {
-  const user = await createUser(context, { language: "en" });
-  await createProfile(context, user, profileFields);
-  return user;
-}
-
-function getCard(page, title) {
-  return page.getByRole("button", { name: new RegExp(`^${title},`) });
-}
-
-/** Compares positions, because a virtualised list does not keep its rows in document order. */
-async function expectCardAbove(page, upperTitle, lowerTitle) {
-  await expect(async () => {
-    const upperBox = await getCard(page, upperTitle).boundingBox();
-    const lowerBox = await getCard(page, lowerTitle).boundingBox();
-    expect(upperBox.y).toBeLessThan(lowerBox.y);
-  }).toPass({ timeout: 15_000 });
-}
+import { expectCardAbove, getCard, insertSeedOpportunities } from "../support/opportunities.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
 test("acceptance 2: an empty profile gets the prompt and the newest opportunities, without scores", async ({
   page,
@@ -50,7 +33,7 @@ for (const query of ["Yaounde", "d’entretien"]) {
       region: "centre",
     });
     await openApp(await createBeneficiary(server));
-    await page.getByRole("button", { name: "Search opportunities" }).click();
+    await pressButton(page, "Search opportunities");
 
     await page.getByRole("textbox", { name: "Search opportunities" }).fill(query);
 
@@ -61,17 +44,28 @@ for (const query of ["Yaounde", "d’entretien"]) {
 }
 
 test("scrolling the search results loads every page", async ({ page, server, openApp }) => {
-  for (const row of buildSeedOpportunities(new Date()))
-    await createOpportunity(server.context, row);
+  await insertSeedOpportunities(server);
   await createOpportunity(server.context, { titleEn: "Oldest", createdAt: new Date("2020-01-01") });
   await openApp(await createBeneficiary(server));
-  await page.getByRole("button", { name: "Search opportunities" }).click();
+  await pressButton(page, "Search opportunities");
   await page.mouse.move(180, 500);
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(getCard(page, "Oldest")).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 30_000 });
+});
+
+test.describe("in Los Angeles", () => {
+  test.use({ timezoneId: "America/Los_Angeles" });
+
+  test("a deadline shows the same date as in Cameroon", async ({ page, server, openApp }) => {
+    await createOpportunity(server.context, { titleEn: "Mason", deadline: "2099-03-01" });
+
+    await openApp(await createBeneficiary(server));
+
+    await expect(getCard(page, "Mason")).toContainText("Until 1 Mar 2099");
+  });
 });
 
 test('"I have this skill" raises the score and re-ranks Home', async ({
@@ -85,9 +79,9 @@ test('"I have this skill" raises the score and re-ranks Home', async ({
   await expectCardAbove(page, "Welder", "Mason");
   await getCard(page, "Mason").click();
 
-  await page.getByRole("button", { name: "I have this skill" }).click();
+  await pressButton(page, "I have this skill");
 
   await expect(page.getByRole("img", { name: "Match score: 85 out of 100" })).toBeVisible();
-  await page.getByRole("button", { name: "Back" }).click();
+  await pressButton(page, "Back");
   await expectCardAbove(page, "Mason", "Welder");
 });

@@ -1,16 +1,11 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { completeIdentityStep, fillMatchingSteps, signInByPhone } from "../support/onboarding.ts";
+import { expectCardAbove, getCard } from "../support/opportunities.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
-/** The list recycles its rows, so the order on screen can differ from the DOM order. */
-function getFirstCardLabel(page) {
-  return page.getByRole("button", { name: "Match score" }).evaluateAll((cards) => {
-    cards.sort(
-      (first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y,
-    );
-    return cards[0]?.ariaLabel ?? "";
-  });
-}
+const WELDER_TITLE = "Welder and delivery driver";
 
 test("acceptance 3: a new user completes the profile and sees the matching job first with 85", async ({
   page,
@@ -30,33 +25,32 @@ test("acceptance 3: a new user completes the profile and sees the matching job f
   await completeIdentityStep(page);
   await fillMatchingSteps(page);
   await expect(page.getByText("1 strong match so far")).toBeVisible();
-  await page.getByRole("button", { name: "See my matches" }).click();
+  await pressButton(page, "See my matches");
 
-  await expect
-    .poll(() => getFirstCardLabel(page))
-    .toMatch(/^Welder and delivery driver.*Match score: 85 out of 100/);
+  await expect(getCard(page, WELDER_TITLE)).toHaveAccessibleName(/Match score: 85 out of 100/);
+  await expectCardAbove(page, WELDER_TITLE, "Mason");
+  await expectCardAbove(page, WELDER_TITLE, "Welding course");
 });
 
 test("saving a skill re-ranks Home", async ({ page, server, openApp }) => {
-  const user = await createUser(server.context, { language: "en" });
-  await createProfile(server.context, user, { skills: ["welding"], preferredTypes: ["job"] });
+  const user = await createBeneficiary(server, { skills: ["welding"], preferredTypes: ["job"] });
   await createOpportunity(server.context, { skills: ["welding", "driving"] });
   await createOpportunity(server.context, { titleEn: "Rider", skills: ["moto_taxi"] });
   await openApp(user);
-  await expect.poll(() => getFirstCardLabel(page)).toMatch(/^Welder/);
+  await expectCardAbove(page, WELDER_TITLE, "Rider");
 
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await page.getByRole("button", { name: "Skills and preferences" }).click();
+  await openTab(page, "Profile");
+  await pressButton(page, "Skills and preferences");
   await page.getByLabel("Search skills").fill("bendskin");
   await page.getByRole("checkbox", { name: "Motorbike taxi" }).click();
   await page.getByRole("button", { name: "Save", exact: true }).click();
-  await page.getByRole("tab", { name: "Home" }).click();
+  await openTab(page, "Home");
 
-  await expect.poll(() => getFirstCardLabel(page)).toMatch(/^Rider/);
+  await expectCardAbove(page, "Rider", WELDER_TITLE);
 });
 
 test("the setup resumes on the same step after a restart", async ({ page, server, openApp }) => {
-  await openApp(await createUser(server.context, { language: "en" }));
+  await openApp(await createUser(server.context));
   await completeIdentityStep(page);
   const previousKeys = await page.evaluate(() => Object.keys(localStorage));
   await page.getByRole("checkbox", { name: "Construction" }).click();

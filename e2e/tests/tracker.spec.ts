@@ -1,16 +1,11 @@
-import { createOpportunity, createProfile, createUser } from "../../backend/dev/factories.ts";
+import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
 import { listApplications } from "../../backend/src/modules/applications/service.ts";
 import { listFavourites } from "../../backend/src/modules/favourites/service.ts";
+import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
+import { createBeneficiary } from "../support/requestScenario.ts";
 
 const CARD_NAME = /^Welder and delivery driver,/;
-
-async function createBeneficiaryAndOpportunity({ context }) {
-  const user = await createUser(context, { language: "en" });
-  await createProfile(context, user, { preferredTypes: ["job"] });
-  await createOpportunity(context);
-  return user;
-}
 
 test("acceptance 5: a favourite that closes shows Closed and cannot be marked as applied", async ({
   page,
@@ -18,22 +13,20 @@ test("acceptance 5: a favourite that closes shows Closed and cannot be marked as
   server,
   openApp,
 }) => {
-  const user = await createBeneficiaryAndOpportunity(server);
+  const user = await createBeneficiary(server);
+  await createOpportunity(server.context);
   await openApp(user);
-  await page.getByRole("button", { name: "Add to favourites" }).click();
+  await pressButton(page, "Add to favourites");
   await expect.poll(() => listFavourites(server.context, user)).toHaveLength(1);
 
-  await openApp(
-    await createUser(server.context, { role: "coordinator", language: "en" }),
-    secondPage,
-  );
-  await secondPage.getByRole("tab", { name: "Offers" }).click();
-  await secondPage.getByRole("button", { name: "Actions for Welder and delivery driver" }).click();
-  await secondPage.getByRole("button", { name: "Close the offer" }).click();
-  await secondPage.getByRole("button", { name: "Yes, close it" }).click();
+  await openApp(await createUser(server.context, { role: "coordinator" }), secondPage);
+  await openTab(secondPage, "Offers");
+  await pressButton(secondPage, "Actions for Welder and delivery driver");
+  await pressButton(secondPage, "Close the offer");
+  await pressButton(secondPage, "Yes, close it");
   await expect(secondPage.getByText("The offer is closed.")).toBeVisible();
 
-  await page.getByRole("tab", { name: "Tracker" }).click();
+  await openTab(page, "Tracker");
   await page.getByRole("radio", { name: "Favourites" }).click();
   const card = page.getByRole("button", { name: CARD_NAME });
   await expect(card.getByText("Closed")).toBeVisible();
@@ -47,15 +40,16 @@ test("acceptance 10: an application made offline is pending until the network re
   server,
   openApp,
 }) => {
-  const user = await createBeneficiaryAndOpportunity(server);
+  const user = await createBeneficiary(server);
+  await createOpportunity(server.context);
   await openApp(user);
-  await page.getByRole("button", { name: CARD_NAME }).click();
+  await pressButton(page, CARD_NAME);
   await expect(page.getByRole("button", { name: "Mark as applied" })).toBeEnabled();
 
   await context.setOffline(true);
-  await page.getByRole("button", { name: "Mark as applied" }).click();
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "Tracker" }).click();
+  await pressButton(page, "Mark as applied");
+  await pressButton(page, "Back");
+  await openTab(page, "Tracker");
   const card = page.getByRole("button", { name: CARD_NAME });
   await expect(card.getByText("Pending")).toBeVisible();
   expect(await listApplications(server.context, user)).toEqual([]);

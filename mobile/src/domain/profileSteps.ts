@@ -21,11 +21,14 @@ const RECOMMENDED_FIELDS = [
 ] as const;
 type RecommendedFieldName = (typeof RECOMMENDED_FIELDS)[number];
 
+function isValueEmpty(value: unknown): boolean {
+  return Array.isArray(value) ? value.length === 0 : value === null;
+}
+
 function isFieldMissing(profile: ProfileValues, name: RecommendedFieldName): boolean {
   // A user without work experience has no past sector.
   if (name === "sectors" && profile.experienceYears === 0) return false;
-  const value = profile[name];
-  return Array.isArray(value) ? value.length === 0 : value === null;
+  return isValueEmpty(profile[name]);
 }
 
 /** Returns the fields that `step` still needs in order to count as complete. */
@@ -41,6 +44,14 @@ export function listMissingFields(
 export function findIncompleteStep(profile: ProfileValues | null): ProfileStep | undefined {
   return PROFILE_STEPS.find(
     (step) => profile === null || listMissingFields(profile, step).length > 0,
+  );
+}
+
+/** True until a field of step 2 or 3 has a value. The server ranks nothing for an empty profile. */
+export function isProfileEmpty(profile: ProfileValues | null): boolean {
+  return (
+    profile === null ||
+    [...STEP_FIELDS[2], ...STEP_FIELDS[3]].every((name) => isValueEmpty(profile[name]))
   );
 }
 

@@ -29,7 +29,14 @@ function LocationForm({ initialValue, onChange }) {
     setValue(nextValue);
     onChange(nextValue);
   }
-  return <LocationFields value={value} onChange={changeValue} opportunityType="job" />;
+  return (
+    <LocationFields
+      value={value}
+      onChange={changeValue}
+      onFieldLayout={jest.fn()}
+      opportunityType="job"
+    />
+  );
 }
 
 /** `value` of the returned object follows the form. */

@@ -1,11 +1,17 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
+import { ScrollView } from "react-native";
 import { selectDate } from "../support/adapters/DatePicker";
 import { addUser } from "../support/api/auth";
 import { createErrorResponse } from "../support/api/http";
 import { addOffer, offerState } from "../support/api/offers";
-import { overrideRoute, refuseRoute } from "../support/api/server";
+import { getRequests, overrideRoute, refuseRoute } from "../support/api/server";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
+
+function refuseFields(route, fieldNames) {
+  const fields = Object.fromEntries(fieldNames.map((name) => [name, "is invalid"]));
+  overrideRoute(route, () => createErrorResponse(422, "validation_failed", fields));
+}
 
 async function openOffers() {
   await renderApp({ user: addUser({ role: "coordinator", staffName: "Mireille Abena" }) });
@@ -20,7 +26,15 @@ async function startNewOffer(title = "Pastry course") {
 
 async function saveDraft() {
   await pressControl("Save draft");
-  await screen.findByText("The offer is saved.");
+  await screen.findByText(/^The draft is saved/);
+}
+
+/** Starts a new offer, whose publication the server refuses because of `fieldNames`. */
+async function publishInvalidOffer(fieldNames) {
+  refuseFields("POST /coordinator/opportunities/:id/publish", fieldNames);
+  await startNewOffer();
+  await pressControl("Publish");
+  await screen.findByText(/^To check:/);
 }
 
 async function saveIntoConflict() {
@@ -49,6 +63,15 @@ describe("list", () => {
     await openOffers();
     await pressControl("Drafts", "radio");
     expect(await screen.findByText("No offer matches")).toBeOnTheScreen();
+  });
+
+  it("shows a colleague's new offer on returning to the tab", async () => {
+    await openOffers();
+    await screen.findByText("No offers yet");
+    await pressControl("Account", "tab");
+    addOffer();
+    await pressControl("Offers", "tab");
+    expect(await screen.findByText("Welder")).toBeOnTheScreen();
   });
 
   it("closes an offer only after confirmation", async () => {
@@ -113,15 +136,49 @@ describe("form", () => {
   });
 
   it("names the fields that block publication", async () => {
-    overrideRoute("POST /coordinator/opportunities/:id/publish", () =>
-      createErrorResponse(422, "validation_failed", {
-        organiser: "is required",
-        town: "is required",
-      }),
-    );
+    await publishInvalidOffer(["lat", "lng", "descriptionFr", "organiser"]);
+    expect(screen.getByText("To check: Organiser, Description, Address.")).toBeOnTheScreen();
+  });
+
+  it("says that the draft is saved when only its publication fails", async () => {
+    await publishInvalidOffer(["organiser"]);
+    expect(await screen.findByText("Saved, but not published yet.")).toBeOnTheScreen();
+  });
+
+  it("closes without a question after a refused publication", async () => {
+    await publishInvalidOffer(["organiser"]);
+    await pressControl("Close");
+    expect(await screen.findByRole("button", { name: /^Pastry course,.*Draft/ })).toBeOnTheScreen();
+  });
+
+  it("clears the error of a missing text once it is typed in English", async () => {
+    await publishInvalidOffer(["organiser", "descriptionFr"]);
+    await typeText("Description in English", "Learn to bake.");
+    expect(await screen.findByText("To check: Organiser.")).toBeOnTheScreen();
+  });
+
+  it("scrolls to the first invalid field", async () => {
+    refuseFields("POST /coordinator/opportunities", ["contactUrl", "town"]);
     await startNewOffer();
-    await pressControl("Publish");
-    expect(await screen.findByText("To check: Organiser, Town.")).toBeOnTheScreen();
+    for (const [label, y] of Object.entries({ Organiser: 100, Town: 1400, "Web link": 2900 }))
+      fireEvent(screen.getByText(label), "layout", { nativeEvent: { layout: { y } } });
+    await pressControl("Save draft");
+    await screen.findByText(/^To check:/);
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1400, animated: false });
+  });
+
+  it("switches to the language of an invalid text", async () => {
+    refuseFields("POST /coordinator/opportunities", ["titleEn"]);
+    await startNewOffer("a".repeat(121));
+    await pressControl("Français · empty", "radio");
+    await pressControl("Save draft");
+    expect(await screen.findByText("Shorten this to 120 characters.")).toBeOnTheScreen();
+  });
+
+  it("sends the text of a new offer once", async () => {
+    await startNewOffer();
+    await saveDraft();
+    expect(getRequests(`PUT /coordinator/opportunities/${offerState.offers[0].id}`)).toEqual([]);
   });
 
   it("stores one draft with the latest text after a lost response", async () => {

@@ -3,8 +3,9 @@ import { RefreshControl } from "react-native";
 import { errors } from "../../src/i18n/en/errors";
 import { addUser } from "../support/api/auth";
 import { addOpportunity, buildMatch } from "../support/api/opportunities";
-import { EMPTY_PROFILE_FIELDS, setProfile } from "../support/api/profile";
+import { EMPTY_PROFILE_FIELDS, removeProfile, setProfile } from "../support/api/profile";
 import { clearOverrides, getRequests, refuseRoute, setOnline } from "../support/api/server";
+import { waitForEmptyQueue } from "../support/conditions";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
 
 const PROMPT = "Complete your profile to get recommendations";
@@ -58,6 +59,34 @@ describe("Home", () => {
     await findCard("Cook");
     expect(screen.getByText(PROMPT)).toBeOnTheScreen();
     expect(screen.queryByLabelText(/Match score/)).toBeNull();
+  });
+
+  it("announces all three steps to an account without a profile", async () => {
+    const user = addUser();
+    removeProfile(user);
+    await renderApp({ user });
+
+    await pressControl("Back");
+
+    await screen.findByText(PROMPT);
+    expect(screen.getByText("Three short steps, about two minutes.")).toBeOnTheScreen();
+  });
+
+  it("replaces the prompt when the network drops between the profile's save and the new list", async () => {
+    const user = addUser();
+    setProfile(user, EMPTY_PROFILE_FIELDS);
+    await renderApp({ user });
+    await screen.findByText("Newest opportunities");
+    refuseRoute("GET /me/recommendations", 503, "service_unavailable");
+    await pressControl("Complete my profile");
+    await pressControl("Transport", "checkbox");
+    await pressControl("Save and finish later");
+    await screen.findByRole("tab", { name: "Home" });
+    await waitForEmptyQueue();
+
+    setOnline(false);
+
+    expect(await screen.findByText(/^Your matches will update/)).toBeOnTheScreen();
   });
 
   it("says that personalisation is off instead of prompting for a profile", async () => {

@@ -5,7 +5,8 @@ import { addUser } from "../support/api/auth";
 import { opportunitiesState } from "../support/api/opportunities";
 import { getProfile, removeProfile } from "../support/api/profile";
 import { getRequests, overrideRoute, refuseRoute, setOnline } from "../support/api/server";
-import { getSession, pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
+import { waitForIdleQueries } from "../support/conditions";
+import { pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
 
 const MINOR_BIRTH_YEAR = new Date().getFullYear() - 17;
 
@@ -14,7 +15,7 @@ async function openSetup() {
   removeProfile(user);
   const adapters = await renderApp({ user });
   await screen.findByText("About you");
-  await waitFor(() => expect(getSession().queryClient.isFetching()).toBe(0));
+  await waitForIdleQueries();
   return { user, adapters };
 }
 

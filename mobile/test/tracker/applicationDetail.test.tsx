@@ -6,6 +6,7 @@ import { addUser } from "../support/api/auth";
 import { addOpportunity } from "../support/api/opportunities";
 import { refuseRoute } from "../support/api/server";
 import { addApplication, trackerState } from "../support/api/tracker";
+import { waitForEmptyQueue } from "../support/conditions";
 import { pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
 import {
   backgroundAndResumeApp,
@@ -14,14 +15,13 @@ import {
   openTracker,
   pressCard,
   renderApplication,
-  waitUntilQueueIsEmpty,
 } from "./trackerSupport";
 
 describe("detail", () => {
   it("adds a dated history entry for a new status", async () => {
     await renderApplication({ createdAt: getRelativeDate(-1) });
     await changeStatus("Withdrawn");
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     const [newestEntry, oldestEntry] = screen.getAllByRole("listitem");
     expect(newestEntry).toHaveTextContent(/Withdrawn.*Today/);
     expect(oldestEntry).toHaveTextContent(/Applied.*Yesterday/);
@@ -65,7 +65,7 @@ describe("detail", () => {
     await pressControl("Remove this application");
     await pressControl("Remove");
     await screen.findByText("No applications yet");
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(trackerState.applications).toEqual([]);
   });
 
@@ -115,7 +115,7 @@ describe("note", () => {
     expect(screen.getByDisplayValue("First text")).toBeOnTheScreen();
     await typeText("My note", "Second text");
     await pressControl("Save my note");
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(application.note).toBe("Second text");
   });
 });
@@ -151,9 +151,9 @@ describe("interview", () => {
     );
   }
 
-  it("saves the date, time and place", async () => {
+  it("saves the date, time and location", async () => {
     const { application } = await planInterview();
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(application).toMatchObject({
       status: "interview",
       interviewAt: getRelativeDate(4, 14, 15).toISOString(),

@@ -4,6 +4,7 @@ import { addUser } from "../support/api/auth";
 import { addOpportunity } from "../support/api/opportunities";
 import { refuseRoute, setOnline } from "../support/api/server";
 import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
+import { waitForEmptyQueue } from "../support/conditions";
 import { pressControl, renderApp } from "../support/renderApp";
 import {
   advanceCalendarDays,
@@ -14,7 +15,6 @@ import {
   openTracker,
   pressCard,
   waitUntilPersisted,
-  waitUntilQueueIsEmpty,
 } from "./trackerSupport";
 
 /** The cards are titled "Job 0", "Job 1" and so on, in the order of `applications`. */
@@ -48,7 +48,7 @@ describe("marking as applied", () => {
   it("creates one application", async () => {
     const opportunity = await renderHome();
     await markAsApplied("Welder");
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(trackerState.applications).toMatchObject([{ opportunity, status: "applied" }]);
   });
 
@@ -64,8 +64,18 @@ describe("marking as applied", () => {
     await renderHome();
     await markAsApplied("Welder");
     await pressControl("Undo");
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(trackerState.applications).toEqual([]);
+    expect(await screen.findByText("Mark as applied")).toBeOnTheScreen();
+  });
+
+  it("returns to the opportunity when a refused application is discarded", async () => {
+    refuseRoute("POST /me/applications", 409, "opportunity_closed");
+    await renderHome();
+    await markAsApplied("Welder");
+    await pressControl("See my application, Draft");
+    await pressControl("Discard");
+    await pressControl("Yes, discard");
     expect(await screen.findByText("Mark as applied")).toBeOnTheScreen();
   });
 
@@ -155,6 +165,11 @@ describe("my applications", () => {
       { createdAt: getRelativeDate(-20), status: "accepted" },
     ]);
     expect(await screen.findByText(/Any news/)).toHaveTextContent("14 days ago. Any news?");
+  });
+
+  it("asks how a past interview went", async () => {
+    await renderList([{ status: "interview", interviewAt: getRelativeDate(-2) }]);
+    expect(await screen.findByText("How did the interview go?")).toBeOnTheScreen();
   });
 
   it("mounts only the visible part of 500 applications", async () => {

@@ -3,13 +3,9 @@ import { addUser } from "../support/api/auth";
 import { addOpportunity } from "../support/api/opportunities";
 import { refuseRoute, setOnline } from "../support/api/server";
 import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
+import { waitForEmptyQueue } from "../support/conditions";
 import { pressControl, renderApp } from "../support/renderApp";
-import {
-  openFavourites,
-  pressCard,
-  waitUntilPersisted,
-  waitUntilQueueIsEmpty,
-} from "./trackerSupport";
+import { openFavourites, pressCard, waitUntilPersisted } from "./trackerSupport";
 
 const mockRenderedCardIds = new Set();
 
@@ -80,7 +76,7 @@ it("removes a favourite from the list and the server", async () => {
   await renderFavourite();
   await pressControl("Remove from favourites");
   await screen.findByText("No favourites yet");
-  await waitUntilQueueIsEmpty();
+  await waitForEmptyQueue();
   expect(trackerState.favourites).toEqual([]);
 });
 
@@ -88,7 +84,7 @@ it("restores a removed favourite with its original date on undo", async () => {
   const favourite = await renderFavourite();
   await pressControl("Remove from favourites");
   await pressControl("Undo");
-  await waitUntilQueueIsEmpty();
+  await waitForEmptyQueue();
   expect(trackerState.favourites).toEqual([favourite]);
 });
 
@@ -111,7 +107,7 @@ it("re-renders only the toggled card on Home, with 500 applications", async () =
   mockRenderedCardIds.clear();
 
   fireEvent.press(firstButton);
-  await waitUntilQueueIsEmpty();
+  await waitForEmptyQueue();
   await waitUntilPersisted();
 
   expect([...mockRenderedCardIds]).toEqual([applications[0].opportunity.id]);

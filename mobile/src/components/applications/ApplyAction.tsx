@@ -11,12 +11,12 @@ import { ApplicationLink } from "./ApplicationLink";
 
 interface ApplyActionProps {
   opportunity: Schemas["OpportunityCard"];
-  /** Epoch milliseconds of the last call, e-mail or link opened from the detail screen. */
-  contactOpenedAt: number | null;
+  /** True once a call, an e-mail or a link was opened from the detail screen. */
+  hasOpenedContact: boolean;
 }
 
 /** Takes the remaining width of the `Row` in an opportunity's footer. */
-export function ApplyAction({ opportunity, contactOpenedAt }: ApplyActionProps): ReactElement {
+export function ApplyAction({ opportunity, hasOpenedContact }: ApplyActionProps): ReactElement {
   const { t } = useTranslation();
   const application = useApplication(opportunity.id);
   const { createApplication, removeApplication } = useApplicationActions(opportunity);
@@ -24,7 +24,7 @@ export function ApplyAction({ opportunity, contactOpenedAt }: ApplyActionProps):
   const [promptState, setPromptState] = useState<"idle" | "visible" | "answered">("idle");
   const isClosed = isOpportunityClosed(opportunity);
   const canApply = !application && !isClosed && !isReadOnly;
-  const shouldPromptOnReturn = canApply && contactOpenedAt !== null && promptState === "idle";
+  const shouldPromptOnReturn = canApply && hasOpenedContact && promptState === "idle";
 
   useEffect(() => {
     if (!shouldPromptOnReturn) return;

@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
-import { Column, IconButton, TextField } from "../../design-system";
+import { Column } from "../../design-system";
 import { buildSkillIndex, isNewCustomSkill, searchSkills } from "../../domain/skillSearch";
 import { countCharacters } from "../../domain/text";
 import { useCatalog } from "../../hooks/catalog/useCatalog";
+import { SearchField } from "../SearchField";
 import { SkillChips, type SkillSelectionProps } from "./SkillChips";
 
 export interface SkillSearchProps extends SkillSelectionProps {
@@ -31,28 +32,12 @@ export function SkillSearch({ value, onChange, onSearchStart }: SkillSearchProps
 
   return (
     <Column gap="sm">
-      <TextField
-        isLabelHidden
-        icon="search-outline"
+      <SearchField
         label={t("catalog.searchLabel")}
         placeholder={t("catalog.searchPlaceholder")}
         error={isTooLong ? t("catalog.skillTooLong", { max: LIMITS.customSkill.max }) : undefined}
         value={query}
         onChangeText={changeQuery}
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          query !== "" && (
-            <IconButton
-              variant="plain"
-              icon="close-circle"
-              tone="tertiary"
-              label={t("catalog.clearSearch")}
-              onPress={() => setQuery("")}
-            />
-          )
-        }
       />
       {query !== "" && (
         <SkillChips

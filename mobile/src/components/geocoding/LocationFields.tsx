@@ -1,8 +1,9 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ENUM_VALUES } from "../../api/constants";
+import { View, type LayoutChangeEvent } from "react-native";
 import type { Schemas } from "../../api/types";
 import { Column, FieldError, Notice, Row, SelectField } from "../../design-system";
+import { useRegionOptions } from "../../hooks/geocoding/useRegionOptions";
 import { useRegionsNear } from "../../hooks/geocoding/useRegionsNear";
 import { AddressField } from "./AddressField";
 import { CoordinateField } from "./CoordinateField";
@@ -20,6 +21,8 @@ export interface LocationValue {
 interface LocationFieldsProps {
   value: LocationValue;
   onChange: (value: LocationValue) => void;
+  /** Offsets are relative to the parent, which also spaces the fields. */
+  onFieldLayout: (name: "address" | "region" | "town", event: LayoutChangeEvent) => void;
   errors?: Partial<Record<"address" | "town" | "region" | "coordinates", string>>;
   /** Gives the pin its colour and icon. */
   opportunityType: Schemas["OpportunityType"];
@@ -29,10 +32,12 @@ interface LocationFieldsProps {
 export function LocationFields({
   value,
   onChange,
+  onFieldLayout,
   errors = {},
   opportunityType,
 }: LocationFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const regionOptions = useRegionOptions();
   const pin = useMemo(
     () => (value.lat === null || value.lng === null ? null : { lat: value.lat, lng: value.lng }),
     [value.lat, value.lng],
@@ -44,14 +49,16 @@ export function LocationFields({
   const updateValue = (changes: Partial<LocationValue>): void => onChange({ ...value, ...changes });
 
   return (
-    <Column gap="lg">
-      <AddressField
-        value={value.address}
-        hasPin={pin !== null}
-        onChange={(address) => updateValue({ address })}
-        onLocate={({ town, region, lat, lng }) => updateValue({ town, region, lat, lng })}
-        error={errors.address}
-      />
+    <>
+      <View onLayout={(event) => onFieldLayout("address", event)}>
+        <AddressField
+          value={value.address}
+          hasPin={pin !== null}
+          onChange={(address) => updateValue({ address })}
+          onLocate={({ town, region, lat, lng }) => updateValue({ town, region, lat, lng })}
+          error={errors.address}
+        />
+      </View>
       <Column gap="sm">
         <PinMap
           pin={pin}
@@ -82,24 +89,25 @@ export function LocationFields({
         <CoordinateField axis="lat" value={value.lat} onChange={(lat) => updateValue({ lat })} />
         <CoordinateField axis="lng" value={value.lng} onChange={(lng) => updateValue({ lng })} />
       </Row>
-      <SelectField
-        label={t("map.region")}
-        placeholder={t("common.choose")}
-        options={ENUM_VALUES.Region.map((region) => ({
-          value: region,
-          label: t(`enums.region.${region}`),
-        }))}
-        value={value.region}
-        onChange={(region) => updateValue({ region })}
-        error={errors.region}
-      />
-      <TownField
-        label={t("map.location.town")}
-        value={value.town}
-        region={value.region}
-        onChange={(town) => updateValue({ town })}
-        error={errors.town}
-      />
-    </Column>
+      <View onLayout={(event) => onFieldLayout("region", event)}>
+        <SelectField
+          label={t("map.region")}
+          placeholder={t("common.choose")}
+          options={regionOptions}
+          value={value.region}
+          onChange={(region) => updateValue({ region })}
+          error={errors.region}
+        />
+      </View>
+      <View onLayout={(event) => onFieldLayout("town", event)}>
+        <TownField
+          label={t("map.location.town")}
+          value={value.town}
+          region={value.region}
+          onChange={(town) => updateValue({ town })}
+          error={errors.town}
+        />
+      </View>
+    </>
   );
 }

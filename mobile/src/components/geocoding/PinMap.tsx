@@ -44,22 +44,22 @@ export function PinMap({
   const availability = useMapAvailability();
   const camera = useMapCamera(() => computeCameraBounds(pin, region));
   const { moveCamera } = camera;
-  const [lastPlacedPin, setLastPlacedPin] = useState<Coordinates | null>(null);
+  const [lastGesturePin, setLastGesturePin] = useState<Coordinates | null>(null);
 
-  // The map stays still under a pin that the user has just placed on it.
-  const isPlacedOnMap = useEffectEvent(
-    ({ lat, lng }: Coordinates) => lat === lastPlacedPin?.lat && lng === lastPlacedPin.lng,
+  // The map stays still under a pin that the user has just set by a tap or a drag.
+  const isFromGesture = useEffectEvent(
+    ({ lat, lng }: Coordinates) => lat === lastGesturePin?.lat && lng === lastGesturePin.lng,
   );
   useEffect(() => {
-    if (!pin || !isPlacedOnMap(pin)) moveCamera(computeCameraBounds(pin, region));
+    if (!pin || !isFromGesture(pin)) moveCamera(computeCameraBounds(pin, region));
   }, [moveCamera, pin, region]);
 
-  function placePin({ lat, lng }: Coordinates): void {
+  function setPinFromGesture({ lat, lng }: Coordinates): void {
     const roundedPin = {
       lat: Number(lat.toFixed(DECIMAL_COUNT)),
       lng: Number(lng.toFixed(DECIMAL_COUNT)),
     };
-    setLastPlacedPin(roundedPin);
+    setLastGesturePin(roundedPin);
     onChange(roundedPin);
   }
 
@@ -71,7 +71,7 @@ export function PinMap({
     position: pin,
     label: t("map.location.pin"),
     content: <PinIcon type={opportunityType} isSelected />,
-    onDragEnd: placePin,
+    onDragEnd: setPinFromGesture,
   };
   return (
     <View style={styles.frame}>
@@ -79,7 +79,7 @@ export function PinMap({
         <MapCanvas
           camera={camera}
           markers={marker ? [marker] : []}
-          onPress={placePin}
+          onPress={setPinFromGesture}
           onLoadError={availability.reportLoadError}
         />
       </View>

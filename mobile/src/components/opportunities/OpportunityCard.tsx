@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import {
-  Badge,
   Card,
   Column,
   Divider,
@@ -21,6 +20,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 import { OpportunityApplicationBadge } from "../applications/OpportunityApplicationBadge";
 import { FavouriteButton } from "../favourites/FavouriteButton";
+import { ClosedBadge } from "./ClosedBadge";
 import { MatchReasons } from "./MatchReasons";
 import { useDeadlineLabel } from "./useDeadlineLabel";
 
@@ -57,8 +57,7 @@ export const OpportunityCard = memo(function OpportunityCard({
   const isClosed = isOpportunityClosed(opportunity);
   const match = matchDetail === "none" || isClosed ? null : opportunity.match;
   const scoreLabel = match ? t("opportunityCard.score", { score: match.score }) : "";
-  const closedLabel = isClosed ? t("opportunityCard.closed") : "";
-  const spokenParts = [
+  const accessibilityLabelParts = [
     title,
     typeLabel,
     opportunity.organiser,
@@ -66,7 +65,7 @@ export const OpportunityCard = memo(function OpportunityCard({
     distanceLabel,
     deadline?.label,
     scoreLabel,
-    closedLabel,
+    isClosed && t("opportunityCard.closed"),
   ];
   const isTitleInline =
     title.length <= MAX_INLINE_TITLE_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
@@ -82,20 +81,22 @@ export const OpportunityCard = memo(function OpportunityCard({
   return (
     <View>
       <Touchable
-        label={spokenParts.filter(Boolean).join(", ")}
+        label={accessibilityLabelParts.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("OpportunityDetail", { opportunityId: opportunity.id })}
       >
         <Card isHighlighted={isHighlighted}>
           <Row gap="md" align={isTitleInline ? "flex-start" : "center"}>
             <IconTile name={icon} tone={tone} />
             <Column fill>
-              <Text variant="captionMedium" tone={tone}>
-                {typeLabel}
-              </Text>
+              <Row wrap justify="space-between">
+                <Text variant="captionMedium" tone={tone}>
+                  {typeLabel}
+                </Text>
+                {isClosed && <ClosedBadge />}
+              </Row>
               {isTitleInline && titleBlock}
             </Column>
             {match && <ScoreRing score={match.score} label={scoreLabel} />}
-            {isClosed && <Badge icon="lock-closed" tone="danger" label={closedLabel} />}
           </Row>
           {!isTitleInline && titleBlock}
           {match && matchDetail === "reasons" && <MatchReasons match={match} />}

@@ -17,10 +17,13 @@ import {
 import { isOpportunityClosed } from "../../domain/deadline";
 import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
+import { ClosedBadge } from "./ClosedBadge";
 import { useDeadlineLabel } from "./useDeadlineLabel";
 
 /** Multiplied by the font scale, so that the two tiles stack under large text. */
 const MIN_TILE_WIDTH = 135;
+/** A longer title gets smaller type, which keeps the score in view. */
+const MAX_LARGE_TITLE_LENGTH = 56;
 
 export type OpportunitySummary = Pick<
   Schemas["OpportunityCard"],
@@ -59,6 +62,7 @@ export function OpportunityHero({
   const { pickText, formatDay } = useFormatters();
   const { type, region, town, deadline } = opportunity;
   const { tone, icon } = OPPORTUNITY_TYPE_APPEARANCES[type];
+  const title = pickText(opportunity.titleFr, opportunity.titleEn);
   const deadlineLabel = useDeadlineLabel(opportunity);
   const isUrgent = deadlineLabel?.tone === "warning";
 
@@ -70,12 +74,14 @@ export function OpportunityHero({
       <Column gap="sm">
         <Row wrap gap="sm">
           <Badge icon={icon} tone={tone} label={t(`enums.opportunityType.${type}`)} />
-          {isOpportunityClosed(opportunity) && (
-            <Badge icon="lock-closed" tone="danger" label={t("opportunityCard.closed")} />
-          )}
+          {isOpportunityClosed(opportunity) && <ClosedBadge />}
         </Row>
-        <Text variant="title" role="heading" style={styles.title}>
-          {pickText(opportunity.titleFr, opportunity.titleEn)}
+        <Text
+          variant="title"
+          role="heading"
+          style={title.length <= MAX_LARGE_TITLE_LENGTH && styles.largeTitle}
+        >
+          {title}
         </Text>
         <Text tone="secondary">{opportunity.organiser}</Text>
       </Column>
@@ -103,7 +109,7 @@ const styles = StyleSheet.create({
     transform: [{ rotate: "-12deg" }],
     pointerEvents: "none",
   },
-  title: { fontSize: 25, lineHeight: 31 },
+  largeTitle: { fontSize: 25, lineHeight: 31 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,12 +4,22 @@ import { Button, Column, IconLabel, Row, Text } from "../../design-system";
 import { useSession } from "../../hooks/useSession";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 
+interface UnsentWriteActionsProps {
+  write: QueuedWrite;
+  onDiscard?: () => void;
+}
+
 /** The reason why `write` failed or was refused, with retry and discard. */
-export function UnsentWriteActions({ write }: { write: QueuedWrite }): ReactElement {
+export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps): ReactElement {
   const { t } = useTranslation();
   const { queue } = useSession();
   // The confirmation is inline because this component is also rendered inside a sheet.
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardWrite(): void {
+    onDiscard?.();
+    void queue.discardWrite(write.id);
+  }
 
   if (isConfirming) {
     return (
@@ -23,7 +33,7 @@ export function UnsentWriteActions({ write }: { write: QueuedWrite }): ReactElem
             isCompact
             variant="danger"
             label={t("sync.discardConfirm")}
-            onPress={() => void queue.discardWrite(write.id)}
+            onPress={discardWrite}
           />
           <Button
             fill

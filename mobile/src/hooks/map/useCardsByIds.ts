@@ -1,20 +1,12 @@
-import {
-  useInfiniteQuery,
-  useQueryClient,
-  type UseInfiniteQueryResult,
-} from "@tanstack/react-query";
+import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 import { searchOpportunities } from "../../api/opportunities";
-import type { Schemas } from "../../api/types";
 import { SCORED_QUERY_KEY } from "../matchQueries";
 import { collectCachedCards } from "../opportunities/cachedCards";
+import type { PagedCards } from "../opportunities/useOpportunitySearch";
 
 const PAGE_LENGTH = 20;
 
-/** Until the server answers, `cards` holds those that another list has cached. */
-export function useCardsByIds(ids: string[]): {
-  query: UseInfiniteQueryResult;
-  cards: Schemas["OpportunityCard"][];
-} {
+export function useCardsByIds(ids: string[]): PagedCards {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey: [SCORED_QUERY_KEY, "cardsByIds", ids],
@@ -27,10 +19,10 @@ export function useCardsByIds(ids: string[]): {
     getNextPageParam: (_page, _pages, startIndex) =>
       startIndex + PAGE_LENGTH < ids.length ? startIndex + PAGE_LENGTH : null,
   });
-  if (query.data) return { query, cards: query.data.pages.flatMap((page) => page.items) };
+  if (query.data) return { query, fallbackCards: [] };
 
   const cachedCards = collectCachedCards(queryClient);
   const cards = ids.flatMap((id) => cachedCards.get(id)?.card ?? []);
   // An incomplete list would hide the loading or error state of the missing cards.
-  return { query, cards: cards.length === ids.length ? cards : [] };
+  return { query, fallbackCards: cards.length === ids.length ? cards : [] };
 }

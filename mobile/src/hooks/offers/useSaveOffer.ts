@@ -12,38 +12,49 @@ export class EditConflictError extends Error {
   }
 }
 
-export interface SaveOfferInput {
+interface SaveOfferInput {
   fields: Omit<Schemas["UpdateOpportunityBody"], "version">;
   shouldPublish: boolean;
   /** The conflicting version that the user chose to replace. */
   replacedVersion?: number;
+  /** Called once the server holds `fields`. Publication follows, and can still fail. */
+  onStored: () => void;
 }
+
+export type SaveOfferMutation = UseMutationResult<void, Error, SaveOfferInput>;
 
 /** Without `editedOffer`, the first save creates a draft and later saves update it. Rejects with `EditConflictError`. */
 export function useSaveOffer(
   editedOffer: Schemas["ManagedOpportunity"] | undefined,
-): UseMutationResult<void, Error, SaveOfferInput> {
+): SaveOfferMutation {
   const queryClient = useQueryClient();
   const [id] = useState(() => editedOffer?.id ?? randomUUID());
-  const savedVersion = useRef(editedOffer?.version);
+  const storedVersion = useRef(editedOffer?.version);
+  const hasAttemptedCreation = useRef(false);
 
-  async function saveOffer({
+  async function storeFields({
     fields,
-    shouldPublish,
     replacedVersion,
-  }: SaveOfferInput): Promise<void> {
-    // A replayed create returns the earlier fields, so an update always follows it.
-    savedVersion.current ??= (await createOffer({ ...fields, id })).version;
+  }: SaveOfferInput): Promise<Schemas["ManagedOpportunity"]> {
+    const version = replacedVersion ?? storedVersion.current;
+    if (version !== undefined) return updateOffer(id, { ...fields, version });
+
+    const isRetry = hasAttemptedCreation.current;
+    hasAttemptedCreation.current = true;
+    const draft = await createOffer({ ...fields, id });
+    // If an earlier attempt was committed, `draft` holds the fields of that attempt.
+    return isRetry ? updateOffer(id, { ...fields, version: draft.version }) : draft;
+  }
+
+  async function saveOffer(input: SaveOfferInput): Promise<void> {
     try {
-      savedVersion.current = (
-        await updateOffer(id, { ...fields, version: replacedVersion ?? savedVersion.current })
-      ).version;
+      storedVersion.current = (await storeFields(input)).version;
     } catch (error) {
-      throw getErrorCode(error) === "edit_conflict"
-        ? new EditConflictError(await getOffer(id))
-        : error;
+      if (getErrorCode(error) === "edit_conflict") throw new EditConflictError(await getOffer(id));
+      throw error;
     }
-    if (shouldPublish) await publishOffer(id);
+    input.onStored();
+    if (input.shouldPublish) await publishOffer(id);
   }
 
   return useMutation({ mutationFn: saveOffer, onSettled: () => invalidateOfferLists(queryClient) });

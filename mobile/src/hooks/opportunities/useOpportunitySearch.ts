@@ -19,9 +19,10 @@ interface SearchFilters {
   region: Schemas["Region"] | undefined;
 }
 
-interface SearchState {
+export interface PagedCards {
   query: UseInfiniteQueryResult<InfiniteData<Schemas["OpportunityCardPage"]>>;
-  cards: Schemas["OpportunityCard"][];
+  /** Cards that other lists have cached, to show while `query` has no data. */
+  fallbackCards: Schemas["OpportunityCard"][];
 }
 
 function searchCachedCards(
@@ -40,7 +41,7 @@ function searchCachedCards(
 }
 
 /** Searches on the server. Offline, it searches the cards that other lists have cached. */
-export function useOpportunitySearch(filters: SearchFilters): SearchState {
+export function useOpportunitySearch(filters: SearchFilters): PagedCards {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const query = useInfiniteQuery({
@@ -53,6 +54,6 @@ export function useOpportunitySearch(filters: SearchFilters): SearchState {
     // Each typed prefix is a query; the default would keep all of them in memory.
     gcTime: 0,
   });
-  if (!query.data) return { query, cards: isOnline ? [] : searchCachedCards(queryClient, filters) };
-  return { query, cards: query.data.pages.flatMap((page) => page.items) };
+  const needsFallback = !query.data && !isOnline;
+  return { query, fallbackCards: needsFallback ? searchCachedCards(queryClient, filters) : [] };
 }

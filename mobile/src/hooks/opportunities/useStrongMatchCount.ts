@@ -1,7 +1,7 @@
-import { hashKey, keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { getStrongMatchCount, type StrongMatchParams } from "../../api/opportunities";
 import type { Schemas } from "../../api/types";
-import { useDebouncedValue } from "../useDebouncedValue";
+import { useIsDebouncing } from "../useIsDebouncing";
 import { useIsOnline } from "../useIsOnline";
 
 type ProfileFields = Omit<StrongMatchParams, "educationLevel"> & {
@@ -23,8 +23,7 @@ export function useStrongMatchCount(fields: ProfileFields): number | undefined {
     preferredRegions: fields.preferredRegions,
   };
   const queryKey = ["strongMatchCount", params];
-  const queryHash = hashKey(queryKey);
-  const isDebouncing = useDebouncedValue(queryHash) !== queryHash;
+  const isDebouncing = useIsDebouncing(queryKey);
   const isOnline = useIsOnline();
   const { data } = useQuery({
     queryKey,

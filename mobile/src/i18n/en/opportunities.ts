@@ -8,9 +8,9 @@ export const opportunities = {
     newest: "Newest opportunities",
     browseAll: "See all opportunities",
     personalisationOff: "Personalised recommendations are off.",
-    changePersonalisation: "Change this in your profile",
+    changePersonalisation: "Switch them on in my profile",
     updatingMatches: "Updating your matches…",
-    profilePending: "Your profile is saved on this phone. Your matches update once it is sent.",
+    updateDeferred: "Your matches will update when the network is back.",
     empty: {
       title: "No opportunities yet",
       message: "New ones are added often. Come back soon.",
@@ -71,7 +71,7 @@ export const opportunities = {
   },
   skills: {
     missingTitle: "Not in your profile yet",
-    missingHint: "Each skill that you have raises your score.",
+    missingHint: "Add the ones that you have to raise your score.",
     add: "I have this skill",
     added: "{{skill}} is now in your profile.",
     limitReached: "Your profile already has {{count}} skills. Remove one to add another.",

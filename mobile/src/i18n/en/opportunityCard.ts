@@ -14,7 +14,7 @@ export const opportunityCard = {
     homeRegion: "Your region",
     preferredRegion: "Preferred region",
     sector: "Your sector",
-    type: "What you look for",
+    type: "Type you want",
     education: "Your level",
   },
 };

@@ -16,14 +16,14 @@ export const profile = {
   background: {
     name: "Background",
     title: "Your background",
-    message: "Every path counts. Skip what you like.",
+    message: "Everything counts. You can skip any question.",
     educationLevel: "Your highest level of education",
     diplomas: {
       none: "Learnt by doing",
       primary: "FSLC, CEP",
       secondary: "GCE O or A Level, BEPC, Probatoire, Bac",
       vocational: "HND, CAP, BT, BTS",
-      bachelor: "Bachelor’s, Licence",
+      bachelor: "BA, BSc, Licence",
       master_plus: "Master, PhD, Doctorat",
     },
     experienceYears: "Years of experience",

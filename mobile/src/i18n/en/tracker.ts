@@ -91,7 +91,7 @@ export const tracker = {
     tomorrow: "Interview tomorrow",
     inDays: "Interview in {{dayCount}} days",
     past: "How did the interview go?",
-    dayAndTime: "{{day}} at {{time}}",
+    dayAndTime: "{{weekday}} {{day}} at {{time}}",
     headlineWithTime: "{{headline}}, {{time}}",
   },
   reminder: {
@@ -110,7 +110,7 @@ export const tracker = {
   },
   rejected: {
     title: "Not this time",
-    message: "It took courage to apply. One no says nothing about what you are worth.",
+    message: "It took courage to apply. One “no” says nothing about your worth.",
     suggestions: "Other opportunities for you",
   },
 };

@@ -15,7 +15,7 @@ export const opportunityCard: typeof english = {
     skills_other: "{{shared}}/{{count}} compétences",
     homeRegion: "Votre région",
     preferredRegion: "Région choisie",
-    sector: "Votre secteur",
+    sector: "Votre domaine",
     type: "Type recherché",
     education: "Votre niveau",
   },

@@ -25,7 +25,7 @@ export const profile: typeof english = {
       primary: "CEP, FSLC",
       secondary: "BEPC, Probatoire, Bac, GCE O/A Level",
       vocational: "CAP, BT, BTS, HND",
-      bachelor: "Licence, Bachelor’s",
+      bachelor: "Bac+3, Bachelor’s",
       master_plus: "Master, Doctorat, PhD",
     },
     experienceYears: "Années d’expérience",
@@ -37,7 +37,7 @@ export const profile: typeof english = {
   },
   skills: {
     name: "Compétences et préférences",
-    title: "Que savez-vous faire ?",
+    title: "Que savez-vous faire ?",
     message: "Avec ou sans diplôme, tout compte.",
     selected: "Vos compétences",
     suggestions: "Suggestions pour vous",
@@ -70,7 +70,7 @@ export const profile: typeof english = {
   savedOffline: "Enregistré sur ce téléphone. L’envoi se fera au retour du réseau.",
   complete: "Complet",
   incomplete: "À finir",
-  missing: "À ajouter : {{fields}}",
+  missing: "À ajouter : {{fields}}",
   missingFields: {
     educationLevel: "études",
     experienceYears: "expérience",

@@ -7,11 +7,11 @@ export const sync: typeof english = {
   title: "Envois à vérifier",
   message: "Tout est encore sur ce téléphone. Réessayez, ou effacez ce qui ne sert plus.",
   discard: "Effacer",
-  discardQuestion: "Effacer cet envoi ? Vous ne pourrez pas le récupérer.",
+  discardQuestion: "Effacer cet envoi ? Vous ne pourrez pas le récupérer.",
   discardConfirm: "Oui, effacer",
   keep: "Le garder",
   categories: {
-    user: "Vos réglages",
+    user: "Vos paramètres",
     profile: "Votre profil",
     profilePhoto: "Votre photo de profil",
     favourite: "Un favori",

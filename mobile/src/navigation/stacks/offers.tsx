@@ -5,7 +5,7 @@ import { Stack } from "../Stack";
 
 export type OffersParamList = {
   OfferForm: { opportunityId: string; mode: "edit" | "duplicate" } | undefined;
-  OfferPreview: { content: Omit<OpportunityContent, "status"> };
+  OfferPreview: { content: Omit<OpportunityContent, "status">; isConflictingVersion?: boolean };
 };
 
 export const offersScreens = (

@@ -1,20 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LIMITS } from "../../api/constants";
 import type { Schemas } from "../../api/types";
 import { PagedList } from "../../components/PagedList";
+import { SearchField } from "../../components/SearchField";
 import { StatusNotices } from "../../components/StatusNotices";
-import {
-  Button,
-  Chip,
-  ChipScroller,
-  Screen,
-  StateMessage,
-  TabHeader,
-  TextField,
-} from "../../design-system";
+import { Button, Chip, ChipScroller, Screen, StateMessage, TabHeader } from "../../design-system";
+import { usePrefetchCatalog } from "../../hooks/catalog/useCatalog";
 import { useOfferList } from "../../hooks/offers/useOffers";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
 import type { TabScreenProps } from "../../navigation/types";
 import { OfferActionsSheet } from "./components/OfferActionsSheet";
 import { OfferCard } from "./components/OfferCard";
@@ -28,6 +22,10 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
   const [selectedOffer, setSelectedOffer] = useState<Schemas["ManagedOpportunitySummary"]>();
   const searchQuery = useDebouncedValue(searchText.trim());
   const query = useOfferList(status, searchQuery);
+  useRefetchOnFocus(query);
+  usePrefetchCatalog();
+  // An empty or error state has its own primary button.
+  const hasStateMessage = query.isLoadingError || query.data?.pages[0]?.items.length === 0;
   const openNewOffer = (): void => navigation.navigate("OfferForm");
 
   function clearFilters(): void {
@@ -62,20 +60,20 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
           <TabHeader
             title={t("common.tabs.Offers")}
             trailing={
-              <Button isCompact icon="add" label={t("offers.add")} onPress={openNewOffer} />
+              <Button
+                isCompact
+                variant={hasStateMessage ? "secondary" : "primary"}
+                icon="add"
+                label={t("offers.add")}
+                onPress={openNewOffer}
+              />
             }
           />
-
-          <TextField
-            isLabelHidden
-            icon="search"
+          <SearchField
             label={t("offers.search")}
             placeholder={t("offers.searchPlaceholder")}
             value={searchText}
             onChangeText={setSearchText}
-            maxLength={LIMITS.searchQuery.max}
-            returnKeyType="search"
-            autoCorrect={false}
           />
           <ChipScroller label={t("offers.statusFilter")}>
             <Chip

@@ -8,7 +8,6 @@ export type OfferFormValues = Omit<OfferFields, ContactFieldName> &
   Record<ContactFieldName, string>;
 export type OfferFieldName = keyof OfferFormValues;
 
-/** In the order of the form. */
 export const EMPTY_FORM_VALUES: OfferFormValues = {
   type: "job",
   organiser: "",

@@ -1,7 +1,7 @@
 import { useController, useFormContext } from "react-hook-form";
 import type { OfferFieldName, OfferFormValues } from "./formValues";
 
-interface OfferField<Value> {
+export interface OfferField<Value> {
   value: Value;
   error: string | undefined;
   onChange: (value: Value) => void;

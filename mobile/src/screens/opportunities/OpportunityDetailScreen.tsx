@@ -7,7 +7,7 @@ import { FavouriteButton } from "../../components/favourites/FavouriteButton";
 import { OpportunityHero } from "../../components/opportunities/OpportunityHero";
 import { OpportunitySections } from "../../components/opportunities/OpportunitySections";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
-import { StatusNotices } from "../../components/StatusNotices";
+import { ScreenHeader } from "../../components/ScreenHeader";
 import {
   getTint,
   IconButton,
@@ -17,6 +17,7 @@ import {
   StateMessage,
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
+import { getSharedSkills } from "../../domain/sharedSkills";
 import { useOpportunityDetail } from "../../hooks/opportunities/useOpportunityDetail";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
@@ -24,7 +25,6 @@ import { DetailSkeleton } from "./components/DetailSkeleton";
 import { MatchBreakdown } from "./components/MatchBreakdown";
 import { MissingSkills } from "./components/MissingSkills";
 import { ShareButton } from "./components/ShareButton";
-import { getSharedSkills } from "./components/useMatchReasons";
 
 const BACKDROP_COLORS = [getTint("info", 0.26), getTint("info", 0)] as const;
 
@@ -36,7 +36,7 @@ export function OpportunityDetailScreen({
   const { opportunityId } = route.params;
   const { query, card, isUnavailable } = useOpportunityDetail(opportunityId);
   const { personalisationEnabled } = useCurrentUser();
-  const [contactOpenedAt, setContactOpenedAt] = useState<number | null>(null);
+  const [hasOpenedContact, setHasOpenedContact] = useState(false);
 
   if (isUnavailable) {
     return (
@@ -64,17 +64,15 @@ export function OpportunityDetailScreen({
   }
 
   const header = (
-    <>
-      <StatusNotices updatedAt={query.dataUpdatedAt} />
-      <StackHeader
-        trailing={
-          <Row gap="sm">
-            {detail && <ShareButton detail={detail} />}
-            {card && <FavouriteButton opportunity={card} variant="circle" />}
-          </Row>
-        }
-      />
-    </>
+    <ScreenHeader
+      updatedAt={query.dataUpdatedAt}
+      trailing={
+        <Row gap="sm">
+          {detail && <ShareButton detail={detail} />}
+          {card && <FavouriteButton opportunity={card} variant="circle" />}
+        </Row>
+      }
+    />
   );
   const footer = card && (
     <Row gap="sm" align="flex-end">
@@ -87,7 +85,7 @@ export function OpportunityDetailScreen({
           onPress={showOnMap}
         />
       )}
-      <ApplyAction opportunity={card} contactOpenedAt={contactOpenedAt} />
+      <ApplyAction opportunity={card} hasOpenedContact={hasOpenedContact} />
     </Row>
   );
 
@@ -105,7 +103,7 @@ export function OpportunityDetailScreen({
           opportunity={detail}
           sharedSkills={getSharedSkills(detail)}
           skillActions={match && <MissingSkills detail={detail} />}
-          onOpenContact={() => setContactOpenedAt(Date.now())}
+          onOpenContact={() => setHasOpenedContact(true)}
         />
       ) : (
         <QueryPlaceholder query={query} skeleton={<DetailSkeleton includesHero={!card} />} />

@@ -1,30 +1,32 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ENUM_VALUES } from "../../api/constants";
 import type { Schemas } from "../../api/types";
 import { PagedCardList } from "../../components/opportunities/PagedCardList";
 import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
-import { StatusNotices } from "../../components/StatusNotices";
-import { Screen, SelectField, StackHeader, StateMessage, Text } from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { SearchField } from "../../components/SearchField";
+import { Screen, SelectField, StateMessage, Text } from "../../design-system";
+import { useRegionOptions } from "../../hooks/geocoding/useRegionOptions";
 import { useOpportunitySearch } from "../../hooks/opportunities/useOpportunitySearch";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useIsOnline } from "../../hooks/useIsOnline";
 import type { ScreenProps } from "../../navigation/types";
-import { SearchField } from "./components/SearchField";
 
 export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const regionOptions = useRegionOptions();
   const [text, setText] = useState("");
   const [type, setType] = useState(route.params?.type);
   const [region, setRegion] = useState<Schemas["Region"] | null>(null);
   const searchText = useDebouncedValue(text.trim());
-  const { query, cards } = useOpportunitySearch({
+  const { query, fallbackCards } = useOpportunitySearch({
     query: searchText,
     type,
     region: region ?? undefined,
   });
+  const hasFilters = searchText !== "" || type !== undefined || region !== null;
 
   function clearFilters(): void {
     setText("");
@@ -39,10 +41,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         isLabelHidden
         label={t("opportunities.search.region")}
         placeholder={t("opportunities.search.allRegions")}
-        options={[
-          { value: null, label: t("opportunities.search.allRegions") },
-          ...ENUM_VALUES.Region.map((value) => ({ value, label: t(`enums.region.${value}`) })),
-        ]}
+        options={[{ value: null, label: t("opportunities.search.allRegions") }, ...regionOptions]}
         value={region}
         onChange={setRegion}
       />
@@ -58,30 +57,36 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
       shape="cards"
       icon="search"
       title={t("opportunities.search.empty.title")}
-      message={t("opportunities.search.empty.message")}
-      action={{ label: t("opportunities.search.empty.action"), onPress: clearFilters }}
+      message={t(`opportunities.${hasFilters ? "search" : "home"}.empty.message`)}
+      action={
+        hasFilters
+          ? { label: t("opportunities.search.empty.action"), onPress: clearFilters }
+          : { label: t("opportunities.home.empty.action"), onPress: () => void query.refetch() }
+      }
     />
   );
 
   return (
     <Screen
       header={
-        <>
-          <StatusNotices />
-          <StackHeader>
-            <SearchField value={text} onChangeText={setText} autoFocus={!route.params} />
-          </StackHeader>
-        </>
+        <ScreenHeader>
+          <SearchField
+            label={t("opportunities.search.label")}
+            placeholder={t("opportunities.search.placeholder")}
+            value={text}
+            onChangeText={setText}
+            autoFocus={!route.params}
+          />
+        </ScreenHeader>
       }
     >
       <PagedCardList
         // Remounting resets the scroll offset, so the results of a new text start at the top.
         key={searchText}
         query={query}
-        cards={cards}
+        fallbackCards={fallbackCards}
         header={filters}
         placeholder={query.data || !isOnline ? emptyState : <QueryPlaceholder query={query} />}
-        onRefresh={query.refetch}
       />
     </Screen>
   );

@@ -2,8 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { StatusNotices } from "../../components/StatusNotices";
-import { Notice, ScrollScreen, StackHeader } from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { Notice, ScrollScreen } from "../../design-system";
 import { getFollowUpDayCount } from "../../hooks/applications/applicationSchedule";
 import { applicationsQuery } from "../../hooks/applications/queries";
 import { isCreationRefused } from "../../hooks/applications/trackedApplication";
@@ -11,11 +11,11 @@ import { useApplication } from "../../hooks/applications/useApplications";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
 import { AcceptedCard } from "./components/AcceptedCard";
+import { ApplicationSummary } from "./components/ApplicationSummary";
 import { HistoryTimeline } from "./components/HistoryTimeline";
 import { InterviewCard } from "./components/InterviewCard";
 import { MissingApplication } from "./components/MissingApplication";
 import { NoteField } from "./components/NoteField";
-import { ApplicationSummary } from "./components/ApplicationSummary";
 import { OrganiserContacts } from "./components/OrganiserContacts";
 import { RejectedSection } from "./components/RejectedSection";
 import { RemoveAction } from "./components/RemoveAction";
@@ -40,13 +40,11 @@ export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetai
       scrollRef={scrollRef}
       onRefresh={query.refetch}
       header={
-        <>
-          <StackHeader
-            title={t("tracker.detail.title")}
-            trailing={isEditable && <RemoveAction opportunity={opportunity} />}
-          />
-          <StatusNotices updatedAt={query.dataUpdatedAt} />
-        </>
+        <ScreenHeader
+          updatedAt={query.dataUpdatedAt}
+          title={t("tracker.detail.title")}
+          trailing={isEditable && <RemoveAction opportunity={opportunity} />}
+        />
       }
       footer={
         isEditable && (

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { LIMITS } from "../../api/constants";
 import { DiscardChangesGuard } from "../../components/DiscardChangesGuard";
-import { StatusNotices } from "../../components/StatusNotices";
-import { Button, Notice, ScrollScreen, StackHeader, Text, TextField } from "../../design-system";
+import { ScreenHeader } from "../../components/ScreenHeader";
+import { Button, Notice, ScrollScreen, Text, TextField } from "../../design-system";
 import { hasValidLength } from "../../domain/text";
 import { getReminderTime } from "../../hooks/applications/applicationSchedule";
 import type { TrackedApplication } from "../../hooks/applications/trackedApplication";
@@ -57,12 +57,7 @@ function InterviewForm({ application }: { application: TrackedApplication }): Re
 
   return (
     <ScrollScreen
-      header={
-        <>
-          <StackHeader backKind="close" title={t("tracker.interview.title")} />
-          <StatusNotices />
-        </>
-      }
+      header={<ScreenHeader backKind="close" title={t("tracker.interview.title")} />}
       footer={
         <Button
           label={t("common.save")}

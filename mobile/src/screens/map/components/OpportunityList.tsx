@@ -56,11 +56,11 @@ function RankedList({
   onClearFilters,
   onRefresh,
 }: ListActions & { filters: MapFilters; header: ReactElement }): ReactElement {
-  const { query, cards } = useOpportunitySearch({ ...filters, query: "" });
+  const { query, fallbackCards } = useOpportunitySearch({ ...filters, query: "" });
   return (
     <PagedCardList
       query={query}
-      cards={cards}
+      fallbackCards={fallbackCards}
       header={header}
       placeholder={<ListPlaceholder query={query} onClearFilters={onClearFilters} />}
       onRefresh={() => Promise.all([query.refetch(), onRefresh()])}

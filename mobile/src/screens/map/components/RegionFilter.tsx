@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ENUM_VALUES } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
 import {
   colors,
@@ -13,6 +12,7 @@ import {
   Text,
   Touchable,
 } from "../../../design-system";
+import { useRegionOptions } from "../../../hooks/geocoding/useRegionOptions";
 
 interface RegionFilterProps {
   /** Undefined selects all regions. */
@@ -28,20 +28,20 @@ export function RegionFilter({
 }: RegionFilterProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const getRegionLabel = (region?: Schemas["Region"] | null): string =>
-    region ? t(`enums.region.${region}`) : t("map.allRegions");
+  const regionOptions = useRegionOptions();
+  const regionLabel = value ? t(`enums.region.${value}`) : t("map.allRegions");
   const countLabel =
     opportunityCount === undefined ? "" : t("map.openCount", { count: opportunityCount });
   return (
     <>
       <Touchable
-        label={[t("map.region"), getRegionLabel(value), countLabel].filter(Boolean).join(", ")}
+        label={[t("map.region"), regionLabel, countLabel].filter(Boolean).join(", ")}
         onPress={() => setIsOpen(true)}
         style={styles.frame}
       >
         <Icon name="location-outline" tone="accent" />
         <Row fill wrap justify="space-between" style={styles.labels}>
-          <Text variant="bodyMedium">{getRegionLabel(value)}</Text>
+          <Text variant="bodyMedium">{regionLabel}</Text>
           <Text variant="caption" tone="secondary">
             {countLabel}
           </Text>
@@ -51,10 +51,7 @@ export function RegionFilter({
       <OptionSheet
         isVisible={isOpen}
         title={t("map.region")}
-        options={[null, ...ENUM_VALUES.Region].map((region) => ({
-          value: region,
-          label: getRegionLabel(region),
-        }))}
+        options={[{ value: null, label: t("map.allRegions") }, ...regionOptions]}
         value={value ?? null}
         onSelect={(region) => onChange(region ?? undefined)}
         onClose={() => setIsOpen(false)}

@@ -24,7 +24,7 @@ interface SelectionPanelProps {
 /** The card of one pin, or the list of the opportunities that share a location. */
 export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElement {
   const { t } = useTranslation();
-  const { query, cards } = useCardsByIds(ids);
+  const { query, fallbackCards } = useCardsByIds(ids);
 
   useFocusEffect(
     useCallback(() => {
@@ -45,6 +45,7 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
   }
 
   if (ids.length === 1) {
+    const [card] = query.data?.pages[0]?.items ?? fallbackCards;
     return (
       <>
         <View style={styles.closeButton}>
@@ -52,11 +53,7 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
         </View>
         {/* With large text, the card can be taller than the map. */}
         <ScrollView alwaysBounceVertical={false} style={styles.panel}>
-          {cards[0] ? (
-            <OpportunityCard opportunity={cards[0]} matchDetail="score" />
-          ) : (
-            renderPlaceholder()
-          )}
+          {card ? <OpportunityCard opportunity={card} matchDetail="score" /> : renderPlaceholder()}
         </ScrollView>
       </>
     );
@@ -71,7 +68,11 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
           }
         />
       </View>
-      <PagedCardList query={query} cards={cards} placeholder={renderPlaceholder()} />
+      <PagedCardList
+        query={query}
+        fallbackCards={fallbackCards}
+        placeholder={renderPlaceholder()}
+      />
     </View>
   );
 }

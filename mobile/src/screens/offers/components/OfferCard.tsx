@@ -6,12 +6,12 @@ import type { Schemas } from "../../../api/types";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
 import { useDeadlineLabel } from "../../../components/opportunities/useDeadlineLabel";
 import {
+  Badge,
   Card,
   Column,
   Divider,
   IconButton,
   IconLabel,
-  IconTile,
   Row,
   spacing,
   Text,
@@ -32,47 +32,49 @@ export function OfferCard({ offer, onOpenActions }: OfferCardProps): ReactElemen
   const deadline = useDeadlineLabel(offer);
   const { icon, tone } = OPPORTUNITY_TYPE_APPEARANCES[offer.type];
   const title = pickText(offer.titleFr, offer.titleEn);
-  const subtitle =
-    [offer.organiser, offer.town].filter(Boolean).join(" · ") ||
-    t(`enums.opportunityType.${offer.type}`);
+  const typeLabel = t(`enums.opportunityType.${offer.type}`);
+  const subtitle = [offer.organiser, offer.town].filter(Boolean).join(" · ");
   const favouriteLabel = t("offers.favouriteCount", { count: offer.favouriteCount });
   const applicationLabel = t("offers.applicationCount", { count: offer.applicationCount });
+  const accessibilityLabelParts = [
+    title,
+    typeLabel,
+    subtitle,
+    deadline?.label,
+    t(`offers.status.${offer.status}`),
+    favouriteLabel,
+    applicationLabel,
+  ];
 
   return (
     <View>
       <Touchable
-        label={[
-          title,
-          subtitle,
-          t(`offers.status.${offer.status}`),
-          favouriteLabel,
-          applicationLabel,
-        ].join(", ")}
+        label={accessibilityLabelParts.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("OfferForm", { opportunityId: offer.id, mode: "edit" })}
       >
         <Card>
-          <Row gap="md" align="flex-start" style={styles.heading}>
-            <IconTile name={icon} tone={tone} />
-            <Column fill>
-              <Text variant="heading">{title}</Text>
+          <Row wrap gap="sm" style={styles.badges}>
+            <OfferStatusBadge status={offer.status} />
+            <Badge icon={icon} tone={tone} label={typeLabel} />
+          </Row>
+          <Column>
+            <Text variant="heading">{title}</Text>
+            {subtitle ? (
               <Text variant="caption" tone="secondary">
                 {subtitle}
               </Text>
-            </Column>
-          </Row>
-          <Row wrap gap="sm">
-            <OfferStatusBadge status={offer.status} />
+            ) : null}
+          </Column>
+          <Divider />
+          <Row wrap gap="sm" justify="space-between">
             {deadline && <IconLabel icon="time-outline" {...deadline} />}
-          </Row>
-          {offer.status !== "draft" && (
-            <>
-              <Divider />
+            {offer.status !== "draft" && (
               <Row wrap gap="md">
-                <IconLabel icon="heart-outline" label={favouriteLabel} />
+                <IconLabel icon="heart-outline" label={String(offer.favouriteCount)} />
                 <IconLabel icon="paper-plane-outline" label={applicationLabel} />
               </Row>
-            </>
-          )}
+            )}
+          </Row>
         </Card>
       </Touchable>
       <View style={styles.actions}>
@@ -89,6 +91,6 @@ export function OfferCard({ offer, onOpenActions }: OfferCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingRight: spacing.xl },
+  badges: { paddingRight: spacing.xl },
   actions: { position: "absolute", top: spacing.sm, right: 0 },
 });

@@ -1,13 +1,16 @@
 import { parseISO } from "date-fns/parseISO";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ENUM_VALUES } from "../../../api/constants";
 import { SectorPicker } from "../../../components/catalog/SectorPicker";
 import { SkillPicker } from "../../../components/catalog/SkillPicker";
 import { DateField } from "../../../components/DateField";
 import { Button, Column, SelectField } from "../../../design-system";
 import { getToday } from "../../../domain/deadline";
+import type { FieldScroll } from "../../../hooks/useFieldScroll";
 import { useFormatters } from "../../../i18n/useFormatters";
+import type { FieldGroup } from "../fieldGroups";
 import { useOfferField } from "../useOfferField";
 
 function DeadlineField(): ReactElement {
@@ -39,7 +42,10 @@ function DeadlineField(): ReactElement {
   );
 }
 
-export function OfferCriteriaFields(): ReactElement {
+export function OfferCriteriaFields({
+  recordFieldOffset,
+  scrollToFields,
+}: FieldScroll<FieldGroup>): ReactElement {
   const { t } = useTranslation();
   const type = useOfferField("type").value;
   const minEducationField = useOfferField("minEducation");
@@ -51,20 +57,26 @@ export function OfferCriteriaFields(): ReactElement {
   }));
   return (
     <>
-      <DeadlineField />
+      <View onLayout={(event) => recordFieldOffset("deadline", event)}>
+        <DeadlineField />
+      </View>
       <SelectField
         {...minEducationField}
         label={t("offers.fields.minEducation")}
         placeholder={t("common.choose")}
         options={[{ value: null, label: t("offers.form.noMinEducation") }, ...levelOptions]}
       />
-      <SectorPicker {...sectorsField} label={t("offers.fields.sectors")} />
-      <SkillPicker
-        {...skillsField}
-        sectorIds={sectorsField.value}
-        label={t(type === "training" ? "offers.form.taughtSkills" : "offers.fields.skills")}
-        suggestionsLabel={t("offers.form.skillSuggestions")}
-      />
+      <View onLayout={(event) => recordFieldOffset("sectors", event)}>
+        <SectorPicker {...sectorsField} label={t("offers.fields.sectors")} />
+      </View>
+      <View onLayout={(event) => recordFieldOffset("skills", event)}>
+        <SkillPicker
+          {...skillsField}
+          sectorIds={sectorsField.value}
+          label={t(type === "training" ? "offers.form.taughtSkills" : "offers.fields.skills")}
+          onSearchStart={() => scrollToFields(["skills"])}
+        />
+      </View>
     </>
   );
 }

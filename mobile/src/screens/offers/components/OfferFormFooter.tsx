@@ -1,41 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
-import type { UseMutationResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { getErrorCode } from "../../../api/errors";
-import type { Schemas } from "../../../api/types";
-import { Button, FieldError, Notice, Row } from "../../../design-system";
-import { EditConflictError, type SaveOfferInput } from "../../../hooks/offers/useSaveOffer";
-import { OFFER_FIELD_NAMES, type OfferFormValues } from "../formValues";
+import { Button, FieldError, IconLabel, Notice, Row } from "../../../design-system";
+import { EditConflictError } from "../../../hooks/offers/useSaveOffer";
+import { listInvalidGroups } from "../fieldGroups";
+import type { OfferFormState } from "../useOfferForm";
 
-interface OfferFormFooterProps {
-  status: Schemas["OpportunityStatus"];
-  saving: UseMutationResult<void, Error, SaveOfferInput>;
-  onSave: (shouldPublish: boolean, replacedVersion?: number) => void;
-}
-
-/** Names the invalid fields, which may be off screen or in the other language. */
-function useErrorSummary(error: Error | null): string | undefined {
+/** Names the invalid fields, of which only the first is scrolled into view. */
+function ErrorSummary({ error, isStored }: { error: Error; isStored: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { errors } = useFormState<OfferFormValues>();
-  const labels = OFFER_FIELD_NAMES.filter((name) => errors[name]).map((name) =>
-    t(`offers.fields.${name}`),
+  const { errors } = useFormState();
+  const labels = listInvalidGroups(errors).map((group) => t(`offers.fields.${group}`));
+  const errorCode = getErrorCode(error);
+  return (
+    <>
+      {isStored && <IconLabel icon="save-outline" label={t("offers.form.savedNotPublished")} />}
+      {labels.length > 0 && (
+        <FieldError message={t("offers.form.checkFields", { fields: labels.join(", ") })} />
+      )}
+      {errorCode !== "validation_failed" && <FieldError message={t(`errors.${errorCode}`)} />}
+    </>
   );
-  if (labels.length > 0) return t("offers.form.checkFields", { fields: labels.join(", ") });
-  return error && getErrorCode(error) !== "validation_failed"
-    ? t(`errors.${getErrorCode(error)}`)
-    : undefined;
 }
 
-export function OfferFormFooter({ status, saving, onSave }: OfferFormFooterProps): ReactElement {
+export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const errorSummary = useErrorSummary(saving.error);
-  const isPublishRequested = saving.variables?.shouldPublish ?? false;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { status, isStored, saveOffer } = offerForm;
+  const { error, isPending, variables } = offerForm.saveMutation;
+  const isPublishRequested = variables?.shouldPublish ?? false;
 
-  if (saving.error instanceof EditConflictError) {
-    const { storedOffer } = saving.error;
+  if (error instanceof EditConflictError) {
+    const { storedOffer } = error;
     return (
       <>
         <Notice
@@ -45,12 +45,16 @@ export function OfferFormFooter({ status, saving, onSave }: OfferFormFooterProps
           message={t("errors.edit_conflict")}
           action={{
             label: t("offers.form.viewStoredVersion"),
-            onPress: () => navigation.navigate("OfferPreview", { content: storedOffer }),
+            onPress: () =>
+              navigation.navigate("OfferPreview", {
+                content: storedOffer,
+                isConflictingVersion: true,
+              }),
           }}
         />
         <Button
           label={t("offers.form.replaceStoredVersion")}
-          onPress={() => onSave(isPublishRequested, storedOffer.version)}
+          onPress={() => saveOffer(isPublishRequested, storedOffer.version)}
         />
       </>
     );
@@ -58,23 +62,24 @@ export function OfferFormFooter({ status, saving, onSave }: OfferFormFooterProps
 
   return (
     <>
-      <FieldError message={errorSummary} />
+      {/* On a small screen, the summary above the keyboard would cover the focused field. */}
+      {error && !isKeyboardVisible && <ErrorSummary error={error} isStored={isStored} />}
       <Row gap="sm" align="stretch">
         <Button
           fill
           variant={status === "open" ? "primary" : "secondary"}
           label={t(status === "draft" ? "offers.form.saveDraft" : "common.save")}
-          isDisabled={saving.isPending}
-          isLoading={saving.isPending && !isPublishRequested}
-          onPress={() => onSave(false)}
+          isDisabled={isPending}
+          isLoading={isPending && !isPublishRequested}
+          onPress={() => saveOffer(false)}
         />
         {status !== "open" && (
           <Button
             fill
             label={t("offers.form.publish")}
-            isDisabled={saving.isPending}
-            isLoading={saving.isPending && isPublishRequested}
-            onPress={() => onSave(true)}
+            isDisabled={isPending}
+            isLoading={isPending && isPublishRequested}
+            onPress={() => saveOffer(true)}
           />
         )}
       </Row>

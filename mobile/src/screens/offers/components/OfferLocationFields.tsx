@@ -1,33 +1,46 @@
 import type { ReactElement } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { LocationFields, type LocationValue } from "../../../components/geocoding/LocationFields";
+import type { FieldScroll } from "../../../hooks/useFieldScroll";
+import type { FieldGroup } from "../fieldGroups";
 import type { OfferFormValues } from "../formValues";
 
 const LOCATION_FIELD_NAMES = ["address", "town", "region", "lat", "lng"] as const;
 
-export function OfferLocationFields(): ReactElement {
+export function OfferLocationFields({ recordFieldOffset }: FieldScroll<FieldGroup>): ReactElement {
+  const { t } = useTranslation();
   const { control, setValue, clearErrors } = useFormContext<OfferFormValues>();
   const { errors } = useFormState({ control });
   const [type, address, town, region, lat, lng] = useWatch({
     control,
     name: ["type", ...LOCATION_FIELD_NAMES],
   });
+  const location = { address, town, region, lat, lng };
+  const hasPin = lat !== null && lng !== null;
+  const pinError = errors.lat ?? errors.lng;
 
-  function setLocation(location: LocationValue): void {
-    for (const name of LOCATION_FIELD_NAMES) setValue(name, location[name], { shouldDirty: true });
-    clearErrors(LOCATION_FIELD_NAMES);
+  function setLocation(nextLocation: LocationValue): void {
+    const changedNames = LOCATION_FIELD_NAMES.filter(
+      (name) => nextLocation[name] !== location[name],
+    );
+    for (const name of changedNames) {
+      setValue(name, nextLocation[name], { shouldDirty: true });
+      clearErrors(name === "lat" || name === "lng" ? ["lat", "lng"] : name);
+    }
   }
 
   return (
     <LocationFields
       opportunityType={type}
-      value={{ address, town, region, lat, lng }}
+      value={location}
       onChange={setLocation}
+      onFieldLayout={recordFieldOffset}
       errors={{
-        address: errors.address?.message,
+        address: pinError && !hasPin ? t("offers.form.pinRequired") : errors.address?.message,
         town: errors.town?.message,
         region: errors.region?.message,
-        coordinates: (errors.lat ?? errors.lng)?.message,
+        coordinates: hasPin ? pinError?.message : undefined,
       }}
     />
   );

@@ -1,131 +1,132 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ENUM_VALUES, LIMITS } from "../../../api/constants";
-import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
-import { Chip, ChipScroller, SegmentedControl, TextField } from "../../../design-system";
+import { SegmentedControl, TextField } from "../../../design-system";
 import { countCharacters } from "../../../domain/text";
+import type { FieldScroll } from "../../../hooks/useFieldScroll";
 import type { Language } from "../../../i18n";
-import { useFormatters } from "../../../i18n/useFormatters";
+import { BILINGUAL_GROUPS, type BilingualGroup, type FieldGroup } from "../fieldGroups";
 import type { OfferFormValues } from "../formValues";
-import { useOfferField } from "../useOfferField";
+import { getFieldName, listFilledFields } from "../textLanguage";
+import { useOfferField, type OfferField } from "../useOfferField";
 
-const BILINGUAL_FIELDS = [
-  { fr: "titleFr", en: "titleEn", maxLength: LIMITS.opportunityTitle.max, isMultiline: false },
-  {
-    fr: "descriptionFr",
-    en: "descriptionEn",
-    maxLength: LIMITS.opportunityDescription.max,
-    isMultiline: true,
-  },
-  {
-    fr: "requirementsFr",
-    en: "requirementsEn",
-    maxLength: LIMITS.opportunityRequirements.max,
-    isMultiline: true,
-  },
-  {
-    fr: "howToApplyFr",
-    en: "howToApplyEn",
-    maxLength: LIMITS.opportunityHowToApply.max,
-    isMultiline: true,
-  },
-] as const;
+const MAX_LENGTHS: Record<BilingualGroup, number> = {
+  title: LIMITS.opportunityTitle.max,
+  description: LIMITS.opportunityDescription.max,
+  requirements: LIMITS.opportunityRequirements.max,
+  howToApply: LIMITS.opportunityHowToApply.max,
+};
 
-interface CountedTextFieldProps {
-  name: (typeof BILINGUAL_FIELDS)[number][Language] | "organiser";
+interface CountedTextFieldProps extends OfferField<string> {
+  label: string;
   maxLength: number;
   isMultiline?: boolean;
-  /** Shown while the field is empty. */
-  emptyError?: string;
 }
 
 function CountedTextField({
-  name,
+  label,
+  value,
+  error,
+  onChange,
   maxLength,
   isMultiline,
-  emptyError,
 }: CountedTextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value, error, onChange } = useOfferField(name);
   const characterCount = countCharacters(value);
-  const lengthError =
-    characterCount > maxLength ? t("offers.form.tooLong", { maxLength }) : undefined;
   return (
     <TextField
-      label={t(`offers.fields.${name}`)}
+      label={label}
       value={value}
       onChangeText={onChange}
       multiline={isMultiline}
       counter={characterCount > 0 ? `${characterCount} / ${maxLength}` : undefined}
-      error={(characterCount === 0 ? emptyError : lengthError) ?? error}
+      error={characterCount > maxLength ? t("offers.form.tooLong", { maxLength }) : error}
     />
   );
 }
 
-function LanguageSwitch({
-  value,
-  onChange,
+function BilingualField({
+  group,
+  language,
 }: {
-  value: Language;
-  onChange: (language: Language) => void;
+  group: BilingualGroup;
+  language: Language;
 }): ReactElement {
   const { t } = useTranslation();
-  const values = useWatch<OfferFormValues>();
-  const options = ENUM_VALUES.Language.map((language) => {
-    const name = t(`enums.language.${language}`);
-    const isEmpty = BILINGUAL_FIELDS.every((field) => !values[field[language]]?.trim());
-    return { value: language, label: isEmpty ? t("offers.form.emptyLanguage", { name }) : name };
+  const { clearErrors, getValues } = useFormContext<OfferFormValues>();
+  const { errors } = useFormState<OfferFormValues>();
+  const name = getFieldName(group, language);
+  const field = useOfferField(name);
+  // The server reports a text that is missing in both languages on the French field.
+  const frenchName = getFieldName(group, "fr");
+  const isMissing = frenchName in errors && getValues(frenchName).trim() === "";
+
+  function changeText(text: string): void {
+    if (isMissing) clearErrors(frenchName);
+    field.onChange(text);
+  }
+
+  return (
+    <CountedTextField
+      label={t(`offers.fields.${name}`)}
+      value={field.value}
+      onChange={changeText}
+      error={isMissing ? t("offers.form.requiredInOneLanguage") : field.error}
+      maxLength={MAX_LENGTHS[group]}
+      isMultiline={group !== "title"}
+    />
+  );
+}
+
+interface LanguageSwitchProps {
+  language: Language;
+  onChangeLanguage: (language: Language) => void;
+}
+
+function LanguageSwitch({ language, onChangeLanguage }: LanguageSwitchProps): ReactElement {
+  const { t } = useTranslation();
+  const emptyLanguages = useWatch({
+    compute: (values: OfferFormValues) =>
+      ENUM_VALUES.Language.filter((candidate) => listFilledFields(values, candidate).length === 0),
+  });
+  const options = ENUM_VALUES.Language.map((value) => {
+    const name = t(`enums.language.${value}`);
+    const isEmpty = emptyLanguages.includes(value);
+    return { value, label: isEmpty ? t("offers.form.emptyLanguage", { name }) : name };
   });
   return (
     <SegmentedControl
       label={t("offers.form.language")}
       options={options}
-      value={value}
-      onChange={onChange}
+      value={language}
+      onChange={onChangeLanguage}
     />
   );
 }
 
-function getInitialLanguage(
-  { titleFr, titleEn }: OfferFormValues,
-  appLanguage: Language,
-): Language {
-  if (titleFr && !titleEn) return "fr";
-  return titleEn && !titleFr ? "en" : appLanguage;
-}
-
-export function OfferTextFields(): ReactElement {
+export function OfferTextFields({
+  language,
+  onChangeLanguage,
+  recordFieldOffset,
+}: LanguageSwitchProps & FieldScroll<FieldGroup>): ReactElement {
   const { t } = useTranslation();
-  const appLanguage = useFormatters().language;
-  const { getValues } = useFormContext<OfferFormValues>();
-  const { errors } = useFormState<OfferFormValues>();
-  const [language, setLanguage] = useState(() => getInitialLanguage(getValues(), appLanguage));
-  const typeField = useOfferField("type");
+  const organiserField = useOfferField("organiser");
   return (
     <>
-      <ChipScroller label={t("offers.fields.type")}>
-        {ENUM_VALUES.OpportunityType.map((type) => (
-          <Chip
-            key={type}
-            icon={OPPORTUNITY_TYPE_APPEARANCES[type].icon}
-            label={t(`enums.opportunityType.${type}`)}
-            isSelected={typeField.value === type}
-            onPress={() => typeField.onChange(type)}
-          />
-        ))}
-      </ChipScroller>
-      <CountedTextField name="organiser" maxLength={LIMITS.opportunityOrganiser.max} />
-      <LanguageSwitch value={language} onChange={setLanguage} />
-      {/* The server reports text that is missing in both languages on the French field. */}
-      {BILINGUAL_FIELDS.map((field) => (
+      <View onLayout={(event) => recordFieldOffset("organiser", event)}>
         <CountedTextField
-          key={field[language]}
-          name={field[language]}
-          maxLength={field.maxLength}
-          isMultiline={field.isMultiline}
-          emptyError={errors[field.fr] && t("offers.form.requiredInOneLanguage")}
+          {...organiserField}
+          label={t("offers.fields.organiser")}
+          maxLength={LIMITS.opportunityOrganiser.max}
         />
+      </View>
+      <LanguageSwitch language={language} onChangeLanguage={onChangeLanguage} />
+      {BILINGUAL_GROUPS.map((group) => (
+        <View key={group} onLayout={(event) => recordFieldOffset(group, event)}>
+          <BilingualField key={language} group={group} language={language} />
+        </View>
       ))}
     </>
   );

@@ -11,13 +11,14 @@ import {
   SectionTitle,
   StepProgress,
 } from "../../../design-system";
+import { isProfileEmpty, PROFILE_STEPS } from "../../../domain/profileSteps";
 import { useProfile } from "../../../hooks/profile/useProfile";
 import { updateProfileWrite } from "../../../hooks/profile/writes";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
 import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
 
-function EmptyProfileCard(): ReactElement {
+function EmptyProfileCard({ hasIdentity }: { hasIdentity: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -27,11 +28,15 @@ function EmptyProfileCard(): ReactElement {
         <Column fill>
           <SectionTitle
             title={t("opportunities.prompt.title")}
-            subtitle={t("opportunities.prompt.message")}
+            subtitle={t(hasIdentity ? "opportunities.prompt.message" : "profile.identity.message")}
           />
         </Column>
       </Row>
-      <StepProgress step={1} stepCount={3} hasCounter={false} />
+      <StepProgress
+        step={hasIdentity ? 1 : 0}
+        stepCount={PROFILE_STEPS.length}
+        hasCounter={false}
+      />
       <Button
         isCompact
         label={t("opportunities.prompt.action")}
@@ -58,11 +63,13 @@ export function ProfilePrompt({
   const isReadOnly = useIsReadOnly();
   const isOnline = useIsOnline();
   const pendingWrites = useQueuedWrites(updateProfileWrite, (write) => write.status === "pending");
-  const confirmedProfile = profileQuery.data?.profile;
-  const isReranking =
-    listQuery.isRefetching &&
-    confirmedProfile &&
-    Date.parse(confirmedProfile.updatedAt) > listQuery.dataUpdatedAt;
+  // The profile includes its queued changes, so it is more recent than `isPersonalised`.
+  const needsProfile = profile === undefined ? isPersonalised === false : isProfileEmpty(profile);
+  const profileUpdatedAt = profileQuery.data?.profile?.updatedAt;
+  const isListOutdated =
+    isPersonalised === false ||
+    (profileUpdatedAt !== undefined && Date.parse(profileUpdatedAt) > listQuery.dataUpdatedAt);
+  const isReranking = isListOutdated && (listQuery.isRefetching || !isOnline);
 
   if (isReadOnly) return null;
   if (!personalisationEnabled) {
@@ -78,15 +85,15 @@ export function ProfilePrompt({
       />
     );
   }
+  if (needsProfile) return <EmptyProfileCard hasIdentity={Boolean(profile)} />;
   if (pendingWrites.length > 0 || isReranking)
     return (
       <Notice
         icon="cloud-upload-outline"
         tone="info"
-        message={t(`opportunities.home.${isOnline ? "updatingMatches" : "profilePending"}`)}
+        message={t(`opportunities.home.${isOnline ? "updatingMatches" : "updateDeferred"}`)}
       />
     );
-  if (isPersonalised === false) return <EmptyProfileCard />;
   if (isPersonalised && profile?.skills.length === 0) {
     return (
       <Notice

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
+import { getSharedSkills } from "../../../domain/sharedSkills";
 import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
 
 export type MatchFactor = keyof Schemas["MatchPoints"];
@@ -9,15 +10,6 @@ export interface MatchDescription {
   match: Schemas["Match"];
   /** Undefined while only the card is cached; the reasons are then less specific. */
   detail: Schemas["OpportunityDetail"] | undefined;
-}
-
-export function getSharedSkills({
-  match,
-  skills,
-  missingSkills,
-}: Schemas["OpportunityDetail"]): string[] {
-  if (!match) return [];
-  return skills.filter((skill) => !missingSkills.some((missing) => missing.skill === skill));
 }
 
 /** Returns a sentence for each factor that says why it earned its points, or none. */

@@ -13,12 +13,14 @@ import {
   TextField,
 } from "../../../design-system";
 import { needsGuardianConsent, type ProfileFieldName } from "../../../domain/profileForm";
+import { useRegionOptions } from "../../../hooks/geocoding/useRegionOptions";
 import type { FieldScroll } from "../../../hooks/useFieldScroll";
 import { BirthYearField } from "./BirthYearField";
 import { useProfileField } from "./useProfileField";
 
 export function IdentityFields({ recordFieldOffset }: FieldScroll<ProfileFieldName>): ReactElement {
   const { t } = useTranslation();
+  const regionOptions = useRegionOptions();
   const fullName = useProfileField("fullName", t("profile.errors.fullName", LIMITS.fullName));
   const category = useProfileField("category", t("profile.errors.category"));
   const region = useProfileField("region", t("profile.errors.region"));
@@ -64,10 +66,7 @@ export function IdentityFields({ recordFieldOffset }: FieldScroll<ProfileFieldNa
               : "profile.identity.region",
           )}
           placeholder={t("common.choose")}
-          options={ENUM_VALUES.Region.map((value) => ({
-            value,
-            label: t(`enums.region.${value}`),
-          }))}
+          options={regionOptions}
         />
       </View>
       <View onLayout={(event) => recordFieldOffset("birthYear", event)}>

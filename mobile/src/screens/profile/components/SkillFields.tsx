@@ -9,6 +9,7 @@ import { ChipGroup } from "../../../components/ChipGroup";
 import { Field, OptionGrid, OptionTile } from "../../../design-system";
 import type { ProfileFieldName, ValidProfileValues } from "../../../domain/profileForm";
 import { toggleValue } from "../../../domain/toggleValue";
+import { useRegionOptions } from "../../../hooks/geocoding/useRegionOptions";
 import type { FieldScroll } from "../../../hooks/useFieldScroll";
 import { useProfileField } from "./useProfileField";
 
@@ -20,6 +21,7 @@ export function SkillFields({
   const [region, sectors] = useWatch<ValidProfileValues, ["region", "sectors"]>({
     name: ["region", "sectors"],
   });
+  const regionOptions = useRegionOptions();
   const skills = useProfileField("skills");
   const preferredTypes = useProfileField("preferredTypes");
   const preferredRegions = useProfileField("preferredRegions");
@@ -53,7 +55,7 @@ export function SkillFields({
         hint={t("profile.skills.homeRegionHint", { region: t(`enums.region.${region}`) })}
       >
         <ChipGroup
-          options={ENUM_VALUES.Region}
+          options={regionOptions.map(({ value }) => value)}
           selectedValues={preferredRegions.value}
           getLabel={(value) => t(`enums.region.${value}`)}
           onToggle={(value) =>

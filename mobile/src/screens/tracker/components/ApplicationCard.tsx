@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -6,6 +7,7 @@ import { ApplicationBadges } from "../../../components/applications/ApplicationB
 import { describeBadges } from "../../../components/applications/describeBadges";
 import { Card, Row, Text, Touchable } from "../../../design-system";
 import {
+  countDaysToInterview,
   getFollowUpDayCount,
   getStatusChangedAt,
   getUpcomingInterviewAt,
@@ -15,6 +17,15 @@ import { useFormatters } from "../../../i18n/useFormatters";
 import { DateTile } from "./DateTile";
 import { describeInterview } from "./describeInterview";
 import { OpportunityHeading } from "./OpportunityHeading";
+
+/** Asks for an update after a past interview, or after a long time without an answer. */
+function getFollowUpPrompt(application: TrackedApplication, t: TFunction): string | null {
+  const { status, interviewAt } = application;
+  if (status === "interview" && interviewAt && countDaysToInterview(interviewAt) < 0)
+    return t("tracker.interview.past");
+  const dayCount = getFollowUpDayCount(application);
+  return dayCount === null ? null : t("tracker.list.askForNews", { dayCount });
+}
 
 interface ApplicationCardProps {
   application: TrackedApplication;
@@ -31,7 +42,6 @@ export const ApplicationCard = memo(function ApplicationCard({
   const { pickText, formatRelativeDay, formatTime } = useFormatters();
   const { opportunity } = application;
   const interviewAt = getUpcomingInterviewAt(application);
-  const followUpDayCount = getFollowUpDayCount(application);
   const overline =
     interviewAt &&
     t("tracker.interview.headlineWithTime", {
@@ -39,10 +49,9 @@ export const ApplicationCard = memo(function ApplicationCard({
       time: formatTime(interviewAt),
     });
   const subtitle = (interviewAt && application.interviewLocation) ?? opportunity.organiser;
-  const dateLabel = followUpDayCount
-    ? t("tracker.list.askForNews", { dayCount: followUpDayCount })
-    : formatRelativeDay(getStatusChangedAt(application));
-  const spokenParts = [
+  const followUpPrompt = getFollowUpPrompt(application, t);
+  const dateLabel = followUpPrompt ?? formatRelativeDay(getStatusChangedAt(application));
+  const accessibilityLabelParts = [
     pickText(opportunity.titleFr, opportunity.titleEn),
     subtitle,
     describeBadges(application, t),
@@ -51,7 +60,7 @@ export const ApplicationCard = memo(function ApplicationCard({
 
   return (
     <Touchable
-      label={spokenParts.join(", ")}
+      label={accessibilityLabelParts.join(", ")}
       onPress={() => navigation.navigate("ApplicationDetail", { opportunityId: opportunity.id })}
     >
       <Card isHighlighted={isFirst && interviewAt !== null}>
@@ -59,14 +68,14 @@ export const ApplicationCard = memo(function ApplicationCard({
           opportunity={opportunity}
           subtitle={subtitle}
           overline={overline}
-          leading={interviewAt && <DateTile date={interviewAt} />}
+          leading={interviewAt ? <DateTile date={interviewAt} /> : null}
         />
         {(!interviewAt || application.unconfirmedWrite) && (
           <Row wrap gap="sm">
             <ApplicationBadges application={application} />
             <Text
               variant="caption"
-              tone={followUpDayCount ? "accent" : "secondary"}
+              tone={followUpPrompt ? "accent" : "secondary"}
               style={styles.date}
             >
               {dateLabel}

@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApplicationBadges } from "../../../components/applications/ApplicationBadges";
+import { ClosedBadge } from "../../../components/opportunities/ClosedBadge";
 import { UnsentWriteActions } from "../../../components/sync/UnsentWriteActions";
-import { Badge, Card, Row, Touchable } from "../../../design-system";
+import { Card, Row, Touchable } from "../../../design-system";
 import { isOpportunityClosed } from "../../../domain/deadline";
 import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
 import { useFormatters } from "../../../i18n/useFormatters";
@@ -33,12 +34,15 @@ export function ApplicationSummary({
       </Touchable>
       <Row wrap gap="sm">
         <ApplicationBadges application={application} />
-        {isOpportunityClosed(opportunity) && (
-          <Badge icon="lock-closed" tone="danger" label={t("opportunityCard.closed")} />
-        )}
+        {isOpportunityClosed(opportunity) && <ClosedBadge />}
       </Row>
       {unconfirmedWrite && unconfirmedWrite.status !== "pending" && (
-        <UnsentWriteActions key={unconfirmedWrite.id} write={unconfirmedWrite} />
+        <UnsentWriteActions
+          key={unconfirmedWrite.id}
+          write={unconfirmedWrite}
+          // Without its creation, the application no longer exists.
+          onDiscard={unconfirmedWrite.createsRecord ? navigation.goBack : undefined}
+        />
       )}
     </Card>
   );

@@ -26,7 +26,7 @@ interface InterviewCardProps {
 export function InterviewCard({ application, isEditable }: InterviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDate, formatDay, formatTime } = useFormatters();
   const { interviewAt, interviewLocation, opportunity } = application;
   const openForm = (): void => navigation.navigate("Interview", { opportunityId: opportunity.id });
 
@@ -41,7 +41,8 @@ export function InterviewCard({ application, isEditable }: InterviewCardProps): 
           <Text variant="caption" tone="secondary">
             {interviewAt
               ? t("tracker.interview.dayAndTime", {
-                  day: formatDate(interviewAt, "EEEE d"),
+                  weekday: formatDate(interviewAt, "EEEE"),
+                  day: formatDay(interviewAt),
                   time: formatTime(interviewAt),
                 })
               : t("tracker.interview.noDate")}

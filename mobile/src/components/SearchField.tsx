@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { LIMITS } from "../../../api/constants";
-import { IconButton, spacing, TextField } from "../../../design-system";
+import { LIMITS } from "../api/constants";
+import { IconButton, spacing, TextField } from "../design-system";
 
 interface SearchFieldProps {
+  /** For screen readers only. */
+  label: string;
+  placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus: boolean;
+  autoFocus?: boolean;
+  error?: string;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {
@@ -16,11 +20,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
     <TextField
       {...props}
       isLabelHidden
-      label={t("opportunities.search.label")}
-      placeholder={t("opportunities.search.placeholder")}
       icon="search-outline"
       returnKeyType="search"
-      autoCapitalize="none"
       autoCorrect={false}
       autoComplete="off"
       maxLength={LIMITS.searchQuery.max}

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ENUM_VALUES } from "../../../api/constants";
+import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
+import { Chip, Row } from "../../../design-system";
+import { useOfferField } from "../useOfferField";
+
+export function OfferTypeField(): ReactElement {
+  const { t } = useTranslation();
+  const { value, onChange } = useOfferField("type");
+  return (
+    <Row wrap gap="sm" role="radiogroup" aria-label={t("offers.fields.type")}>
+      {ENUM_VALUES.OpportunityType.map((type) => (
+        <Chip
+          key={type}
+          icon={OPPORTUNITY_TYPE_APPEARANCES[type].icon}
+          label={t(`enums.opportunityType.${type}`)}
+          isSelected={value === type}
+          onPress={() => onChange(type)}
+        />
+      ))}
+    </Row>
+  );
+}
