@@ -9,11 +9,13 @@ import englishPrompts from "./assets/locales/en.json";
 
 const BACKGROUND_COLOR = "#0A1628";
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
 
-// Expo sets NODE_ENV to "production" when it bundles a release, which could not start without this address.
-if (process.env.NODE_ENV === "production" && !apiUrl.startsWith("https://")) {
-  throw new Error(`A release bundle needs an https:// EXPO_PUBLIC_API_URL; got "${apiUrl}".`);
+/** Expo sets NODE_ENV to "production" when it bundles a release, which could not start without this address. */
+function assertReleaseApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !apiUrl.startsWith("https://")) {
+    throw new Error(`A release bundle needs an https:// EXPO_PUBLIC_API_URL; got "${apiUrl}".`);
+  }
 }
 
 /** Reminders are local. expo-notifications also links Firebase Messaging, which must never register with Google. */
@@ -99,4 +101,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutPushEntitlement(withoutFirebaseRegistration(config));
+/** A function, because Expo loads this module once, before it sets NODE_ENV. */
+export default function createConfig(): ExpoConfig {
+  assertReleaseApiUrl();
+  return withoutPushEntitlement(withoutFirebaseRegistration(structuredClone(config)));
+}

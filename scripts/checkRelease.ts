@@ -107,7 +107,7 @@ test("iOS has no push entitlement", () => {
 });
 
 test("a release bundle is refused for an API address without TLS", () => {
-  const { stderr } = spawnSync("npx", ["expo", "export", "--platform", "android"], {
+  const { stderr } = spawnSync("npx", ["expo", "export", "--output-dir", "dist/refused"], {
     cwd: APP_DIRECTORY,
     env: { ...process.env, EXPO_PUBLIC_API_URL: "http://api.sanaga.example" },
     encoding: "utf8",
