@@ -40,7 +40,7 @@ export interface ScoringProfile {
 
 /**
  * An opportunity as keys into those tables, built once for each version of the opportunity set.
- * A request scores every open opportunity, and comparing strings would dominate its time.
+ * A request scores thousands of opportunities, and comparing strings would dominate its time.
  */
 export interface ScoringOpportunity {
   typeIndex: number;
