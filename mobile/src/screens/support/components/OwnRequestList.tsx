@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../../api/constants";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { QueryPlaceholder } from "../../../components/QueryPlaceholder";
@@ -62,11 +61,7 @@ function EmptyRequestList(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <View style={styles.illustrationFrame}>
-          <View style={styles.illustration}>
-            <Illustration shape="chat" icon="heart" />
-          </View>
-        </View>
+        <Illustration shape="chat" icon="heart" scale={0.46} />
         <Column gap="xs" fill>
           <Text variant="heading">{t("support.list.emptyTitle")}</Text>
           <Text variant="caption" tone="secondary">
@@ -126,8 +121,3 @@ export function OwnRequestList(): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  illustrationFrame: { width: 100, height: 88, alignItems: "center", justifyContent: "center" },
-  illustration: { transform: [{ scale: 0.48 }] },
-});
