@@ -1,7 +1,7 @@
 import { createUser } from "../../backend/dev/factories.ts";
 import { createMessage } from "../../backend/dev/requestFactories.ts";
 import { assignRequest } from "../../backend/src/modules/requests/assignmentService.ts";
-import { disconnectUserSockets, getRequestRoom } from "../../backend/src/realtime/rooms.ts";
+import { disconnectUserSockets, getAllThreadRooms } from "../../backend/src/realtime/rooms.ts";
 import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { createAssignedRequest } from "../support/requestScenario.ts";
@@ -22,8 +22,8 @@ async function sendMessage(page, text) {
 }
 
 async function waitForRoomMembers(server, request, expectedCount) {
-  const room = server.context.socketServer.in(getRequestRoom(request.id));
-  await expect.poll(async () => (await room.fetchSockets()).length).toBe(expectedCount);
+  const rooms = server.context.socketServer.in(getAllThreadRooms(request));
+  await expect.poll(async () => (await rooms.fetchSockets()).length).toBe(expectedCount);
 }
 
 /** Opens one request as its beneficiary on `page` and as its advisor on `secondPage`. */
