@@ -90,7 +90,7 @@ test("a code sent to a new number changes the sign-in identifier", async ({
   server,
   openApp,
 }) => {
-  await openApp(await createBeneficiary(server));
+  await openApp(await createBeneficiary(server, {}, { authId: "+237671234567" }));
   await openTab(page, "Profile");
   await pressButton(page, "My phone number");
 
