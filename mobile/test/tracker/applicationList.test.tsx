@@ -66,6 +66,12 @@ describe("marking as applied", () => {
     await pressControl("Undo");
     await waitForEmptyQueue();
     expect(trackerState.applications).toEqual([]);
+  });
+
+  it("is available again after undo", async () => {
+    await renderHome();
+    await markAsApplied("Welder");
+    await pressControl("Undo");
     expect(await screen.findByText("Mark as applied")).toBeOnTheScreen();
   });
 

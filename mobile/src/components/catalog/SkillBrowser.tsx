@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import type { Schemas } from "../../api/types";
 import { Button, ListGroup, ListRow, Sheet } from "../../design-system";
 import { useCatalogLabels } from "../../hooks/catalog/useCatalogLabels";
@@ -18,7 +17,6 @@ export function SkillBrowser({
   const [sectorId, setSectorId] = useState<string | null>(null);
 
   function openSheet(): void {
-    Keyboard.dismiss();
     setSectorId(null);
     setIsOpen(true);
   }

@@ -16,6 +16,7 @@ import {
   Touchable,
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
+import { isLongTitle } from "../../domain/isLongTitle";
 import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 import { OpportunityApplicationBadge } from "../applications/OpportunityApplicationBadge";
@@ -24,8 +25,7 @@ import { ClosedBadge } from "./ClosedBadge";
 import { MatchReasons } from "./MatchReasons";
 import { useDeadlineLabel } from "./useDeadlineLabel";
 
-// Past either limit, the column between the icon and the score is too narrow for the title.
-const MAX_INLINE_TITLE_LENGTH = 56;
+// Below this width, the column between the icon and the score is too narrow for any title.
 const MIN_INLINE_WINDOW_WIDTH = 340;
 
 interface OpportunityCardProps {
@@ -67,8 +67,7 @@ export const OpportunityCard = memo(function OpportunityCard({
     scoreLabel,
     isClosed && t("opportunityCard.closed"),
   ];
-  const isTitleInline =
-    title.length <= MAX_INLINE_TITLE_LENGTH && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
+  const isTitleInline = !isLongTitle(title) && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
   const titleBlock = (
     <Column>
       <Text variant="heading">{title}</Text>

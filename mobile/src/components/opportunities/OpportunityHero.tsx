@@ -15,6 +15,7 @@ import {
   type Tone,
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
+import { isLongTitle } from "../../domain/isLongTitle";
 import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 import { ClosedBadge } from "./ClosedBadge";
@@ -22,8 +23,6 @@ import { useDeadlineLabel } from "./useDeadlineLabel";
 
 /** Multiplied by the font scale, so that the two tiles stack under large text. */
 const MIN_TILE_WIDTH = 135;
-/** A longer title gets smaller type, which keeps the score in view. */
-const MAX_LARGE_TITLE_LENGTH = 56;
 
 export type OpportunitySummary = Pick<
   Schemas["OpportunityCard"],
@@ -76,11 +75,7 @@ export function OpportunityHero({
           <Badge icon={icon} tone={tone} label={t(`enums.opportunityType.${type}`)} />
           {isOpportunityClosed(opportunity) && <ClosedBadge />}
         </Row>
-        <Text
-          variant="title"
-          role="heading"
-          style={title.length <= MAX_LARGE_TITLE_LENGTH && styles.largeTitle}
-        >
+        <Text variant="title" role="heading" style={!isLongTitle(title) && styles.largeTitle}>
           {title}
         </Text>
         <Text tone="secondary">{opportunity.organiser}</Text>

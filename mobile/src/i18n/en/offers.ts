@@ -11,7 +11,7 @@ export const offers = {
   applicationCount_other: "{{count}} applications",
   empty: {
     title: "No offers yet",
-    message: "Add a job, an internship, a training or business support.",
+    message: "Add a job, an internship, a training course or business support.",
     action: "Create the first offer",
   },
   noResult: {

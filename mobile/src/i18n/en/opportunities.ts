@@ -71,14 +71,14 @@ export const opportunities = {
   },
   skills: {
     missingTitle: "Not in your profile yet",
-    missingHint: "Add the ones that you have to raise your score.",
+    missingHint: "Have one already? Add it to raise your score.",
     add: "I have this skill",
-    added: "{{skill}} is now in your profile.",
+    added: "“{{skill}}” is now in your profile.",
     limitReached: "Your profile already has {{count}} skills. Remove one to add another.",
     inProfile: "Added to your profile",
     edit: "Edit",
     trainingHint: "Training · {{location}}",
-    noTraining: "No open training teaches it for now.",
+    noTraining: "No open course teaches it for now.",
     taughtHere: "You learn it in this training.",
   },
   detail: {

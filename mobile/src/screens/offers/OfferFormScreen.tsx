@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ScrollScreen, StackHeader } from "../../design-system";
 import { useOffer } from "../../hooks/offers/useOffers";
@@ -10,10 +11,12 @@ function StoredOfferForm({
   opportunityId,
   mode,
 }: NonNullable<StackParamList["OfferForm"]>): ReactElement {
+  const { t } = useTranslation();
   const query = useOffer(opportunityId);
   if (!query.data) {
+    const title = t(mode === "edit" ? "offers.form.editTitle" : "offers.form.newTitle");
     return (
-      <ScrollScreen header={<StackHeader backKind="close" />}>
+      <ScrollScreen header={<StackHeader backKind="close" title={title} />}>
         <QueryPlaceholder query={query} />
       </ScrollScreen>
     );

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../../api/constants";
-import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
 import { Chip, Row } from "../../../design-system";
 import { useOfferField } from "../useOfferField";
 
@@ -13,7 +12,6 @@ export function OfferTypeField(): ReactElement {
       {ENUM_VALUES.OpportunityType.map((type) => (
         <Chip
           key={type}
-          icon={OPPORTUNITY_TYPE_APPEARANCES[type].icon}
           label={t(`enums.opportunityType.${type}`)}
           isSelected={value === type}
           onPress={() => onChange(type)}

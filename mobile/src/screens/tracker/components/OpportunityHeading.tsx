@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { Schemas } from "../../../api/types";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
 import { Column, Icon, IconTile, Row, Text } from "../../../design-system";
+import { isLongTitle } from "../../../domain/isLongTitle";
 import { useFormatters } from "../../../i18n/useFormatters";
 
 interface OpportunityHeadingProps {
@@ -20,16 +21,18 @@ export function OpportunityHeading({
 }: OpportunityHeadingProps): ReactElement {
   const { pickText } = useFormatters();
   const { icon, tone } = OPPORTUNITY_TYPE_APPEARANCES[opportunity.type];
+  const title = pickText(opportunity.titleFr, opportunity.titleEn);
+  const typeIcon = isLongTitle(title) ? null : <IconTile name={icon} tone={tone} />;
   return (
     <Row gap="md">
-      {leading ?? <IconTile name={icon} tone={tone} />}
+      {leading ?? typeIcon}
       <Column fill>
         {overline ? (
           <Text variant="captionMedium" tone="accent">
             {overline}
           </Text>
         ) : null}
-        <Text variant="heading">{pickText(opportunity.titleFr, opportunity.titleEn)}</Text>
+        <Text variant="heading">{title}</Text>
         <Text variant="caption" tone="secondary">
           {subtitle}
         </Text>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import type { Schemas } from "../../../api/types";
 import { ConfirmSheet, IconButton, showToast } from "../../../design-system";
 import { useApplicationActions } from "../../../hooks/applications/useApplicationActions";
@@ -16,11 +15,6 @@ export function RemoveAction({
   const { removeApplication } = useApplicationActions(opportunity);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function requestConfirmation(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   async function confirmRemoval(): Promise<void> {
     setIsConfirming(false);
     // Leaving first queues any unsaved note before the removal, which then discards it.
@@ -34,7 +28,7 @@ export function RemoveAction({
       <IconButton
         icon="trash-outline"
         label={t("tracker.detail.remove")}
-        onPress={requestConfirmation}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isDestructive

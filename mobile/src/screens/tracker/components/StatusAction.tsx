@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { ENUM_VALUES } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
 import { APPLICATION_STATUS_APPEARANCES } from "../../../components/applications/statusAppearances";
@@ -27,11 +26,6 @@ export function StatusAction({ application, onChanged }: StatusActionProps): Rea
     icon: APPLICATION_STATUS_APPEARANCES[status].icon,
   }));
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   async function changeStatus(status: Schemas["ApplicationStatus"]): Promise<void> {
     if (status === application.status || !(await updateApplication({ status }))) return;
     onChanged();
@@ -42,7 +36,11 @@ export function StatusAction({ application, onChanged }: StatusActionProps): Rea
 
   return (
     <>
-      <Button icon="swap-vertical" label={t("tracker.detail.updateStatus")} onPress={openSheet} />
+      <Button
+        icon="swap-vertical"
+        label={t("tracker.detail.updateStatus")}
+        onPress={() => setIsSheetVisible(true)}
+      />
       <OptionSheet
         isVisible={isSheetVisible}
         title={t("tracker.detail.statusTitle")}
