@@ -7,19 +7,15 @@ import {
   type RequestMessage,
 } from "../modules/requests/schemas.ts";
 
-export const requestRoomPayloadSchema = z
-  .object({ requestId: uuidSchema })
-  .meta({
-    id: "RequestRoomPayload",
-    description: "Socket.IO: `request:join` and `request:leave`.",
-  });
+export const requestRoomPayloadSchema = z.object({ requestId: uuidSchema }).meta({
+  id: "RequestRoomPayload",
+  description: "Socket.IO: `request:join` and `request:leave`.",
+});
 
-const joinAcknowledgementSchema = z
-  .object({ ok: z.boolean() })
-  .meta({
-    id: "RequestJoinAcknowledgement",
-    description: "Socket.IO: the acknowledgement of `request:join`.",
-  });
+const joinAcknowledgementSchema = z.object({ ok: z.boolean() }).meta({
+  id: "RequestJoinAcknowledgement",
+  description: "Socket.IO: the acknowledgement of `request:join`.",
+});
 export type JoinAcknowledgement = z.infer<typeof joinAcknowledgementSchema>;
 
 const requestStatePayloadSchema = z

@@ -9,5 +9,8 @@ const emptyListSchema = z.strictObject({ items: z.tuple([]) });
 
 /** Call it when the profile or the personalisation setting has changed on the server. */
 export function invalidateScoredQueries(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: [SCORED_QUERY_KEY], predicate: ({ state }) => !emptyListSchema.safeParse(state.data).success });
+  void queryClient.invalidateQueries({
+    queryKey: [SCORED_QUERY_KEY],
+    predicate: ({ state }) => !emptyListSchema.safeParse(state.data).success,
+  });
 }

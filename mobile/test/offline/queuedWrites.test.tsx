@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
 import { addUser, authState } from "../support/api/auth";
+import { waitForEmptyQueue } from "../support/conditions";
 import { addOpportunity } from "../support/api/opportunities";
 import { getRequests, overrideRoute, refuseRoute, setOnline } from "../support/api/server";
 import { trackerState } from "../support/api/tracker";
@@ -11,7 +12,6 @@ import {
   openTracker,
   pressCard,
   waitUntilPersisted,
-  waitUntilQueueIsEmpty,
   waitUntilTextIsAbsent,
 } from "../tracker/trackerSupport";
 import { buildWrite } from "./queueSupport";
@@ -43,7 +43,7 @@ async function applyWithoutResponse() {
 }
 
 async function expectOneConfirmedApplication() {
-  await waitUntilQueueIsEmpty();
+  await waitForEmptyQueue();
   expect(trackerState.applications).toMatchObject([
     { opportunity: { titleEn: "Welder" }, history: [{ status: "applied" }] },
   ]);
@@ -116,7 +116,7 @@ it("sends the time at which an offline write was made", async () => {
   await applyOffline();
   const reconnectionTime = Date.now();
   setOnline(true);
-  await waitUntilQueueIsEmpty();
+  await waitForEmptyQueue();
   expect(Date.parse(getRequests(CREATE_ROUTE)[0].body.occurredAt)).toBeLessThan(reconnectionTime);
 });
 

@@ -3,6 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { signIn, signOut } from "../../src/session/sessionLifecycle";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser, authState, createSession } from "../support/api/auth";
+import { waitForEmptyQueue } from "../support/conditions";
 import { addOpportunity } from "../support/api/opportunities";
 import { getRequests, refuseRoute, serverState, setOnline } from "../support/api/server";
 import { addApplication, addFavourite, trackerState } from "../support/api/tracker";
@@ -15,7 +16,6 @@ import {
   openTracker,
   pressCard,
   waitUntilPersisted,
-  waitUntilQueueIsEmpty,
 } from "../tracker/trackerSupport";
 import storageVersion1 from "./fixtures/storageVersion1.json";
 
@@ -139,7 +139,7 @@ describe("with an unsent write", () => {
     const { user, adapters } = await renderWithUnsentWrite();
     await expireSession();
     await signIn(adapters, createSession(user));
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(trackerState.applications.map(({ opportunity }) => opportunity.titleEn)).toEqual([
       "Mason",
       "Welder",
@@ -173,7 +173,7 @@ describe("storage format version 1", () => {
 
   it("sends its queued writes", async () => {
     await renderFromFixture();
-    await waitUntilQueueIsEmpty();
+    await waitForEmptyQueue();
     expect(trackerState).toMatchObject({
       applications: [
         { opportunity: { titleEn: "Welder" } },

@@ -44,10 +44,6 @@ export async function waitUntilPersisted() {
   await storage.listEntryNames("");
 }
 
-export async function waitUntilQueueIsEmpty() {
-  await waitFor(() => expect(getSession().queue.getWrites()).toEqual([]));
-}
-
 export async function waitUntilTextIsAbsent(text) {
   await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }

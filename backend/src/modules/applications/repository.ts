@@ -82,11 +82,9 @@ export async function insertHistoryEntry(
   executor: Executor,
   application: ApplicationRow,
 ): Promise<void> {
-  await executor
-    .insert(applicationHistory)
-    .values({
-      applicationId: application.id,
-      status: application.status,
-      at: application.updatedAt,
-    });
+  await executor.insert(applicationHistory).values({
+    applicationId: application.id,
+    status: application.status,
+    at: application.updatedAt,
+  });
 }

@@ -30,7 +30,7 @@ export const photos: typeof english = {
     galleryHint: "Jusqu’à {{maxCount}} photos",
   },
   documentTip:
-    "Pour un document : posez-le à plat à la lumière du jour, tenez le téléphone bien au-dessus et montrez les quatre coins.",
+    "Pour un document : posez-le à plat à la lumière du jour, tenez le téléphone bien au-dessus et montrez les quatre coins.",
   permission: {
     denied: {
       title: "Sanaga a besoin de l’appareil photo",
@@ -49,7 +49,7 @@ export const photos: typeof english = {
     skip: "Continuer sans photo",
   },
   removal: {
-    title: "Retirer cette photo ?",
+    title: "Retirer cette photo ?",
     message: "Elle ne fera plus partie de votre demande.",
     confirm: "Retirer la photo",
     cancel: "La garder",

@@ -4,14 +4,14 @@ export const pin: typeof english = {
   title: "Code PIN",
   status: { on: "Activé", off: "Désactivé" },
   offer: {
-    title: "Téléphone partagé ?",
+    title: "Téléphone partagé ?",
     message: "Un code PIN à quatre chiffres protège ce que vous écrivez ici.",
     accept: "Créer un PIN",
     decline: "Non, merci",
     declined: "Vous pourrez choisir un PIN plus tard, dans Profil.",
   },
   pad: {
-    progress: "Chiffres saisis : {{count}} sur {{length}}",
+    progress: "Chiffres saisis : {{count}} sur {{length}}",
     erase: "Effacer le dernier chiffre",
   },
   unlock: { title: "Entrez votre PIN", message: "Sanaga est verrouillé." },
@@ -34,7 +34,7 @@ export const pin: typeof english = {
     action: "J’ai oublié mon PIN",
     title: "Connectez-vous avec un nouveau code",
     message:
-      "Nous enverrons un code à votre numéro ou à votre e-mail : il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
+      "Nous enverrons un code à votre numéro ou à votre e-mail : il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
     confirm: "Recevoir un nouveau code",
   },
 };
