@@ -33,3 +33,4 @@ export { ToastHost } from "./components/ToastHost";
 export { Touchable } from "./components/Touchable";
 export { hideToast, showToast } from "./toastStore";
 export { colors, getTint, radii, sizes, spacing, typography, type Tone } from "./tokens";
+export { useIsLargeText } from "./useIsLargeText";

@@ -16,7 +16,7 @@ interface ComposerModeSwitchProps {
 export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" role="radiogroup" aria-label={t("support.composer.mode")}>
+    <Row wrap gap="sm" role="radiogroup" aria-label={t("support.composer.mode")}>
       {MODES.map((mode) => {
         const label = t(`support.composer.${mode.name}`);
         const isSelected = mode.isNote === isNote;

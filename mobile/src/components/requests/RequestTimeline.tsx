@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet,  View } from "react-native";
 import type { Schemas } from "../../api/types";
 import {
   Card,
@@ -11,14 +11,11 @@ import {
   radii,
   Row,
   spacing,
-  Text,
-} from "../../design-system";
+  Text, useIsLargeText } from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import { REQUEST_STATE_APPEARANCES } from "../appearances";
 import { buildTimelineSteps, type TimelineStep } from "./timelineSteps";
 
-/** From this font scale, four labels no longer fit side by side. */
-const MIN_VERTICAL_FONT_SCALE = 1.25;
 const MARKER_SIZE = 22;
 
 function StepMarker({ step }: { step: TimelineStep }): ReactElement {
@@ -70,7 +67,7 @@ function StepLabel({ step }: { step: TimelineStep }): ReactElement {
 export function RequestTimeline({ request }: { request: Schemas["RequestDetail"] }): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
-  const isVertical = useWindowDimensions().fontScale >= MIN_VERTICAL_FONT_SCALE;
+  const isVertical = useIsLargeText();
   const steps = buildTimelineSteps(request);
   const label = [
     t("support.detail.currentState", { state: t(`enums.requestState.${request.state}`) }),

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextVariant } from "../tokens";
+import { useIsLargeText } from "../useIsLargeText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -18,9 +19,11 @@ function TitleRow({
   subtitle,
   trailing,
 }: HeaderProps & { variant: TextVariant }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm">
-      <Column fill>
+    <Row gap="sm" wrap={isLargeText}>
+      {" "}
+      <Column fill style={isLargeText && { minWidth: "60%" }}>
         <Text variant={variant} role="heading">
           {title}
         </Text>

@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes, spacing } from "../tokens";
+import { useIsLargeText } from "../useIsLargeText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
-import { Column, Divider } from "./Layout";
+import { Column, Divider, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -23,7 +24,9 @@ function RowContent({
   icon,
   leading,
   isDestructive = false,
-}: RowContentProps): ReactElement {
+  children,
+}: RowContentProps & { children?: ReactNode }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       {leading ??
@@ -37,7 +40,9 @@ function RowContent({
             {hint}
           </Text>
         ) : null}
+        {isLargeText && <Row>{children}</Row>}
       </Column>
+      {!isLargeText && children}
     </>
   );
 }
@@ -50,6 +55,7 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, value, trailing, ...content }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={[content.label, content.hint, value].filter(Boolean).join(", ")}
@@ -57,13 +63,14 @@ export function ListRow({ onPress, value, trailing, ...content }: ListRowProps):
       disabled={content.isDisabled}
       style={styles.row}
     >
-      <RowContent {...content} />
-      {trailing ??
-        (value ? (
-          <Text variant="caption" tone="secondary" align="right" style={styles.value}>
-            {value}
-          </Text>
-        ) : null)}
+      <RowContent {...content}>
+        {trailing ??
+          (value ? (
+            <Text variant="caption" tone="secondary" style={!isLargeText && styles.inlineValue}>
+              {value}
+            </Text>
+          ) : null)}
+      </RowContent>
       <Icon name="chevron-forward" size={18} tone="tertiary" />
     </Touchable>
   );
@@ -119,7 +126,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.input,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: "40%" },
+
+  inlineValue: { maxWidth: "40%", textAlign: "right" },
   track: { width: 48, padding: 3, borderRadius: radii.full, backgroundColor: colors.borderStrong },
   trackOn: { alignItems: "flex-end", backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radii.full, backgroundColor: colors.secondary },

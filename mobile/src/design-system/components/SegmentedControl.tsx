@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../tokens";
+import { useIsLargeText } from "../useIsLargeText";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -17,8 +18,13 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, !isLargeText && styles.horizontalTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -29,7 +35,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={2}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.horizontalSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant={isSelected ? "labelBold" : "label"}
@@ -46,8 +56,9 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  horizontalTrack: { flexDirection: "row" },
+  horizontalSegment: { flex: 1 },
   track: {
-    flexDirection: "row",
     padding: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 1,
@@ -55,7 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   segment: {
-    flex: 1,
     justifyContent: "center",
     minHeight: 40,
     padding: spacing.xs,

@@ -4,7 +4,7 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { getErrorCode } from "../../../api/errors";
-import { Button, FieldError, IconLabel, Notice, Row } from "../../../design-system";
+import { Button, FieldError, IconLabel, Notice, Row, useIsLargeText } from "../../../design-system";
 import { EditConflictError } from "../../../hooks/offers/useSaveOffer";
 import { listInvalidGroups } from "../fieldGroups";
 import type { OfferFormState } from "../useOfferForm";
@@ -29,6 +29,7 @@ function ErrorSummary({ error, isStored }: { error: Error; isStored: boolean }):
 export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { status, isStored, saveOffer } = offerForm;
   const { error, isPending, variables } = offerForm.saveMutation;
@@ -64,9 +65,9 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
     <>
       {/* On a small screen, the summary above the keyboard would cover the focused field. */}
       {error && !isKeyboardVisible && <ErrorSummary error={error} isStored={isStored} />}
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" style={isLargeText && { flexDirection: "column" }}>
         <Button
-          fill
+          fill={!isLargeText}
           variant={status === "open" ? "primary" : "secondary"}
           label={t(status === "draft" ? "offers.form.saveDraft" : "common.save")}
           isDisabled={isPending}
@@ -75,7 +76,7 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
         />
         {status !== "open" && (
           <Button
-            fill
+            fill={!isLargeText}
             label={t("offers.form.publish")}
             isDisabled={isPending}
             isLoading={isPending && isPublishRequested}

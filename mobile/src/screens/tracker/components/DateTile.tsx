@@ -1,10 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Column, getTint, radii, spacing, Text } from "../../../design-system";
+import { Column, getTint, radii, spacing, Text, useIsLargeText } from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
 
-export function DateTile({ date }: { date: string }): ReactElement {
+export function DateTile({ date }: { date: string }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const { formatDate } = useFormatters();
+  // The text beside the tile also gives the date, and needs the width.
+  if (isLargeText) return null;
   return (
     <Column align="center" justify="center" style={styles.tile}>
       <Text variant="small" tone="accent">
