@@ -9,8 +9,14 @@ const apiUrl = __DEV__ ? `http://${location.hostname}:3000` : location.origin;
 
 // Hides inactive tabs from the page, as on a phone.
 enableScreens();
-// Makes a multiline input grow with its text, as on a phone.
-document.head.insertAdjacentHTML("beforeend", "<style>textarea { field-sizing: content; }</style>");
+// As on a phone, a multiline input grows with its text, and a covered screen takes no focus.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  `<style>
+    textarea { field-sizing: content; }
+    [aria-hidden="true"]:has([tabindex]) { visibility: hidden !important; }
+  </style>`,
+);
 
 function Preview(): ReactElement {
   return <App adapters={previewAdapters} apiUrl={apiUrl} />;
