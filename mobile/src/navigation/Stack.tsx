@@ -31,8 +31,8 @@ export function StackNavigator({
           headerShown: false,
           cardStyle: { flex: 1 },
           animation: prefersReducedMotion ? "none" : "slide_from_right",
-// Without an animation, a detached screen gets `display: none` and loses its scroll position.
-detachPreviousScreen: !prefersReducedMotion,
+          // Without an animation, a detached screen gets `display: none` and loses its scroll position.
+          detachPreviousScreen: !prefersReducedMotion,
         }}
       >
         {children}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet,  View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import {
   Card,
@@ -11,7 +11,9 @@ import {
   radii,
   Row,
   spacing,
-  Text, useIsLargeText } from "../../design-system";
+  Text,
+  useIsLargeText,
+} from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import { REQUEST_STATE_APPEARANCES } from "../appearances";
 import { buildTimelineSteps, type TimelineStep } from "./timelineSteps";
