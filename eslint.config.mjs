@@ -69,6 +69,18 @@ export default defineConfig(
     },
   },
   {
+    files: ["mobile/src/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXElement[openingElement.name.name!=Text] > JSXExpressionContainer > Literal",
+          message: "React Native renders a string, even a space, only inside Text.",
+        },
+      ],
+    },
+  },
+  {
     files: ["mobile/test/**", "e2e/**"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

@@ -22,7 +22,6 @@ function TitleRow({
   const isLargeText = useIsLargeText();
   return (
     <Row gap="sm" wrap={isLargeText}>
-      {" "}
       <Column fill style={isLargeText && { minWidth: "60%" }}>
         <Text variant={variant} role="heading">
           {title}
