@@ -2,6 +2,7 @@ import { createRequire } from "node:module";
 import { fileURLToPath } from "node:url";
 import { AxeBuilder } from "@axe-core/playwright";
 import { createInstance } from "i18next";
+import { findLayoutFaults } from "./findLayoutFaults.ts";
 import { expect, test as appTest } from "./fixtures.ts";
 
 // Node loads the app's files as CommonJS.
@@ -24,13 +25,14 @@ export const test = appTest.extend({
     );
   },
 
-  /** `captureScreen(name)` saves a screenshot, and fails the test on a serious or critical axe finding. */
+  /** `captureScreen(name)` saves a screenshot, and fails the test on a layout fault or a serious or critical axe finding. */
   async captureScreen({ page }, provideFixture, testInfo) {
     await provideFixture(async (name) => {
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
         animations: "disabled",
       });
+      expect.soft(await page.evaluate(findLayoutFaults), `layout faults on ${name}`).toEqual([]);
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       const findings = violations
         .filter(({ impact }) => impact === "serious" || impact === "critical")
