@@ -7,6 +7,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   hero: 1.3,
   display: 1.4,
   title: 1.6,
+  heading: 1.8,
 };
 
 interface TextProps extends NativeTextProps {

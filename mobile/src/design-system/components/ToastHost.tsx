@@ -5,9 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hideToast, useToastStore } from "../toastStore";
 import { colors, getTint, radii, sizes, spacing } from "../tokens";
 import { useAnnouncement } from "../useAnnouncement";
+import { useIsLargeText } from "../useIsLargeText";
 import { FadeInView } from "./FadeInView";
 import { Icon } from "./Icon";
-import { Row } from "./Layout";
+import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -25,6 +26,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
   const footerHeight = useToastStore((state) => state.footer?.height ?? 0);
+  const isLargeText = useIsLargeText();
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -46,6 +48,14 @@ export function ToastHost(): ReactElement | null {
     action?.onPress();
   }
 
+  const actionButton = action && (
+    <Touchable label={action.label} onPress={runAction} style={styles.action}>
+      <Text variant="labelBold" tone="accent">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <KeyboardStickyView
       testID="toast"
@@ -55,16 +65,11 @@ export function ToastHost(): ReactElement | null {
       <FadeInView key={message}>
         <Row role="alert" gap="md" style={[styles.toast, { borderColor: getTint(tone, 0.45) }]}>
           <Icon name={icon} tone={tone} size={22} />
-          <Text variant="label" fill style={styles.message}>
-            {message}
-          </Text>
-          {action && (
-            <Touchable label={action.label} onPress={runAction} style={styles.action}>
-              <Text variant="labelBold" tone="accent">
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
+          <Column fill style={styles.message}>
+            <Text variant="label">{message}</Text>
+            {isLargeText && actionButton}
+          </Column>
+          {!isLargeText && actionButton}
         </Row>
       </FadeInView>
     </KeyboardStickyView>
