@@ -8,7 +8,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
     <ScrollScreen>
       <Column fill justify="center">
         <StateMessage
-          shape="document"
+          shape="cloud"
           icon="construct"
           title={t("common.crash.title")}
           message={t("common.crash.message")}

@@ -2,7 +2,6 @@ import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query
 import { useMemo, type ReactElement } from "react";
 import { List, SkeletonCards } from "../design-system";
 import { useIsOnline } from "../hooks/useIsOnline";
-import { QueryPlaceholder } from "./QueryPlaceholder";
 import { RetryNotice } from "./RetryNotice";
 
 interface PagedListProps<Item> {
@@ -13,21 +12,21 @@ interface PagedListProps<Item> {
   /** Shown while `query` has no data, such as cached items offline. */
   fallbackItems?: Item[];
   /** Shown while `query` has no data and `fallbackItems` is empty. */
-  placeholder?: ReactElement;
+  placeholder: ReactElement;
   /** Shown after the last page. */
   footer?: ReactElement | null;
   /** Defaults to refetching `query`. */
   onRefresh?: () => Promise<unknown>;
 }
 
-/** A `List` of an infinite query, with paging, pull to refresh, and the loading and error states. */
+/** A `List` of an infinite query, with paging, pull to refresh, and a retry for a failed page. */
 export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
   header,
   fallbackItems,
-  placeholder = <QueryPlaceholder query={query} />,
+  placeholder,
   footer = null,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {

@@ -1,17 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getErrorCode } from "../api/errors";
-import { SkeletonCards, StateMessage } from "../design-system";
+import { SkeletonCards, StateMessage, type IllustrationShape } from "../design-system";
 import { useIsOnline } from "../hooks/useIsOnline";
 
 interface QueryPlaceholderProps {
   query: { error: Error | null; isFetching: boolean; refetch: () => unknown };
+  shape: IllustrationShape;
   skeleton?: ReactElement;
 }
 
 /** Render it while a query has no data: it shows the loading, offline or error state. */
 export function QueryPlaceholder({
   query,
+  shape,
   skeleton = <SkeletonCards />,
 }: QueryPlaceholderProps): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function QueryPlaceholder({
   if (!isOnline) {
     return (
       <StateMessage
-        shape="cloud"
+        shape={shape}
         icon="cloud-offline"
         title={t("common.offline.title")}
         message={t("common.offline.message")}
@@ -31,7 +33,7 @@ export function QueryPlaceholder({
   if (!query.error || query.isFetching) return skeleton;
   return (
     <StateMessage
-      shape="cloud"
+      shape={shape}
       icon="refresh"
       title={t("common.loadFailed")}
       message={t(`errors.${getErrorCode(query.error)}`)}

@@ -10,7 +10,7 @@ export { Gradient } from "./components/Gradient";
 export { SectionTitle, StackHeader, TabHeader } from "./components/Headers";
 export { Icon, IconTile, type IconName } from "./components/Icon";
 export { IconButton } from "./components/IconButton";
-export { Illustration } from "./components/Illustration";
+export { Illustration, type IllustrationShape } from "./components/Illustration";
 export { InitialsAvatar } from "./components/InitialsAvatar";
 export { Column, Divider, Row } from "./components/Layout";
 export { List } from "./components/List";

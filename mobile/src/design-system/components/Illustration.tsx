@@ -6,12 +6,14 @@ import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
 import { ILLUSTRATION_SHAPES } from "./illustrationShapes";
 
+export type IllustrationShape = keyof typeof ILLUSTRATION_SHAPES;
+
 export interface IllustrationProps {
-  shape: keyof typeof ILLUSTRATION_SHAPES;
+  shape: IllustrationShape;
   icon: IconName;
 }
 
-/** A drawing made of a base shape and a gold badge. Each empty or error state uses its own pair. */
+/** The drawing of an empty or error state: `shape` identifies the screen, and `icon` the state. */
 export function Illustration({
   shape,
   icon,

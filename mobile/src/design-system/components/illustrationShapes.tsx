@@ -18,7 +18,7 @@ const detail = {
 } as const;
 const solid = { fill: colors.illustrationStroke };
 
-/** Drawn in a 220 × 190 view box; the badge covers the area around (160, 134). */
+/** One shape for each screen, in a 220 × 190 view box; the badge covers the area around (172, 136). */
 export const ILLUSTRATION_SHAPES = {
   cards: (
     <G>
@@ -89,6 +89,137 @@ export const ILLUSTRATION_SHAPES = {
       <Path {...front} d="M110 30l56 20v42c0 34-24 56-56 68-32-12-56-34-56-68V50z" />
       <Path {...detail} strokeWidth={6} d="M98 86V76a12 12 0 0 1 24 0v10" />
       <Rect {...solid} x={88} y={85} width={44} height={34} rx={9} />
+    </G>
+  ),
+  compass: (
+    <G>
+      <Circle {...back} cx={106} cy={92} r={60} />
+      <Circle {...front} cx={106} cy={92} r={48} />
+      <Path {...detail} strokeWidth={4} d="M106 52v5M106 127v5M66 92h5M141 92h5" />
+      <Path {...solid} d="M82 116l15-33 18 18z" />
+      <Path fill={colors.secondary} d="M130 68l-15 33-18-18z" />
+      <Circle {...back} cx={106} cy={92} r={5} />
+    </G>
+  ),
+  magnifier: (
+    <G>
+      <Rect {...back} x={84} y={38} width={96} height={64} rx={14} transform="rotate(7 132 70)" />
+      <Path {...detail} stroke={colors.illustrationStroke} strokeWidth={14} d="M72 118l-24 26" />
+      <Circle {...front} cx={102} cy={88} r={42} />
+      <Circle {...back} cx={102} cy={88} r={32} />
+      <Path {...detail} d="M86 81h32M86 96h20" />
+    </G>
+  ),
+  briefcase: (
+    <G>
+      <Path {...detail} d="M88 64V54a10 10 0 0 1 10-10h24a10 10 0 0 1 10 10v10" />
+      <Rect {...back} x={46} y={62} width={128} height={86} rx={14} />
+      <Path {...front} d="M42 76a14 14 0 0 1 14-14h108a14 14 0 0 1 14 14v18q-68 24-136 0z" />
+      <Rect {...solid} x={99} y={96} width={22} height={22} rx={7} />
+    </G>
+  ),
+  folder: (
+    <G>
+      <Path {...back} d="M44 132V56a12 12 0 0 1 12-12h32l14 14h60a12 12 0 0 1 12 12v62z" />
+      <Rect {...solid} x={60} y={66} width={100} height={40} rx={8} transform="rotate(-4 110 86)" />
+      <Rect {...front} x={40} y={82} width={138} height={66} rx={14} />
+      <Path {...detail} d="M60 108h56M60 124h32" />
+    </G>
+  ),
+  bookmark: (
+    <G>
+      <Rect {...back} x={52} y={42} width={124} height={72} rx={14} transform="rotate(7 114 78)" />
+      <Rect {...front} x={40} y={62} width={136} height={82} rx={14} />
+      <Path {...solid} d="M56 56h30v52l-15-11-15 11z" />
+      <Path {...detail} d="M100 84h56M100 99h34M60 126h56" />
+    </G>
+  ),
+  identityCard: (
+    <G>
+      <Rect {...front} x={38} y={54} width={144} height={92} rx={14} />
+      <Rect {...back} x={94} y={40} width={32} height={24} rx={8} />
+      <Circle {...solid} cx={76} cy={92} r={13} />
+      <Path {...solid} d="M54 130a22 22 0 0 1 44 0z" />
+      <Path {...detail} d="M114 86h48M114 102h30" />
+    </G>
+  ),
+  clipboard: (
+    <G>
+      <Rect {...front} x={60} y={40} width={100} height={118} rx={14} />
+      <Rect {...solid} x={88} y={30} width={44} height={20} rx={8} />
+      <Path {...detail} strokeWidth={4} d="M75 75l5 5 9-10M75 101l5 5 9-10" />
+      <Circle {...detail} strokeWidth={4} cx={82} cy={128} r={6} />
+      <Path {...detail} d="M102 76h40M102 102h40M102 128h22" />
+    </G>
+  ),
+  megaphone: (
+    <G>
+      <Rect {...back} x={66} y={104} width={22} height={44} rx={9} transform="rotate(-14 77 126)" />
+      <Rect {...solid} x={42} y={72} width={40} height={40} rx={13} />
+      <Path {...front} d="M76 72q36-4 66-30v100q-30-26-66-30z" />
+      <Rect {...back} x={138} y={36} width={14} height={112} rx={7} />
+      <Path {...detail} strokeWidth={5} d="M166 68l12-8M168 88h16" />
+    </G>
+  ),
+  pencil: (
+    <G>
+      <Rect {...back} x={48} y={42} width={98} height={112} rx={14} />
+      <Path {...detail} d="M66 66h50M66 84h32M66 130h40" />
+      <Path {...front} d="M108 90l50-50a13 13 0 0 1 18 18l-50 50z" />
+      <Path {...solid} d="M108 90l18 18-26 8z" />
+    </G>
+  ),
+  eye: (
+    <G>
+      <Path {...detail} strokeWidth={5} d="M108 44V32M72 52l-6-11M144 52l6-11" />
+      <Path {...front} d="M36 96q30-40 72-40t72 40q-30 40-72 40T36 96z" />
+      <Circle {...back} cx={108} cy={96} r={28} />
+      <Circle {...solid} cx={108} cy={96} r={14} />
+    </G>
+  ),
+  signpost: (
+    <G>
+      <Rect {...solid} x={101} y={30} width={12} height={128} rx={6} />
+      <Path {...back} d="M58 92h76v32H58l-18-16z" />
+      <Path {...front} d="M76 46h84l18 17-18 17H76z" />
+      <Path {...detail} d="M92 63h56M68 108h48" />
+    </G>
+  ),
+  bin: (
+    <G>
+      <Path {...back} d="M92 52V44a8 8 0 0 1 8-8h16a8 8 0 0 1 8 8v8z" />
+      <Path {...front} d="M66 66h84l-7 78a14 14 0 0 1-14 12H87a14 14 0 0 1-14-12z" />
+      <Rect {...solid} x={56} y={52} width={104} height={16} rx={8} />
+      <Path {...detail} d="M89 88l2 46M108 88v46M127 88l-2 46" />
+    </G>
+  ),
+  phone: (
+    <G>
+      <Path {...detail} strokeWidth={5} d="M56 72q-10 18 0 36M160 56q8 14 0 28M174 48q13 22 0 44" />
+      <Rect {...front} x={72} y={30} width={74} height={128} rx={16} />
+      <Circle {...solid} cx={109} cy={76} r={18} />
+      <Path {...detail} d="M92 112h34M102 142h14" />
+    </G>
+  ),
+  envelope: (
+    <G>
+      <Rect {...back} x={58} y={36} width={104} height={84} rx={12} />
+      <Path {...detail} d="M78 56h64M78 72h40" />
+      <Path {...front} d="M42 78l68 38 68-38v58a14 14 0 0 1-14 14H56a14 14 0 0 1-14-14z" />
+    </G>
+  ),
+  gauge: (
+    <G>
+      <Path {...front} d="M38 124a70 70 0 0 1 140 0v4a14 14 0 0 1-14 14H52a14 14 0 0 1-14-14z" />
+      <Path {...detail} stroke={colors.raised} strokeWidth={12} d="M58 122a50 50 0 0 1 100 0" />
+      <Path
+        {...detail}
+        stroke={colors.illustrationStroke}
+        strokeWidth={12}
+        d="M58 122a50 50 0 0 1 67-47"
+      />
+      <Path {...detail} strokeWidth={5} d="M108 122l11-30" />
+      <Circle {...solid} cx={108} cy={122} r={9} />
     </G>
   ),
 } satisfies Record<string, ReactElement>;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
 import type { Schemas } from "../../api/types";
 import { PagedList } from "../../components/PagedList";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
 import { Screen, StateMessage, TabHeader } from "../../design-system";
 import { usePendingDeletionCount } from "../../hooks/deletions/usePendingDeletionCount";
@@ -28,7 +29,7 @@ export function DeletionsScreen(): ReactElement {
 
   const emptyState = (
     <StateMessage
-      shape="tray"
+      shape="bin"
       icon="trash"
       title={t("deletions.list.emptyTitle")}
       message={t("deletions.list.emptyMessage", { dayCount: LIMITS.deletionDeadlineDays })}
@@ -48,7 +49,12 @@ export function DeletionsScreen(): ReactElement {
         </>
       }
     >
-      <PagedList query={query} renderItem={renderDeletion} emptyState={emptyState} />
+      <PagedList
+        query={query}
+        placeholder={<QueryPlaceholder query={query} shape="bin" />}
+        renderItem={renderDeletion}
+        emptyState={emptyState}
+      />
       {selectedDeletion && (
         <ErasureSheet deletion={selectedDeletion} onClose={() => setSelectedDeletion(null)} />
       )}

@@ -17,7 +17,7 @@ function StoredOfferForm({
     const title = t(mode === "edit" ? "offers.form.editTitle" : "offers.form.newTitle");
     return (
       <ScrollScreen header={<StackHeader backKind="close" title={title} />}>
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={query} shape="pencil" />
       </ScrollScreen>
     );
   }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { PagedList } from "../../components/PagedList";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { SearchField } from "../../components/SearchField";
 import { StatusNotices } from "../../components/StatusNotices";
 import { Button, Chip, ChipScroller, Screen, StateMessage, TabHeader } from "../../design-system";
@@ -36,7 +37,7 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
   const emptyState =
     status || searchQuery ? (
       <StateMessage
-        shape="document"
+        shape="megaphone"
         icon="search"
         title={t("offers.noResult.title")}
         message={t("offers.noResult.message")}
@@ -44,7 +45,7 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
       />
     ) : (
       <StateMessage
-        shape="cards"
+        shape="megaphone"
         icon="add"
         title={t("offers.empty.title")}
         message={t("offers.empty.message")}
@@ -95,6 +96,7 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
     >
       <PagedList
         query={query}
+        placeholder={<QueryPlaceholder query={query} shape="megaphone" />}
         emptyState={emptyState}
         renderItem={(offer) => (
           <OfferCard offer={offer} onOpenActions={() => setSelectedOffer(offer)} />

@@ -43,7 +43,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
   const emptyKey = type ? "emptyType" : "empty";
   const emptyState = (
     <StateMessage
-      shape="cards"
+      shape="compass"
       icon={type ? "funnel" : "time"}
       title={t(`opportunities.home.${emptyKey}.title`)}
       message={t(`opportunities.home.${emptyKey}.message`)}
@@ -69,7 +69,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
             <TypeFilter value={type} onChange={setType} />
           </>
         }
-        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} />}
+        placeholder={query.data ? emptyState : <QueryPlaceholder query={query} shape="compass" />}
         footer={
           cards.length > 0 ? (
             <Button

@@ -42,7 +42,7 @@ export function OpportunityDetailScreen({
     return (
       <ScrollScreen header={<StackHeader />}>
         <StateMessage
-          shape="document"
+          shape="briefcase"
           icon="lock-closed"
           title={t("opportunities.detail.unavailable.title")}
           message={t("opportunities.detail.unavailable.message")}
@@ -106,7 +106,11 @@ export function OpportunityDetailScreen({
           onOpenContact={() => setHasOpenedContact(true)}
         />
       ) : (
-        <QueryPlaceholder query={query} skeleton={<DetailSkeleton includesHero={!card} />} />
+        <QueryPlaceholder
+          query={query}
+          shape="briefcase"
+          skeleton={<DetailSkeleton includesHero={!card} />}
+        />
       )}
     </ScrollScreen>
   );

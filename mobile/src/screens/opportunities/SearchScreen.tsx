@@ -54,7 +54,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   );
   const emptyState = (
     <StateMessage
-      shape="cards"
+      shape="magnifier"
       icon="search"
       title={t("opportunities.search.empty.title")}
       message={t(`opportunities.${hasFilters ? "search" : "home"}.empty.message`)}
@@ -86,7 +86,13 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         query={query}
         fallbackCards={fallbackCards}
         header={filters}
-        placeholder={query.data || !isOnline ? emptyState : <QueryPlaceholder query={query} />}
+        placeholder={
+          query.data || !isOnline ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder query={query} shape="magnifier" />
+          )
+        }
       />
     </Screen>
   );

@@ -29,10 +29,12 @@ export function ProfileScreen({ navigation }: TabScreenProps<"Profile">): ReactE
     >
       {profile && <ProfileHeader profile={profile} />}
       <UnsentChangesCard onEdit={openSetup} />
-      {profile === undefined && <QueryPlaceholder query={query} skeleton={<ProfileSkeleton />} />}
+      {profile === undefined && (
+        <QueryPlaceholder query={query} shape="identityCard" skeleton={<ProfileSkeleton />} />
+      )}
       {profile === null && (
         <StateMessage
-          shape="document"
+          shape="identityCard"
           icon="person"
           title={t("profile.empty.title")}
           message={t("profile.empty.message")}

@@ -12,7 +12,7 @@ export function ProfileSetupScreen({ route }: ScreenProps<"ProfileSetup">): Reac
   if (profile === undefined) {
     return (
       <ScrollScreen header={<StackHeader />}>
-        <QueryPlaceholder query={query} />
+        <QueryPlaceholder query={query} shape="clipboard" />
       </ScrollScreen>
     );
   }

@@ -32,11 +32,11 @@ export function QuestionnaireResultScreen({
 
   function renderContent(): ReactElement {
     if (queuedSubmission) return <UnscoredSubmission write={queuedSubmission} />;
-    if (!query.data) return <QueryPlaceholder query={query} />;
+    if (!query.data) return <QueryPlaceholder query={query} shape="gauge" />;
     if (!latestResult) {
       return (
         <StateMessage
-          shape="document"
+          shape="gauge"
           icon="list"
           title={t("questionnaires.list.notTaken")}
           message={t("questionnaires.introduction.duration")}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../components/PagedList";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { Notice, Screen, StateMessage } from "../../design-system";
 import { useAccessLog, type AccessLogGroup } from "../../hooks/account/useAccessLog";
@@ -21,7 +22,7 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
   };
   const emptyState = (
     <StateMessage
-      shape="shield"
+      shape="eye"
       icon="eye-off"
       title={t("settings.accessLog.emptyTitle")}
       message={t("settings.accessLog.emptyMessage")}
@@ -36,6 +37,7 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
     >
       <PagedList
         query={query}
+        placeholder={<QueryPlaceholder query={query} shape="eye" />}
         renderItem={renderGroup}
         emptyState={emptyState}
         footer={

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../components/PagedList";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
 import { IconButton, Screen, StateMessage, TabHeader } from "../../design-system";
 import { useCurrentMinute } from "../../hooks/staff/useCurrentMinute";
@@ -48,6 +49,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
     >
       <PagedList
         query={query}
+        placeholder={<QueryPlaceholder query={query} shape="signpost" />}
         renderItem={(request) => (
           <AssignmentCard
             request={request}
@@ -58,7 +60,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
         )}
         emptyState={
           <StateMessage
-            shape="people"
+            shape="signpost"
             icon="checkmark"
             title={t("staff.assignment.emptyTitle")}
             message={t("staff.assignment.emptyMessage")}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PagedList } from "../../components/PagedList";
+import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { StatusNotices } from "../../components/StatusNotices";
 import { Notice, Screen, StateMessage } from "../../design-system";
 import { useCurrentMinute } from "../../hooks/staff/useCurrentMinute";
@@ -84,6 +85,7 @@ export function InboxScreen(): ReactElement {
           <InboxCard request={request} isAdvisorShown={isCoordinator} now={now} />
         )}
         emptyState={emptyState}
+        placeholder={<QueryPlaceholder query={query} shape="tray" />}
         footer={
           !isCoordinator && unassignedCount > 0 ? (
             <Notice

@@ -34,7 +34,7 @@ export function StaffListScreen({ navigation }: ScreenProps<"StaffList">): React
             onPress={() => navigation.navigate("StaffForm", { member })}
           />
         )}
-        placeholder={<QueryPlaceholder query={query} />}
+        placeholder={<QueryPlaceholder query={query} shape="people" />}
         onRefresh={query.refetch}
       />
     </Screen>

@@ -29,14 +29,14 @@ export function RequestDetailScreen({
     <ScrollScreen header={<ScreenHeader title={t("support.detail.title")} />}>
       {isUnavailable ? (
         <StateMessage
-          shape="chat"
+          shape="envelope"
           icon="lock-closed"
           title={t("support.detail.unavailableTitle")}
           message={t("support.detail.unavailableMessage")}
           action={{ label: t("support.detail.backToList"), onPress: () => navigation.goBack() }}
         />
       ) : (
-        <QueryPlaceholder query={query} skeleton={<ThreadSkeleton />} />
+        <QueryPlaceholder query={query} shape="envelope" skeleton={<ThreadSkeleton />} />
       )}
     </ScrollScreen>
   );

@@ -34,7 +34,8 @@ function ListPlaceholder({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   // Offline, other filters may still match cached cards.
-  if (!query.data && (isOnline || !onClearFilters)) return <QueryPlaceholder query={query} />;
+  if (!query.data && (isOnline || !onClearFilters))
+    return <QueryPlaceholder query={query} shape="map" />;
   const state = onClearFilters ? "noResult" : "empty";
   return (
     <StateMessage

@@ -25,7 +25,7 @@ export function RequestLimitMessage({
       }
     >
       <StateMessage
-        shape="chat"
+        shape="document"
         icon="hourglass"
         title={t("newRequest.limit.title", { maxCount: LIMITS.maxOpenRequests })}
         message={t("newRequest.limit.message")}

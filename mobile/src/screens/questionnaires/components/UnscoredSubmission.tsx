@@ -15,7 +15,7 @@ export function UnscoredSubmission({ write }: { write: QueuedWrite }): ReactElem
     return (
       <>
         <StateMessage
-          shape="document"
+          shape="gauge"
           icon="hourglass"
           title={title}
           message={t("questionnaires.unscored.pendingMessage")}
@@ -36,7 +36,7 @@ export function UnscoredSubmission({ write }: { write: QueuedWrite }): ReactElem
         };
   return (
     <StateMessage
-      shape="document"
+      shape="gauge"
       icon="alert"
       title={title}
       message={t(`errors.${write.errorCode ?? "internal_error"}`)}

@@ -53,7 +53,11 @@ export function EmergencyNumbers(): ReactElement {
             ))}
           </ListGroup>
         ) : (
-          <QueryPlaceholder query={configQuery} skeleton={<SkeletonCards count={1} />} />
+          <QueryPlaceholder
+            query={configQuery}
+            shape="phone"
+            skeleton={<SkeletonCards count={1} />}
+          />
         )}
       </Sheet>
     </>

@@ -108,7 +108,9 @@ export function OwnRequestList(): ReactElement {
           <OwnRequestCard request={request} />
         </FadeInView>
       ))}
-      {!query.data && <QueryPlaceholder query={query} skeleton={<SkeletonCards count={1} />} />}
+      {!query.data && (
+        <QueryPlaceholder query={query} shape="chat" skeleton={<SkeletonCards count={1} />} />
+      )}
       {query.data && requests.length === 0 ? <EmptyRequestList /> : null}
       {collapsedCount > 0 && (
         <Button

@@ -62,7 +62,7 @@ export function ApplicationsSection({ children, emptyAction }: SectionProps): Re
         placeholder={query.data && emptyState}
         footer={
           <>
-            {!query.data && <QueryPlaceholder query={query} />}
+            {!query.data && <QueryPlaceholder query={query} shape="cards" />}
             {group && visibleApplications.length > 0 && (
               <Button variant="text" {...showAllAction} />
             )}

@@ -23,7 +23,7 @@ export function FavouritesSection({ children, emptyAction }: SectionProps): Reac
   useRefetchOnFocus(query);
   const emptyState = (
     <StateMessage
-      shape="cards"
+      shape="bookmark"
       icon="heart"
       title={t("tracker.favourites.emptyTitle")}
       message={t("tracker.favourites.emptyMessage")}
@@ -38,7 +38,7 @@ export function FavouritesSection({ children, emptyAction }: SectionProps): Reac
         renderItem={renderFavourite}
         header={<>{children}</>}
         placeholder={query.data && emptyState}
-        footer={query.data ? null : <QueryPlaceholder query={query} />}
+        footer={query.data ? null : <QueryPlaceholder query={query} shape="bookmark" />}
         onRefresh={query.refetch}
       />
     </Screen>

@@ -17,10 +17,10 @@ export function MissingApplication(): ReactElement {
     navigation.popTo("Tabs", { screen: "Tracker", params: { section: "applications" } });
   return (
     <ScrollScreen header={<StackHeader title={t("tracker.detail.title")} />}>
-      {!query.data && <QueryPlaceholder query={query} />}
+      {!query.data && <QueryPlaceholder query={query} shape="folder" />}
       {query.data && isFocused && (
         <StateMessage
-          shape="cards"
+          shape="folder"
           icon="help"
           title={t("tracker.detail.missingTitle")}
           message={t("tracker.detail.missingMessage")}
