@@ -1,8 +1,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 import type { Schemas } from "../../api/types";
-import { ListGroup, ListRow, showToast, type IconName } from "../../design-system";
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  Row,
+  showToast,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type IconName,
+} from "../../design-system";
 import { formatIdentifier } from "../../domain/phoneNumber";
 import { useFormatters } from "../../i18n/useFormatters";
 
@@ -24,6 +35,7 @@ interface ContactRowProps extends Pick<ContactListProps, "onOpen"> {
 
 function ContactRow({ icon, label, value, url, onOpen }: ContactRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function openContact(): void {
     Linking.openURL(url).then(
@@ -32,7 +44,22 @@ function ContactRow({ icon, label, value, url, onOpen }: ContactRowProps): React
     );
   }
 
-  return <ListRow icon={icon} label={label} hint={value} onPress={openContact} />;
+  if (!isLargeText) return <ListRow icon={icon} label={label} hint={value} onPress={openContact} />;
+  // `value` has no line break opportunity, so it gets the full width.
+  return (
+    <Touchable label={`${label}, ${value}`} onPress={openContact} style={styles.stackedRow}>
+      <Row gap="md">
+        <Icon name={icon} tone="accent" />
+        <Text variant="bodyMedium" fill>
+          {label}
+        </Text>
+        <Icon name="chevron-forward" size={18} tone="tertiary" />
+      </Row>
+      <Text variant="small" tone="secondary">
+        {value}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** Renders nothing when `opportunity` has no contact. */
@@ -75,3 +102,5 @@ export function ContactList({ opportunity, onOpen }: ContactListProps): ReactEle
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({ stackedRow: { gap: spacing.xs, paddingVertical: spacing.md } });
