@@ -177,6 +177,15 @@ export const ILLUSTRATION_SHAPES = {
       <Circle {...solid} cx={108} cy={96} r={14} />
     </G>
   ),
+  logbook: (
+    <G>
+      <Rect {...back} x={36} y={58} width={144} height={90} rx={12} />
+      <Path {...front} d="M108 58q-28-18-62-10v84q34-8 62 10z" />
+      <Path {...front} d="M108 58q28-18 62-10v84q-34-8-62 10z" />
+      <Path {...detail} strokeWidth={6} d="M61 70q17-1 32 6M61 88q17-1 32 6M61 106q10-1 19 1" />
+      <Path {...solid} d="M134 47l18-1v42l-9-7-9 7z" />
+    </G>
+  ),
   signpost: (
     <G>
       <Rect {...solid} x={101} y={30} width={12} height={128} rx={6} />
