@@ -5,6 +5,7 @@ import { PinGate } from "../screens/pin/PinGate";
 import { ProfileGate } from "../screens/profile/ProfileGate";
 import { AdvisorTabs, BeneficiaryTabs, CoordinatorTabs } from "./RoleTabs";
 import { Stack, StackNavigator } from "./Stack";
+import { privacyNoticeScreen } from "./stacks/auth";
 import { offersScreens } from "./stacks/offers";
 import { opportunitiesScreens } from "./stacks/opportunities";
 import { photosScreens } from "./stacks/photos";
@@ -14,7 +15,6 @@ import { settingsScreens } from "./stacks/settings";
 import { staffScreens } from "./stacks/staff";
 import { supportScreens } from "./stacks/support";
 import { trackerScreens } from "./stacks/tracker";
-import { privacyNoticeScreen } from "./stacks/auth";
 
 const sharedScreens = (
   <>

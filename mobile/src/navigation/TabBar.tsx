@@ -38,6 +38,13 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+
+  function openTab(route: { key: string; name: string }): void {
+    // A list in the active tab scrolls to its top on this event.
+    navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + spacing.xs }]}>
       {state.routes.map((route, index) => {
@@ -54,7 +61,7 @@ export function TabBar({
               badgeCount > 0 ? t("common.tabWithBadge", { tab: title, count: badgeCount }) : title
             }
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => openTab(route)}
             style={styles.tab}
           >
             <Icon name={TAB_ICONS[name][isActive ? "active" : "inactive"]} size={24} tone={tone} />

@@ -1,5 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
-import { useCallback, type ReactElement } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useCallback, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../tokens";
 import { useRefreshControl } from "../useRefreshControl";
@@ -30,6 +31,8 @@ export function List<Item>({
   onEndReached,
 }: ListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const renderRow = useCallback(
     ({ item, index }: { item: Item; index: number }) => (
       <View style={styles.row}>
@@ -40,6 +43,7 @@ export function List<Item>({
   );
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       data={items}
       keyExtractor={getKey}
