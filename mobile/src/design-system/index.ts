@@ -1,8 +1,10 @@
 export { Badge, CountBadge, IconLabel } from "./components/Badge";
 export { Button } from "./components/Button";
+export { ButtonRow } from "./components/ButtonRow";
 export { Card } from "./components/Card";
 export { Checkbox } from "./components/Checkbox";
 export { Chip, ChipScroller } from "./components/Chip";
+export { ChipFilter } from "./components/ChipFilter";
 export { ConfirmSheet } from "./components/ConfirmSheet";
 export { FadeInView } from "./components/FadeInView";
 export { Field, FieldError } from "./components/Field";

@@ -2,8 +2,8 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { impactAsync, performAndroidHapticsAsync } from "expo-haptics";
-import { Keyboard, Platform, StyleSheet } from "react-native";
-import { Button, Screen, Sheet, showToast, ToastHost } from "../../src/design-system";
+import { Keyboard, Platform, ScrollView, StyleSheet } from "react-native";
+import { Button, ChipFilter, Screen, Sheet, showToast, ToastHost } from "../../src/design-system";
 
 describe("toast", () => {
   const FOOTER_HEIGHT = 220;
@@ -73,4 +73,21 @@ it("plays the system's touch feedback on Android, and an impact on iOS", () => {
   render(<Button label="Save" onPress={jest.fn()} />);
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
   expect(playFeedback).toHaveBeenCalledTimes(1);
+});
+
+it("scrolls a chip filter to a value selected elsewhere", () => {
+  const options = [
+    { value: "open", label: "Open" },
+    { value: "closed", label: "Closed" },
+  ];
+  render(<ChipFilter label="State" options={options} value="open" />);
+  fireEvent(screen.getByRole("radio", { name: "Closed" }), "layout", {
+    nativeEvent: { layout: { x: 500 } },
+  });
+
+  screen.rerender(<ChipFilter label="State" options={options} value="closed" />);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+    expect.objectContaining({ x: 436 }),
+  );
 });

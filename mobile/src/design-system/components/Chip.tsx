@@ -5,7 +5,7 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
+export const CHIP_HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
 interface ChipProps {
   label: string;
@@ -37,7 +37,7 @@ export function Chip({
       aria-checked={isSelected}
       onPress={onPress}
       disabled={isDisabled}
-      hitSlop={HIT_SLOP}
+      hitSlop={CHIP_HIT_SLOP}
       style={[styles.chip, isSolid && styles.solid, isTicked && styles.ticked]}
     >
       {iconName && <Icon name={iconName} size={16} tone={tone} />}
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   scrollerContent: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,
-    paddingVertical: HIT_SLOP,
+    paddingVertical: CHIP_HIT_SLOP,
   },
 });
