@@ -9,7 +9,10 @@ jest.mock("expo-notifications", () => {
     state,
     AndroidImportance: { HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: "date" },
-    setNotificationHandler: () => undefined,
+    setNotificationHandler(handler) {
+      state.handler = handler;
+    },
+    getPermissionsAsync: async () => state.permission,
     setNotificationChannelAsync: async (id) => state.channelIds.push(id),
     async requestPermissionsAsync() {
       state.channelIdsAtPrompt = [...state.channelIds];
@@ -41,6 +44,23 @@ beforeEach(() => {
     delivered: [],
     lastResponse: null,
     listeners: new Set(),
+  });
+});
+
+it("reports the permission as undetermined while Android can still prompt", async () => {
+  state.permission = { status: "denied", canAskAgain: true };
+  expect(await expoNotificationAdapter.getPermission()).toBe("undetermined");
+});
+
+it("reports the permission as denied once only the settings can grant it", async () => {
+  state.permission = { status: "denied", canAskAgain: false };
+  expect(await expoNotificationAdapter.getPermission()).toBe("denied");
+});
+
+it("gives a foreground reminder the sound that Android's banner needs", async () => {
+  expect(await state.handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
   });
 });
 

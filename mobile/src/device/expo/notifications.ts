@@ -11,7 +11,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -42,7 +43,11 @@ async function scheduleReminder(
 }
 
 export const expoNotificationAdapter: NotificationAdapter = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 reports `denied` before the first prompt.
+    return status === "denied" && canAskAgain ? "undetermined" : status;
+  },
 
   async requestPermission(channelName) {
     // Android 13 shows no prompt until a channel exists.
