@@ -14,8 +14,11 @@ import {
   openFavourites,
   openTracker,
   pressCard,
+  startClockAtNoon,
   waitUntilPersisted,
 } from "./trackerSupport";
+
+beforeEach(startClockAtNoon);
 
 /** The cards are titled "Job 0", "Job 1" and so on, in the order of `applications`. */
 async function renderList(applications) {
@@ -139,6 +142,15 @@ describe("my applications", () => {
     await pressControl("Accepted: 0", "checkbox");
     await pressControl("Show all applications");
     expect(await listTitles()).toEqual(["Job 0"]);
+  });
+
+  it("shows the empty state when the only application of a filter is removed", async () => {
+    await renderList([{ status: "applied" }]);
+    await pressControl("Applied: 1", "checkbox");
+    await pressCard("Job 0");
+    await pressControl("Remove this application");
+    await pressControl("Remove");
+    expect(await screen.findByText("No applications yet")).toBeOnTheScreen();
   });
 
   it("puts the next interview on top", async () => {

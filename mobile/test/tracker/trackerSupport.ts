@@ -17,13 +17,37 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => {
-  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
-});
+/** Replaces `Date` only: timers stay real, which the mock API needs. */
+function startClockAt(date) {
+  jest.useFakeTimers({
+    now: date,
+    advanceTimers: true,
+    doNotFake: [
+      "cancelAnimationFrame",
+      "cancelIdleCallback",
+      "clearImmediate",
+      "clearInterval",
+      "clearTimeout",
+      "hrtime",
+      "nextTick",
+      "performance",
+      "queueMicrotask",
+      "requestAnimationFrame",
+      "requestIdleCallback",
+      "setImmediate",
+      "setInterval",
+      "setTimeout",
+    ],
+  });
+}
 
-/** Offsets `Date.now` only: timers stay real, which the mock API needs. */
+/** Keeps the test away from midnight and from the hour of the reminders. */
+export function startClockAtNoon() {
+  startClockAt(new Date(2027, 2, 10, 12));
+}
+
 export function advanceCalendarDays(dayCount) {
-  jest.spyOn(Date, "now").mockImplementation(() => addDays(new Date(), dayCount).getTime());
+  startClockAt(addDays(new Date(), dayCount));
 }
 
 export function backgroundAndResumeApp() {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Column, IconLabel, Row, Text } from "../../design-system";
+import { Button, Column, FieldError, IconLabel, Row, useIsLargeText } from "../../design-system";
 import { useSession } from "../../hooks/useSession";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 
@@ -13,6 +13,8 @@ interface UnsentWriteActionsProps {
 export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps): ReactElement {
   const { t } = useTranslation();
   const { queue } = useSession();
+  const isLargeText = useIsLargeText();
+  const ButtonLayout = isLargeText ? Column : Row;
   // The confirmation is inline because this component is also rendered inside a sheet.
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -24,25 +26,23 @@ export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps
   if (isConfirming) {
     return (
       <Column gap="md">
-        <Text variant="captionMedium" role="alert">
-          {t("sync.discardQuestion")}
-        </Text>
-        <Row gap="sm" align="stretch">
+        <FieldError message={t("sync.discardQuestion")} />
+        <ButtonLayout gap="sm" align="stretch">
           <Button
-            fill
+            fill={!isLargeText}
             isCompact
             variant="danger"
             label={t("sync.discardConfirm")}
             onPress={discardWrite}
           />
           <Button
-            fill
+            fill={!isLargeText}
             isCompact
             variant="secondary"
             label={t("sync.keep")}
             onPress={() => setIsConfirming(false)}
           />
-        </Row>
+        </ButtonLayout>
       </Column>
     );
   }
@@ -54,22 +54,22 @@ export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps
         tone="danger"
         label={t(`errors.${write.errorCode ?? "internal_error"}`)}
       />
-      <Row gap="sm" align="stretch">
+      <ButtonLayout gap="sm" align="stretch">
         <Button
-          fill
+          fill={!isLargeText}
           isCompact
           variant="secondary"
           label={t("common.retry")}
           onPress={() => void queue.retryWrite(write.id)}
         />
         <Button
-          fill
+          fill={!isLargeText}
           isCompact
           variant="danger"
           label={t("sync.discard")}
           onPress={() => setIsConfirming(true)}
         />
-      </Row>
+      </ButtonLayout>
     </Column>
   );
 }

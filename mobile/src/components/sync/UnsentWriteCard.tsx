@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Card, Column, IconTile, Row, Text } from "../../design-system";
+import { Card, IconTile, Row, Text, useIsLargeText } from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 import { UnsentWriteActions } from "./UnsentWriteActions";
@@ -31,6 +31,7 @@ const summarySchema = z.object({
 export function UnsentWriteCard({ write }: { write: QueuedWrite }): ReactElement {
   const { t } = useTranslation();
   const { pickText } = useFormatters();
+  const isLargeText = useIsLargeText();
   const category =
     WRITE_CATEGORIES.find(({ typePrefix }) => write.type.startsWith(typePrefix)) ??
     FALLBACK_CATEGORY;
@@ -40,16 +41,12 @@ export function UnsentWriteCard({ write }: { write: QueuedWrite }): ReactElement
   return (
     <Card>
       <Row gap="md">
-        <IconTile name={category.icon} tone="info" size={40} />
-        <Column fill>
-          <Text variant="heading">{t(`sync.categories.${category.name}`)}</Text>
-          {opportunity && (
-            <Text variant="caption" tone="secondary">
-              {pickText(opportunity.titleFr, opportunity.titleEn)}
-            </Text>
-          )}
-        </Column>
+        {!isLargeText && <IconTile name={category.icon} tone="info" size={40} />}
+        <Text fill variant="heading">
+          {t(`sync.categories.${category.name}`)}
+        </Text>
       </Row>
+      {opportunity && <Text>{pickText(opportunity.titleFr, opportunity.titleEn)}</Text>}
       {typedText ? (
         <Text selectable tone="secondary">
           {typedText}

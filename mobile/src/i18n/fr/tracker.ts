@@ -2,7 +2,7 @@ import type { tracker as english } from "../en/tracker";
 
 export const tracker: typeof english = {
   subtitle: "Chaque étape, au même endroit",
-  sections: { applications: "Mes candidatures", favourites: "Favoris" },
+  sections: { applications: "Candidatures", favourites: "Favoris" },
   seeMatches: "Voir mes offres",
   status: {
     applied: "Déposée",
@@ -38,14 +38,23 @@ export const tracker: typeof english = {
   },
   list: {
     filter: "Filtrer par étape",
-    groups: { applied: "Déposée", interview: "Entretien", accepted: "Acceptée", ended: "Terminée" },
-    groupCount: "{{group}} : {{total}}",
+    groups: {
+      applied_one: "Déposée",
+      applied_other: "Déposées",
+      interview_one: "Entretien",
+      interview_other: "Entretiens",
+      accepted_one: "Acceptée",
+      accepted_other: "Acceptées",
+      ended_one: "Terminée",
+      ended_other: "Terminées",
+    },
+    groupCount: "{{group}} : {{count}}",
     showAll: "Voir toutes les candidatures",
     askForNews: "{{dayCount}} jours. Du nouveau ?",
     emptyTitle: "Pas encore de candidature",
-    emptyMessage: "Quand vous postulez à une offre, touchez « J’ai postulé » pour la suivre ici.",
+    emptyMessage: "Sur une offre, touchez « J’ai postulé » pour la suivre ici.",
     noResultTitle: "Rien à cette étape",
-    noResultMessage: "Aucune de vos candidatures n’est à cette étape pour le moment.",
+    noResultMessage: "Vos candidatures sont toutes à une autre étape.",
   },
   detail: {
     title: "Candidature",
@@ -75,9 +84,10 @@ export const tracker: typeof english = {
   note: {
     label: "Ma note",
     placeholder: "À qui vous avez parlé, quoi apporter…",
-    hint: "Cette note n’est visible que par vous.",
-    tooLong: "Ne dépassez pas {{max}} caractères pour l’enregistrer.",
+    hint: "Personne d’autre ne voit cette note.",
+    tooLong: "Raccourcissez la note à {{max}} caractères pour l’enregistrer.",
     save: "Enregistrer ma note",
+    saved: "Note enregistrée.",
   },
   interview: {
     title: "Entretien",
@@ -95,8 +105,9 @@ export const tracker: typeof english = {
     tomorrow: "Entretien demain",
     inDays: "Entretien dans {{dayCount}} jours",
     past: "Comment s’est passé l’entretien ?",
-    dayAndTime: "Le {{weekday}} {{day}} à {{time}}",
-    headlineWithTime: "{{headline}}, {{time}}",
+    pastHint: "Dès que vous avez une réponse, touchez « Changer d’étape ».",
+    dayAndTime: "Le {{weekday}} {{day}} à {{time}}",
+    headlineWithTime: "{{headline}} à {{time}}",
   },
   reminder: {
     label: "Me le rappeler la veille",

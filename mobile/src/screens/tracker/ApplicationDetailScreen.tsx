@@ -1,12 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { Notice, ScrollScreen } from "../../design-system";
+import { Button, Notice, ScrollScreen } from "../../design-system";
 import { getFollowUpDayCount } from "../../hooks/applications/applicationSchedule";
 import { applicationsQuery } from "../../hooks/applications/queries";
-import { isCreationRefused } from "../../hooks/applications/trackedApplication";
+import {
+  isCreationRefused,
+  type TrackedApplication,
+} from "../../hooks/applications/trackedApplication";
 import { useApplication } from "../../hooks/applications/useApplications";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
@@ -21,19 +25,33 @@ import { RejectedSection } from "./components/RejectedSection";
 import { RemoveAction } from "./components/RemoveAction";
 import { StatusAction } from "./components/StatusAction";
 import { useLocalDay } from "./useLocalDay";
+import { useNoteEditor } from "./useNoteEditor";
 
-export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetail">): ReactElement {
+function ApplicationDetail({ application }: { application: TrackedApplication }): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(applicationsQuery);
-  const application = useApplication(route.params.opportunityId);
   const isReadOnly = useIsReadOnly();
   const localDay = useLocalDay();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  if (!application) return <MissingApplication />;
-
   const { opportunity, status } = application;
   const isEditable = !isReadOnly && !isCreationRefused(application);
   const followUpDayCount = getFollowUpDayCount(application);
+  const noteEditor = useNoteEditor(application, isEditable);
+
+  function submitNote(): void {
+    Keyboard.dismiss();
+    void noteEditor.saveNote();
+  }
+
+  // The footer stays above the keyboard, so it holds the action that ends the typing.
+  const mainAction = noteEditor.canSave ? (
+    <Button icon="checkmark" label={t("tracker.note.save")} onPress={submitNote} />
+  ) : (
+    <StatusAction
+      application={application}
+      onChanged={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
+    />
+  );
 
   return (
     <ScrollScreen
@@ -46,14 +64,7 @@ export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetai
           trailing={isEditable && <RemoveAction opportunity={opportunity} />}
         />
       }
-      footer={
-        isEditable && (
-          <StatusAction
-            application={application}
-            onChanged={() => scrollRef.current?.scrollTo({ y: 0, animated: false })}
-          />
-        )
-      }
+      footer={isEditable && mainAction}
     >
       <ApplicationSummary application={application} />
       {followUpDayCount !== null && (
@@ -69,8 +80,13 @@ export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetai
       {status === "accepted" && <AcceptedCard />}
       {status === "rejected" && <RejectedSection />}
       <HistoryTimeline history={application.history} />
-      <NoteField application={application} isEditable={isEditable} />
+      <NoteField editor={noteEditor} isEditable={isEditable} />
       <OrganiserContacts opportunityId={opportunity.id} />
     </ScrollScreen>
   );
+}
+
+export function ApplicationDetailScreen({ route }: ScreenProps<"ApplicationDetail">): ReactElement {
+  const application = useApplication(route.params.opportunityId);
+  return application ? <ApplicationDetail application={application} /> : <MissingApplication />;
 }

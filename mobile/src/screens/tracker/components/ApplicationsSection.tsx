@@ -27,23 +27,24 @@ export function ApplicationsSection({ children, emptyAction }: SectionProps): Re
   );
   const showAllAction = { label: t("tracker.list.showAll"), onPress: () => setGroup(null) };
 
-  const emptyState = group ? (
-    <StateMessage
-      shape="cards"
-      icon="footsteps"
-      title={t("tracker.list.noResultTitle")}
-      message={t("tracker.list.noResultMessage")}
-      action={showAllAction}
-    />
-  ) : (
-    <StateMessage
-      shape="cards"
-      icon="checkmark"
-      title={t("tracker.list.emptyTitle")}
-      message={t("tracker.list.emptyMessage")}
-      action={emptyAction}
-    />
-  );
+  const emptyState =
+    applications.length > 0 ? (
+      <StateMessage
+        shape="cards"
+        icon="footsteps"
+        title={t("tracker.list.noResultTitle")}
+        message={t("tracker.list.noResultMessage")}
+        action={showAllAction}
+      />
+    ) : (
+      <StateMessage
+        shape="cards"
+        icon="checkmark"
+        title={t("tracker.list.emptyTitle")}
+        message={t("tracker.list.emptyMessage")}
+        action={emptyAction}
+      />
+    );
 
   return (
     <Screen header={<StatusNotices updatedAt={query.dataUpdatedAt} />}>

@@ -12,6 +12,7 @@ import {
   SectionTitle,
   spacing,
   Text,
+  useIsLargeText,
 } from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
 
@@ -23,6 +24,7 @@ export function HistoryTimeline({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="md">
       <SectionTitle title={t("tracker.history.title")} />
@@ -40,12 +42,14 @@ export function HistoryTimeline({
                 />
                 <View style={[styles.line, index < history.length - 1 && styles.visibleLine]} />
               </View>
-              <Text fill variant={index === 0 ? "bodyMedium" : "body"} style={styles.label}>
-                {t(`tracker.history.${status}`)}
-              </Text>
-              <Text variant="caption" tone="secondary">
-                {formatRelativeDay(at)}
-              </Text>
+              <Column fill style={[styles.entry, !isLargeText && styles.inlineEntry]}>
+                <Text fill={!isLargeText} variant={index === 0 ? "bodyMedium" : "body"}>
+                  {t(`tracker.history.${status}`)}
+                </Text>
+                <Text variant="caption" tone="secondary">
+                  {formatRelativeDay(at)}
+                </Text>
+              </Column>
             </Row>
           ))}
         </View>
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
   line: { flex: 1, width: 2 },
   visibleLine: { backgroundColor: colors.borderStrong },
   marker: { width: 12, height: 12, borderRadius: radii.full },
-  label: { paddingVertical: spacing.sm },
+  entry: { paddingVertical: spacing.sm },
+  inlineEntry: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 });

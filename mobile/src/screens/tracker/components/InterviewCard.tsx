@@ -11,12 +11,39 @@ import {
   Row,
   Text,
 } from "../../../design-system";
-import { getReminderTime } from "../../../hooks/applications/applicationSchedule";
+import {
+  countDaysToInterview,
+  getReminderTime,
+} from "../../../hooks/applications/applicationSchedule";
 import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { DateTile } from "./DateTile";
 import { describeInterview } from "./describeInterview";
 import { ReminderSwitch } from "./ReminderSwitch";
+
+function InterviewFacts({ application }: { application: TrackedApplication }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDay, formatTime } = useFormatters();
+  const { interviewAt, interviewLocation } = application;
+  return (
+    <Column gap="sm">
+      {interviewAt !== null && (
+        <IconLabel
+          icon="time-outline"
+          tone="primary"
+          label={t("tracker.interview.dayAndTime", {
+            weekday: formatDate(interviewAt, "EEEE"),
+            day: formatDay(interviewAt, "long"),
+            time: formatTime(interviewAt),
+          })}
+        />
+      )}
+      {interviewLocation !== null && (
+        <IconLabel icon="location-outline" tone="primary" label={interviewLocation} />
+      )}
+    </Column>
+  );
+}
 
 interface InterviewCardProps {
   application: TrackedApplication;
@@ -26,8 +53,8 @@ interface InterviewCardProps {
 export function InterviewCard({ application, isEditable }: InterviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatDay, formatTime } = useFormatters();
   const { interviewAt, interviewLocation, opportunity } = application;
+  const isPast = interviewAt !== null && countDaysToInterview(interviewAt) < 0;
   const openForm = (): void => navigation.navigate("Interview", { opportunityId: opportunity.id });
 
   return (
@@ -38,15 +65,11 @@ export function InterviewCard({ application, isEditable }: InterviewCardProps): 
           <Text variant="heading" role="heading">
             {interviewAt ? describeInterview(interviewAt, t) : t("tracker.interview.title")}
           </Text>
-          <Text variant="caption" tone="secondary">
-            {interviewAt
-              ? t("tracker.interview.dayAndTime", {
-                  weekday: formatDate(interviewAt, "EEEE"),
-                  day: formatDay(interviewAt),
-                  time: formatTime(interviewAt),
-                })
-              : t("tracker.interview.noDate")}
-          </Text>
+          {interviewAt === null && (
+            <Text variant="caption" tone="secondary">
+              {t("tracker.interview.noDate")}
+            </Text>
+          )}
         </Column>
         {isEditable && interviewAt !== null && (
           <IconButton
@@ -56,7 +79,10 @@ export function InterviewCard({ application, isEditable }: InterviewCardProps): 
           />
         )}
       </Row>
-      {interviewLocation ? <IconLabel icon="location-outline" label={interviewLocation} /> : null}
+      {(interviewAt !== null || interviewLocation !== null) && (
+        <InterviewFacts application={application} />
+      )}
+      {isEditable && isPast && <Text tone="secondary">{t("tracker.interview.pastHint")}</Text>}
       {isEditable && interviewAt === null && (
         <Button
           isCompact

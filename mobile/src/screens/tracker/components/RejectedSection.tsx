@@ -11,6 +11,7 @@ import {
   Row,
   SectionTitle,
   Text,
+  useIsLargeText,
 } from "../../../design-system";
 import { useAlternativeOpportunities } from "../../../hooks/applications/useAlternativeOpportunities";
 import { useFormatters } from "../../../i18n/useFormatters";
@@ -19,19 +20,18 @@ export function RejectedSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText, formatLocation } = useFormatters();
+  const isLargeText = useIsLargeText();
   const opportunities = useAlternativeOpportunities();
   return (
     <>
       <Card>
-        <Row gap="md" align="flex-start">
+        <Row gap="md">
           <IconTile name="leaf" tone="teal" />
-          <Column fill gap="xs">
-            <Text variant="heading" role="heading">
-              {t("tracker.rejected.title")}
-            </Text>
-            <Text tone="secondary">{t("tracker.rejected.message")}</Text>
-          </Column>
+          <Text fill variant="heading" role="heading">
+            {t("tracker.rejected.title")}
+          </Text>
         </Row>
+        <Text tone="secondary">{t("tracker.rejected.message")}</Text>
       </Card>
       {opportunities.length > 0 && (
         <Column gap="md">
@@ -42,7 +42,7 @@ export function RejectedSection(): ReactElement {
               return (
                 <ListRow
                   key={opportunity.id}
-                  leading={<IconTile name={icon} tone={tone} size={40} />}
+                  leading={isLargeText ? null : <IconTile name={icon} tone={tone} size={40} />}
                   label={pickText(opportunity.titleFr, opportunity.titleEn)}
                   hint={formatLocation(opportunity)}
                   onPress={() =>

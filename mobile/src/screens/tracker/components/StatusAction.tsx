@@ -27,9 +27,12 @@ export function StatusAction({ application, onChanged }: StatusActionProps): Rea
   }));
 
   async function changeStatus(status: Schemas["ApplicationStatus"]): Promise<void> {
-    if (status === application.status || !(await updateApplication({ status }))) return;
-    onChanged();
-    if (status === "accepted") void notificationAsync(NotificationFeedbackType.Success);
+    if (status !== application.status) {
+      if (!(await updateApplication({ status }))) return;
+      onChanged();
+      if (status === "accepted") void notificationAsync(NotificationFeedbackType.Success);
+    }
+    // Choosing `interview` again is how the user records a second interview.
     if (status === "interview")
       navigation.navigate("Interview", { opportunityId: application.opportunity.id });
   }

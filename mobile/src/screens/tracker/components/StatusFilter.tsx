@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { APPLICATION_STATUS_APPEARANCES } from "../../../components/applications/statusAppearances";
 import {
   Card,
@@ -15,6 +15,9 @@ import {
 import type { TrackedApplication } from "../../../hooks/applications/trackedApplication";
 import { filterByStatusGroup, STATUS_GROUPS, type StatusGroup } from "./statusGroups";
 
+/** In a narrower window (width divided by font scale), the four groups form two rows. */
+const MIN_WIDTH_FOR_ONE_ROW = 320;
+
 interface StatusFilterProps {
   applications: TrackedApplication[];
   /** Null selects all. */
@@ -25,23 +28,26 @@ interface StatusFilterProps {
 /** Shows the count of each group. Pressing the selected group clears the filter. */
 export function StatusFilter({ applications, value, onChange }: StatusFilterProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_WIDTH_FOR_ONE_ROW ? "50%" : "25%";
   return (
     <Card style={styles.card}>
       <Row wrap role="group" aria-label={t("tracker.list.filter")}>
         {STATUS_GROUPS.map((group) => {
           const isSelected = group === value;
-          const total = filterByStatusGroup(applications, group).length;
-          const label = t(`tracker.list.groups.${group}`);
+          const count = filterByStatusGroup(applications, group).length;
+          const label = t(`tracker.list.groups.${group}`, { count });
           const tone = group === "ended" ? "secondary" : APPLICATION_STATUS_APPEARANCES[group].tone;
           return (
             <Touchable
               key={group}
               role="checkbox"
               aria-checked={isSelected}
-              label={t("tracker.list.groupCount", { group: label, total })}
+              label={t("tracker.list.groupCount", { group: label, count })}
               onPress={() => onChange(isSelected ? null : group)}
               style={[
                 styles.cell,
+                { width: cellWidth },
                 isSelected && {
                   borderColor: getTint(tone, 0.6),
                   backgroundColor: getTint(tone, 0.12),
@@ -49,9 +55,9 @@ export function StatusFilter({ applications, value, onChange }: StatusFilterProp
               ]}
             >
               <Text variant="title" tone={tone}>
-                {total}
+                {count}
               </Text>
-              <Text variant="caption" tone={isSelected ? "primary" : "secondary"}>
+              <Text variant="small" tone={isSelected ? "primary" : "secondary"}>
                 {label}
               </Text>
             </Touchable>
@@ -65,9 +71,7 @@ export function StatusFilter({ applications, value, onChange }: StatusFilterProp
 const styles = StyleSheet.create({
   card: { padding: spacing.xs },
   cell: {
-    flexGrow: 1,
     alignItems: "center",
-    minWidth: 64,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
     borderWidth: 1,
