@@ -3,12 +3,17 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "../design-system";
 
+interface DiscardChangesGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Called when the user confirms, before the screen closes. */
+  onDiscard?: () => void;
+}
+
 /** Asks before the screen is closed, by any means, while `hasUnsavedChanges` is true. */
 export function DiscardChangesGuard({
   hasUnsavedChanges,
-}: {
-  hasUnsavedChanges: boolean;
-}): ReactElement {
+  onDiscard,
+}: DiscardChangesGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -16,6 +21,7 @@ export function DiscardChangesGuard({
 
   function discardChanges(): void {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

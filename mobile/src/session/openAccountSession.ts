@@ -5,7 +5,8 @@ import { showToast } from "../design-system";
 import type { DeviceAdapters } from "../device/deviceAdapters";
 import { getWriteDefinition } from "../hooks/writeDefinitions";
 import { i18n } from "../i18n";
-import { openEncryptedStorage } from "../offline/accountStorage";
+import { openEncryptedStorage, type AccountStorage } from "../offline/accountStorage";
+import { createCoordinatorStorage } from "../offline/coordinatorStorage";
 import { createMemoryStorage } from "../offline/memoryStorage";
 import { MutationQueue } from "../offline/mutationQueue";
 import { createQueryClient } from "../offline/queryClient";
@@ -17,6 +18,16 @@ import type { Credentials } from "../store/credentials";
 import { loadDraftStore } from "../store/draftStore";
 
 const QUEUE_ENTRY_NAME = "queue";
+
+async function openStorage(
+  userId: string,
+  role: Credentials["role"],
+  { secureStorage }: DeviceAdapters,
+): Promise<AccountStorage> {
+  if (role === "advisor") return createMemoryStorage();
+  const encryptedStorage = await openEncryptedStorage(userId, secureStorage);
+  return role === "coordinator" ? createCoordinatorStorage(encryptedStorage) : encryptedStorage;
+}
 
 async function loadMutationQueue(context: Omit<WriteContext, "signal">): Promise<MutationQueue> {
   const storedWrites = await context.storage.readEntry(QUEUE_ENTRY_NAME);
@@ -36,10 +47,7 @@ export async function openAccountSession(
   tokenProvider: TokenProvider,
   adapters: DeviceAdapters,
 ): Promise<AccountSession> {
-  const storage =
-    role === "beneficiary"
-      ? await openEncryptedStorage(user.id, adapters.secureStorage)
-      : createMemoryStorage();
+  const storage = await openStorage(user.id, role, adapters);
   const queryClient = createQueryClient();
   const persister = new QueryPersister(queryClient, storage);
   await persister.restoreQueries();

@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { getErrorCode } from "../../api/errors";
 import { createOffer, getOffer, publishOffer, updateOffer } from "../../api/offers";
 import type { Schemas } from "../../api/types";
@@ -14,30 +13,28 @@ export class EditConflictError extends Error {
 
 interface SaveOfferInput {
   fields: Omit<Schemas["UpdateOpportunityBody"], "version">;
+  /** The version that `fields` replaces. Null creates a draft. */
+  version: number | null;
   shouldPublish: boolean;
-  /** The conflicting version that the user chose to replace. */
-  replacedVersion?: number;
   /** Called once the server holds `fields`. Publication follows, and can still fail. */
-  onStored: () => void;
+  onStored: (version: number) => void;
 }
 
 export type SaveOfferMutation = UseMutationResult<void, Error, SaveOfferInput>;
 
-/** Without `editedOffer`, the first save creates a draft and later saves update it. Rejects with `EditConflictError`. */
-export function useSaveOffer(
-  editedOffer: Schemas["ManagedOpportunity"] | undefined,
-): SaveOfferMutation {
+/**
+ * `isRestored` is true when an earlier run of the app may have sent the creation of offer `id`.
+ * The mutation rejects with `EditConflictError` when `version` is outdated.
+ */
+export function useSaveOffer(id: string, isRestored: boolean): SaveOfferMutation {
   const queryClient = useQueryClient();
-  const [id] = useState(() => editedOffer?.id ?? randomUUID());
-  const storedVersion = useRef(editedOffer?.version);
-  const hasAttemptedCreation = useRef(false);
+  const hasAttemptedCreation = useRef(isRestored);
 
   async function storeFields({
     fields,
-    replacedVersion,
+    version,
   }: SaveOfferInput): Promise<Schemas["ManagedOpportunity"]> {
-    const version = replacedVersion ?? storedVersion.current;
-    if (version !== undefined) return updateOffer(id, { ...fields, version });
+    if (version !== null) return updateOffer(id, { ...fields, version });
 
     const isRetry = hasAttemptedCreation.current;
     hasAttemptedCreation.current = true;
@@ -48,12 +45,11 @@ export function useSaveOffer(
 
   async function saveOffer(input: SaveOfferInput): Promise<void> {
     try {
-      storedVersion.current = (await storeFields(input)).version;
+      input.onStored((await storeFields(input)).version);
     } catch (error) {
       if (getErrorCode(error) === "edit_conflict") throw new EditConflictError(await getOffer(id));
       throw error;
     }
-    input.onStored();
     if (input.shouldPublish) await publishOffer(id);
   }
 

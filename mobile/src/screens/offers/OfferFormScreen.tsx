@@ -1,16 +1,22 @@
-import type { ReactElement } from "react";
+import { randomUUID } from "expo-crypto";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ScrollScreen, StackHeader } from "../../design-system";
 import { useOffer } from "../../hooks/offers/useOffers";
 import type { ScreenProps, StackParamList } from "../../navigation/types";
 import { OfferForm } from "./components/OfferForm";
-import { convertToFormValues, EMPTY_FORM_VALUES } from "./formValues";
+import { convertToFormValues, EMPTY_FORM_VALUES, type OfferFormValues } from "./formValues";
+import { useRestoredOffer } from "./unsavedOffers";
 
-function StoredOfferForm({
-  opportunityId,
-  mode,
-}: NonNullable<StackParamList["OfferForm"]>): ReactElement {
+type StoredOfferParams = NonNullable<StackParamList["OfferForm"]>;
+
+function NewOfferForm({ values }: { values: OfferFormValues }): ReactElement {
+  const [id] = useState(() => randomUUID());
+  return <OfferForm initialOffer={{ id, status: "draft", version: null, values }} />;
+}
+
+function DownloadedOfferForm({ opportunityId, mode }: StoredOfferParams): ReactElement {
   const { t } = useTranslation();
   const query = useOffer(opportunityId);
   if (!query.data) {
@@ -21,11 +27,21 @@ function StoredOfferForm({
       </ScrollScreen>
     );
   }
-  return (
-    <OfferForm
-      initialValues={convertToFormValues(query.data)}
-      editedOffer={mode === "edit" ? query.data : undefined}
-    />
+  const { id, status, version } = query.data;
+  const values = convertToFormValues(query.data);
+  return mode === "edit" ? (
+    <OfferForm initialOffer={{ id, status, version, values }} />
+  ) : (
+    <NewOfferForm values={values} />
+  );
+}
+
+function StoredOfferForm(params: StoredOfferParams): ReactElement {
+  const restoredOffer = useRestoredOffer(params.opportunityId);
+  return restoredOffer && params.mode === "edit" ? (
+    <OfferForm isRestored initialOffer={restoredOffer} />
+  ) : (
+    <DownloadedOfferForm {...params} />
   );
 }
 
@@ -33,6 +49,6 @@ export function OfferFormScreen({ route }: ScreenProps<"OfferForm">): ReactEleme
   return route.params ? (
     <StoredOfferForm {...route.params} />
   ) : (
-    <OfferForm initialValues={EMPTY_FORM_VALUES} />
+    <NewOfferForm values={EMPTY_FORM_VALUES} />
   );
 }

@@ -13,6 +13,7 @@ import { useRefetchOnFocus } from "../../hooks/useRefetchOnFocus";
 import type { TabScreenProps } from "../../navigation/types";
 import { OfferActionsSheet } from "./components/OfferActionsSheet";
 import { OfferCard } from "./components/OfferCard";
+import { UnsavedOfferNotices } from "./components/UnsavedOfferNotices";
 
 const STATUS_FILTERS = ["open", "draft", "closed"] as const;
 
@@ -53,6 +54,33 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
       />
     );
 
+  const listHeader = (
+    <>
+      <UnsavedOfferNotices />
+      <SearchField
+        label={t("offers.search")}
+        placeholder={t("offers.searchPlaceholder")}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ChipScroller label={t("offers.statusFilter")}>
+        <Chip
+          label={t("common.all")}
+          isSelected={status === undefined}
+          onPress={() => setStatus(undefined)}
+        />
+        {STATUS_FILTERS.map((option) => (
+          <Chip
+            key={option}
+            label={t(`offers.filter.${option}`)}
+            isSelected={status === option}
+            onPress={() => setStatus(option)}
+          />
+        ))}
+      </ChipScroller>
+    </>
+  );
+
   return (
     <Screen
       header={
@@ -70,32 +98,12 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
               />
             }
           />
-          <SearchField
-            label={t("offers.search")}
-            placeholder={t("offers.searchPlaceholder")}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-          <ChipScroller label={t("offers.statusFilter")}>
-            <Chip
-              label={t("common.all")}
-              isSelected={status === undefined}
-              onPress={() => setStatus(undefined)}
-            />
-            {STATUS_FILTERS.map((option) => (
-              <Chip
-                key={option}
-                label={t(`offers.filter.${option}`)}
-                isSelected={status === option}
-                onPress={() => setStatus(option)}
-              />
-            ))}
-          </ChipScroller>
         </>
       }
     >
       <PagedList
         query={query}
+        header={listHeader}
         placeholder={<QueryPlaceholder query={query} shape="megaphone" />}
         emptyState={emptyState}
         renderItem={(offer) => (

@@ -23,8 +23,7 @@ export type FieldGroup = keyof typeof FIELD_GROUPS;
 export const BILINGUAL_GROUPS = ["title", "description", "requirements", "howToApply"] as const;
 export type BilingualGroup = (typeof BILINGUAL_GROUPS)[number];
 
-/** `errors` is keyed by field name. */
-export function listInvalidGroups(errors: object): FieldGroup[] {
+export function listInvalidGroups(invalidNames: string[]): FieldGroup[] {
   const groups = Object.keys(FIELD_GROUPS) as FieldGroup[];
-  return groups.filter((group) => FIELD_GROUPS[group].some((name) => name in errors));
+  return groups.filter((group) => FIELD_GROUPS[group].some((name) => invalidNames.includes(name)));
 }

@@ -1,12 +1,36 @@
+import { z } from "zod";
+import { ENUM_VALUES } from "../../api/constants";
 import type { Schemas } from "../../api/types";
 
-type OfferFields = Required<Omit<Schemas["UpdateOpportunityBody"], "version">>;
-type ContactFieldName = "contactPhone" | "contactEmail" | "contactUrl";
-
-/** The API's fields, with an empty string for a missing contact. */
-export type OfferFormValues = Omit<OfferFields, ContactFieldName> &
-  Record<ContactFieldName, string>;
+/** The API's fields, with an empty string for a missing contact. It checks the stored shape; the server checks the values. */
+export const offerFormValuesSchema = z.object({
+  type: z.enum(ENUM_VALUES.OpportunityType),
+  organiser: z.string(),
+  titleFr: z.string(),
+  titleEn: z.string(),
+  descriptionFr: z.string(),
+  descriptionEn: z.string(),
+  requirementsFr: z.string(),
+  requirementsEn: z.string(),
+  howToApplyFr: z.string(),
+  howToApplyEn: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  region: z.enum(ENUM_VALUES.Region).nullable(),
+  town: z.string(),
+  deadline: z.string().nullable(),
+  minEducation: z.enum(ENUM_VALUES.EducationLevel).nullable(),
+  sectors: z.array(z.string()),
+  skills: z.array(z.string()),
+  contactPhone: z.string(),
+  contactEmail: z.string(),
+  contactUrl: z.string(),
+});
+export type OfferFormValues = z.infer<typeof offerFormValuesSchema>;
 export type OfferFieldName = keyof OfferFormValues;
+
+type OfferFields = Required<Omit<Schemas["UpdateOpportunityBody"], "version">>;
 
 export const EMPTY_FORM_VALUES: OfferFormValues = {
   type: "job",
@@ -45,16 +69,31 @@ export function convertToFormValues(offer: Schemas["ManagedOpportunity"]): Offer
   };
 }
 
-/** Adverts usually give a link without its scheme: "www.example.cm". */
+/** Adverts usually give a link without its scheme: "www.example.cm". With a scheme, an e-mail address would be a valid link. */
 function addMissingScheme(url: string): string {
-  return url === "" || url.includes("://") ? url : `https://${url}`;
+  const isEmailAddress = /^[^/]*@/.test(url);
+  return url === "" || isEmailAddress || /^https?:/i.test(url) ? url : `https://${url}`;
+}
+
+/** Text copied from a PDF or a message has line breaks, which a single-line input hides. */
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+/** An address copied from a sentence can include the punctuation that follows it. */
+function trimPunctuation(address: string): string {
+  return address.trim().replace(/[\s.,;]+$/, "");
 }
 
 export function convertToOfferFields(values: OfferFormValues): OfferFields {
   return {
     ...values,
+    organiser: collapseWhitespace(values.organiser),
+    titleFr: collapseWhitespace(values.titleFr),
+    titleEn: collapseWhitespace(values.titleEn),
+    address: collapseWhitespace(values.address),
     contactPhone: values.contactPhone.trim() || null,
-    contactEmail: values.contactEmail.trim() || null,
-    contactUrl: addMissingScheme(values.contactUrl.trim()) || null,
+    contactEmail: trimPunctuation(values.contactEmail).replace(/^mailto:/i, "") || null,
+    contactUrl: addMissingScheme(trimPunctuation(values.contactUrl)) || null,
   };
 }

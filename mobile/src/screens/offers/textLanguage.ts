@@ -27,8 +27,11 @@ export function getInitialLanguage(
 }
 
 /** Ignores an error on an empty text, which the user can fix in either language. */
-export function findInvalidLanguage(values: OfferFormValues, errors: object): Language | undefined {
+export function findInvalidLanguage(
+  values: OfferFormValues,
+  invalidNames: string[],
+): Language | undefined {
   return ENUM_VALUES.Language.find((language) =>
-    listFilledFields(values, language).some((name) => name in errors),
+    listFilledFields(values, language).some((name) => invalidNames.includes(name)),
   );
 }

@@ -10,75 +10,98 @@ import { useFieldScroll } from "../../hooks/useFieldScroll";
 import type { Language } from "../../i18n";
 import { useFormatters } from "../../i18n/useFormatters";
 import { listInvalidGroups, type FieldGroup } from "./fieldGroups";
-import { convertToOfferFields, OFFER_FIELD_NAMES, type OfferFormValues } from "./formValues";
+import {
+  convertToOfferFields,
+  OFFER_FIELD_NAMES,
+  type OfferFieldName,
+  type OfferFormValues,
+} from "./formValues";
+import { listPublicationBlockers } from "./listPublicationBlockers";
 import { findInvalidLanguage, getInitialLanguage } from "./textLanguage";
+import type { EditedOffer } from "./unsavedOffers";
 
 export interface OfferFormOptions {
-  initialValues: OfferFormValues;
-  /** Undefined for a new offer and for a duplicate. */
-  editedOffer?: Schemas["ManagedOpportunity"];
+  initialOffer: EditedOffer;
+  /** True when `initialOffer` is an unsaved form from an earlier run of the app. */
+  isRestored?: boolean;
 }
 
 export interface OfferFormState {
   form: UseFormReturn<OfferFormValues>;
   status: Schemas["OpportunityStatus"];
+  version: EditedOffer["version"];
   /** The language whose text fields are shown. */
   textLanguage: Language;
   setTextLanguage: (language: Language) => void;
   fieldScroll: ReturnType<typeof useFieldScroll<FieldGroup>>;
   saveMutation: SaveOfferMutation;
-  /** True when the last save reached the server and nothing has changed since. */
-  isStored: boolean;
+  hasUnsavedChanges: boolean;
   /** When the server refuses a field, shows its error and scrolls to it. */
   saveOffer: (shouldPublish: boolean, replacedVersion?: number) => void;
 }
 
-export function useOfferForm({ initialValues, editedOffer }: OfferFormOptions): OfferFormState {
+export function useOfferForm({
+  initialOffer,
+  isRestored = false,
+}: OfferFormOptions): OfferFormState {
   const { t } = useTranslation();
   const { language } = useFormatters();
+  const { id, status, values: initialValues } = initialOffer;
   const form = useForm({ defaultValues: initialValues });
-  const saveMutation = useSaveOffer(editedOffer);
+  const saveMutation = useSaveOffer(id, isRestored);
   const fieldScroll = useFieldScroll<FieldGroup>();
   const [textLanguage, setTextLanguage] = useState(getInitialLanguage(initialValues, language));
-  const [isLastSaveStored, setIsLastSaveStored] = useState(false);
-  const status = editedOffer?.status ?? "draft";
-  const isStored = !form.formState.isDirty && isLastSaveStored;
+  const [version, setVersion] = useState(initialOffer.version);
+  const [hasRestoredChanges, setHasRestoredChanges] = useState(isRestored);
+  const hasUnsavedChanges =
+    (form.formState.isDirty || hasRestoredChanges) && !saveMutation.isSuccess;
 
-  function markAsStored(values: OfferFormValues): void {
+  function markAsStored(values: OfferFormValues, storedVersion: number): void {
     form.reset(values, { keepValues: true });
-    setIsLastSaveStored(true);
+    setVersion(storedVersion);
+    setHasRestoredChanges(false);
   }
 
-  function showFieldErrors(errors: ApiError["fields"]): void {
+  function showFieldErrors(names: OfferFieldName[]): void {
     const values = form.getValues();
-    for (const name of OFFER_FIELD_NAMES.filter((fieldName) => fieldName in errors)) {
+    for (const name of names) {
       form.setError(name, {
         message: t(values[name] ? "offers.form.invalid" : "offers.form.required"),
       });
     }
-    const invalidLanguage = findInvalidLanguage(values, errors);
+    const invalidLanguage = findInvalidLanguage(values, names);
     if (invalidLanguage) setTextLanguage(invalidLanguage);
-    fieldScroll.scrollToFields(listInvalidGroups(errors));
+    fieldScroll.scrollToFields(listInvalidGroups(names));
   }
 
   function saveOffer(shouldPublish: boolean, replacedVersion?: number): void {
     const values = form.getValues();
-    const savedMessage = t(status === "draft" ? "offers.form.draftSaved" : "offers.form.saved");
+    const resultingStatus = shouldPublish ? "open" : status;
+    let isStored = false;
     Keyboard.dismiss();
     form.clearErrors();
-    setIsLastSaveStored(false);
     saveMutation.mutate(
       {
         fields: convertToOfferFields(values),
+        version: replacedVersion ?? version,
         shouldPublish,
-        replacedVersion,
-        onStored: () => markAsStored(values),
+        onStored(storedVersion) {
+          isStored = true;
+          markAsStored(values, storedVersion);
+        },
       },
       {
         onSuccess: () =>
-          showToast({ message: shouldPublish ? t("offers.form.published") : savedMessage }),
+          showToast({
+            message: t(shouldPublish ? "offers.form.published" : `offers.form.saved.${status}`),
+          }),
         onError(error) {
-          if (error instanceof ApiError) showFieldErrors(error.fields);
+          if (isStored) showToast({ kind: "info", message: t("offers.form.savedNotPublished") });
+          if (!(error instanceof ApiError) || error.code !== "validation_failed") return;
+          showFieldErrors([
+            ...OFFER_FIELD_NAMES.filter((name) => name in error.fields),
+            ...(resultingStatus === "open" ? listPublicationBlockers(values) : []),
+          ]);
         },
       },
     );
@@ -87,11 +110,12 @@ export function useOfferForm({ initialValues, editedOffer }: OfferFormOptions): 
   return {
     form,
     status,
+    version,
     textLanguage,
     setTextLanguage,
     fieldScroll,
     saveMutation,
-    isStored,
+    hasUnsavedChanges,
     saveOffer,
   };
 }

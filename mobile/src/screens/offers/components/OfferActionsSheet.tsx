@@ -6,6 +6,7 @@ import type { Schemas } from "../../../api/types";
 import { Button, FieldError, ListGroup, ListRow, Sheet, showToast } from "../../../design-system";
 import { useWithdrawOffer } from "../../../hooks/offers/useOffers";
 import { useFormatters } from "../../../i18n/useFormatters";
+import { useUnsavedOffer } from "../unsavedOffers";
 
 interface OfferActionsSheetProps {
   offer: Schemas["ManagedOpportunitySummary"];
@@ -18,6 +19,7 @@ export function OfferActionsSheet({ offer, onClose }: OfferActionsSheetProps): R
   const navigation = useNavigation();
   const title = useFormatters().pickText(offer.titleFr, offer.titleEn);
   const withdrawal = useWithdrawOffer();
+  const { saveDraft: saveUnsavedOffer } = useUnsavedOffer(offer.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const action = offer.status === "draft" ? "delete" : "close";
   const icon = offer.status === "draft" ? "trash-outline" : "lock-closed-outline";
@@ -30,6 +32,7 @@ export function OfferActionsSheet({ offer, onClose }: OfferActionsSheetProps): R
   function withdrawOffer(): void {
     withdrawal.mutate(offer, {
       onSuccess() {
+        if (action === "delete") saveUnsavedOffer(undefined);
         onClose();
         showToast({ message: t(`offers.${action}.done`) });
       },
@@ -61,11 +64,11 @@ export function OfferActionsSheet({ offer, onClose }: OfferActionsSheetProps): R
   }
 
   return (
-    <Sheet isVisible title={title} onClose={onClose}>
+    <Sheet isVisible title={t("offers.actionsTitle")} message={title} onClose={onClose}>
       <ListGroup>
         <ListRow
           icon="create-outline"
-          label={t(offer.status === "open" ? "offers.edit" : "offers.editOrPublish")}
+          label={t(`offers.edit.${offer.status}`)}
           onPress={() => openForm("edit")}
         />
         <ListRow

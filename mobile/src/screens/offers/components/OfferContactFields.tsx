@@ -18,6 +18,7 @@ export function OfferContactFields({ recordFieldOffset }: FieldScroll<FieldGroup
       <View onLayout={(event) => recordFieldOffset("contactPhone", event)}>
         <PhoneField
           label={t("offers.fields.contactPhone")}
+          hint={t("offers.form.phoneHint")}
           defaultValue={phone.value}
           onChange={phone.onChange}
           error={
@@ -44,6 +45,7 @@ export function OfferContactFields({ recordFieldOffset }: FieldScroll<FieldGroup
           icon="link-outline"
           value={url.value}
           onChangeText={url.onChange}
+          placeholder={t("offers.placeholders.contactUrl")}
           keyboardType="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DiscardChangesGuard } from "../../../components/DiscardChangesGuard";
 import { ScreenHeader } from "../../../components/ScreenHeader";
 import { Divider, IconButton, ScrollScreen, SectionTitle } from "../../../design-system";
 import { convertToOfferFields } from "../formValues";
@@ -14,6 +13,7 @@ import { OfferLocationFields } from "./OfferLocationFields";
 import { OfferStatusBadge } from "./OfferStatusBadge";
 import { OfferTextFields } from "./OfferTextFields";
 import { OfferTypeField } from "./OfferTypeField";
+import { UnsavedOfferGuard } from "./UnsavedOfferGuard";
 
 export function OfferForm(props: OfferFormOptions): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
   const offerForm = useOfferForm(props);
   const { form, status, textLanguage, setTextLanguage, saveMutation } = offerForm;
   const { scrollRef, ...fieldScroll } = offerForm.fieldScroll;
+  const isNewOffer = props.initialOffer.version === null;
 
   // In an effect, so that the guard below has been released first.
   useEffect(() => {
@@ -28,7 +29,9 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
   }, [navigation, saveMutation.isSuccess]);
 
   function openPreview(): void {
-    navigation.navigate("OfferPreview", { content: convertToOfferFields(form.getValues()) });
+    const fields = convertToOfferFields(form.getValues());
+    const titleFr = fields.titleFr || fields.titleEn || t("offers.untitled");
+    navigation.navigate("OfferPreview", { content: { ...fields, titleFr } });
   }
 
   return (
@@ -38,7 +41,7 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
         header={
           <ScreenHeader
             backKind="close"
-            title={t(props.editedOffer ? "offers.form.editTitle" : "offers.form.newTitle")}
+            title={t(isNewOffer ? "offers.form.newTitle" : "offers.form.editTitle")}
             trailing={
               <IconButton icon="eye-outline" label={t("offers.preview")} onPress={openPreview} />
             }
@@ -72,7 +75,7 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
         />
         <OfferContactFields {...fieldScroll} />
       </ScrollScreen>
-      <DiscardChangesGuard hasUnsavedChanges={form.formState.isDirty && !saveMutation.isSuccess} />
+      <UnsavedOfferGuard id={props.initialOffer.id} offerForm={offerForm} />
     </FormProvider>
   );
 }

@@ -4,20 +4,19 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { getErrorCode } from "../../../api/errors";
-import { Button, FieldError, IconLabel, Notice, Row, useIsLargeText } from "../../../design-system";
+import { Button, Column, FieldError, Notice, Row, useIsLargeText } from "../../../design-system";
 import { EditConflictError } from "../../../hooks/offers/useSaveOffer";
 import { listInvalidGroups } from "../fieldGroups";
 import type { OfferFormState } from "../useOfferForm";
 
 /** Names the invalid fields, of which only the first is scrolled into view. */
-function ErrorSummary({ error, isStored }: { error: Error; isStored: boolean }): ReactElement {
+function ErrorSummary({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState();
-  const labels = listInvalidGroups(errors).map((group) => t(`offers.fields.${group}`));
+  const labels = listInvalidGroups(Object.keys(errors)).map((group) => t(`offers.fields.${group}`));
   const errorCode = getErrorCode(error);
   return (
     <>
-      {isStored && <IconLabel icon="save-outline" label={t("offers.form.savedNotPublished")} />}
       {labels.length > 0 && (
         <FieldError message={t("offers.form.checkFields", { fields: labels.join(", ") })} />
       )}
@@ -30,12 +29,14 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const ButtonLayout = isLargeText ? Column : Row;
+  // On a small screen, a message above the keyboard would cover the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { status, isStored, saveOffer } = offerForm;
+  const { status, saveOffer } = offerForm;
   const { error, isPending, variables } = offerForm.saveMutation;
   const isPublishRequested = variables?.shouldPublish ?? false;
 
-  if (error instanceof EditConflictError) {
+  if (error instanceof EditConflictError && !isKeyboardVisible) {
     const { storedOffer } = error;
     return (
       <>
@@ -63,9 +64,8 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
 
   return (
     <>
-      {/* On a small screen, the summary above the keyboard would cover the focused field. */}
-      {error && !isKeyboardVisible && <ErrorSummary error={error} isStored={isStored} />}
-      <Row gap="sm" align="stretch" style={isLargeText && { flexDirection: "column" }}>
+      {error && !isKeyboardVisible && <ErrorSummary error={error} />}
+      <ButtonLayout gap="sm" align="stretch">
         <Button
           fill={!isLargeText}
           variant={status === "open" ? "primary" : "secondary"}
@@ -77,13 +77,13 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
         {status !== "open" && (
           <Button
             fill={!isLargeText}
-            label={t("offers.form.publish")}
+            label={t(status === "closed" ? "offers.form.republish" : "offers.form.publish")}
             isDisabled={isPending}
             isLoading={isPending && isPublishRequested}
             onPress={() => saveOffer(true)}
           />
         )}
-      </Row>
+      </ButtonLayout>
     </>
   );
 }

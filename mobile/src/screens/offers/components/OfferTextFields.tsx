@@ -3,7 +3,7 @@ import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ENUM_VALUES, LIMITS } from "../../../api/constants";
-import { SegmentedControl, TextField } from "../../../design-system";
+import { Field, SegmentedControl, TextField } from "../../../design-system";
 import { countCharacters } from "../../../domain/text";
 import type { FieldScroll } from "../../../hooks/useFieldScroll";
 import type { Language } from "../../../i18n";
@@ -21,12 +21,14 @@ const MAX_LENGTHS: Record<BilingualGroup, number> = {
 
 interface CountedTextFieldProps extends OfferField<string> {
   label: string;
+  placeholder: string;
   maxLength: number;
   isMultiline?: boolean;
 }
 
 function CountedTextField({
   label,
+  placeholder,
   value,
   error,
   onChange,
@@ -38,6 +40,7 @@ function CountedTextField({
   return (
     <TextField
       label={label}
+      placeholder={placeholder}
       value={value}
       onChangeText={onChange}
       multiline={isMultiline}
@@ -71,6 +74,7 @@ function BilingualField({
   return (
     <CountedTextField
       label={t(`offers.fields.${name}`)}
+      placeholder={t(`offers.placeholders.${group}`)}
       value={field.value}
       onChange={changeText}
       error={isMissing ? t("offers.form.requiredInOneLanguage") : field.error}
@@ -97,12 +101,14 @@ function LanguageSwitch({ language, onChangeLanguage }: LanguageSwitchProps): Re
     return { value, label: isEmpty ? t("offers.form.emptyLanguage", { name }) : name };
   });
   return (
-    <SegmentedControl
-      label={t("offers.form.language")}
-      options={options}
-      value={language}
-      onChange={onChangeLanguage}
-    />
+    <Field label={t("offers.form.language")} hint={t("offers.form.languageHint")}>
+      <SegmentedControl
+        label={t("offers.form.language")}
+        options={options}
+        value={language}
+        onChange={onChangeLanguage}
+      />
+    </Field>
   );
 }
 
@@ -119,6 +125,7 @@ export function OfferTextFields({
         <CountedTextField
           {...organiserField}
           label={t("offers.fields.organiser")}
+          placeholder={t("offers.placeholders.organiser")}
           maxLength={LIMITS.opportunityOrganiser.max}
         />
       </View>

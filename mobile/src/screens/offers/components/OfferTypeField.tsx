@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../../api/constants";
+import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
 import { Chip, Row } from "../../../design-system";
 import { useOfferField } from "../useOfferField";
 
@@ -13,6 +14,7 @@ export function OfferTypeField(): ReactElement {
         <Chip
           key={type}
           label={t(`enums.opportunityType.${type}`)}
+          icon={OPPORTUNITY_TYPE_APPEARANCES[type][value === type ? "icon" : "outlineIcon"]}
           isSelected={value === type}
           onPress={() => onChange(type)}
         />
