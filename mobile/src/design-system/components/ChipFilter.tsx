@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { spacing } from "../tokens";
 import { Chip, CHIP_HIT_SLOP } from "./Chip";
@@ -23,16 +23,21 @@ export function ChipFilter<Value extends string | undefined>({
   onChange,
 }: ChipFilterProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsRef = useRef(new Map<Value, number>());
+  const [offsets, setOffsets] = useState(new Map<Value, number>());
+  const selectedOffset = offsets.get(value) ?? 0;
   const prefersReducedMotion = useReducedMotion();
 
   useEffect(() => {
-    const offset = offsetsRef.current.get(value) ?? 0;
     scrollRef.current?.scrollTo({
-      x: Math.max(0, offset - SELECTED_CHIP_INSET),
+      x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET),
       animated: !prefersReducedMotion,
     });
-  }, [value, prefersReducedMotion]);
+  }, [selectedOffset, prefersReducedMotion]);
+
+  function recordOffset(optionValue: Value, event: LayoutChangeEvent): void {
+    const { x } = event.nativeEvent.layout;
+    setOffsets((previousOffsets) => new Map(previousOffsets).set(optionValue, x));
+  }
 
   return (
     <ScrollView
@@ -48,7 +53,7 @@ export function ChipFilter<Value extends string | undefined>({
       {options.map((option) => (
         <View
           key={option.label}
-          onLayout={(event) => offsetsRef.current.set(option.value, event.nativeEvent.layout.x)}
+          onLayout={(event) => recordOffset(option.value, event)}
           style={styles.cell}
         >
           <Chip
