@@ -55,6 +55,7 @@ export function List<Item>({
       onEndReached={onEndReached}
       // FlashList's default would scroll a row inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
