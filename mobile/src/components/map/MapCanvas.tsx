@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, Divider, IconButton, radii, spacing } from "../../design-system";
@@ -17,6 +17,11 @@ export function MapCanvas({ camera, ...mapViewProps }: MapCanvasProps): ReactEle
   const { MapView } = useDevice().map;
   const zoomCamera = (levelCount: number): void =>
     camera.moveCamera(zoomBounds(camera.visibleBounds, levelCount));
+
+  // The view mounts on its target, so this makes it reopen where the user left it.
+  const retainVisibleBounds = useEffectEvent(() => camera.moveCamera(camera.visibleBounds));
+  useEffect(() => () => retainVisibleBounds(), []);
+
   return (
     <View style={styles.canvas}>
       <MapView

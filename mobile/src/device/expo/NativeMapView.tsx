@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, type LatLng, type Region } from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
 import { darkMapStyle } from "../../design-system/mapStyle";
 import type { Bounds, Coordinates } from "../../domain/geometry";
 import type { MapMarker, MapViewProps } from "../map";
 
 const TILE_TIMEOUT_MS = 30_000;
+const CAMERA_DURATION_MS = 350;
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 
 function convertToLatLng({ lat, lng }: Coordinates): LatLng {
@@ -30,6 +32,21 @@ function useTileTimeout(onTimeout: () => void): () => void {
     return () => clearTimeout(timer);
   }, [isWaiting]);
   return () => setIsWaiting(false);
+}
+
+/**
+ * Returns `markers` with the mounted ones first, in their mount order. On Android, react-native-maps 1.27
+ * overwrites the child at an insertion index, so a marker may only be appended or removed.
+ */
+function useMountOrder(markers: MapMarker[]): MapMarker[] {
+  const [mountedKeys, setMountedKeys] = useState<string[]>([]);
+  const markersByKey = new Map(markers.map((marker) => [marker.key, marker]));
+  const orderedMarkers = [...new Set([...mountedKeys, ...markersByKey.keys()])].flatMap(
+    (key) => markersByKey.get(key) ?? [],
+  );
+  const orderedKeys = orderedMarkers.map((marker) => marker.key);
+  if (orderedKeys.join() !== mountedKeys.join()) setMountedKeys(orderedKeys);
+  return orderedMarkers;
 }
 
 function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
@@ -68,12 +85,15 @@ export function NativeMapView({
   const [isReady, setIsReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
   const handleMapLoaded = useTileTimeout(onLoadError);
+  const orderedMarkers = useMountOrder(markers);
+  const prefersReducedMotion = useReducedMotion();
 
   useEffect(() => {
     // Android ignores a camera move before the map is ready, and throws on one before layout.
-    if (isReady && hasSize && targetBounds !== initialBounds)
-      mapRef.current?.animateToRegion(convertToRegion(targetBounds));
-  }, [hasSize, initialBounds, isReady, targetBounds]);
+    if (!isReady || !hasSize || targetBounds === initialBounds) return;
+    const durationMs = prefersReducedMotion ? 0 : CAMERA_DURATION_MS;
+    mapRef.current?.animateToRegion(convertToRegion(targetBounds), durationMs);
+  }, [hasSize, initialBounds, isReady, prefersReducedMotion, targetBounds]);
 
   function reportRegion(region: Region): void {
     const { latitudeDelta: latSpan, longitudeDelta: lngSpan } = region;
@@ -105,7 +125,7 @@ export function NativeMapView({
       // Google Maps sends a tap on a landmark's label here, and not to `onPress`.
       onPoiClick={({ nativeEvent }) => onPress(convertToCoordinates(nativeEvent.coordinate))}
     >
-      {markers.map((marker) => (
+      {orderedMarkers.map((marker) => (
         <NativeMarker key={marker.key} marker={marker} />
       ))}
     </MapView>

@@ -50,8 +50,6 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
   }
 
   function showList(): void {
-    // The map mounts on its target, so this makes it reopen where the user left it.
-    if (isMapVisible) camera.moveCamera(camera.visibleBounds);
     setPrefersList(true);
     nearMe.clearPosition();
   }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -44,6 +45,7 @@ export function OpportunityMap({
 }: OpportunityMapProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const isScreenFocused = useIsFocused();
   const clusters = useMemo(
     () => computeVisibleClusters(pins, camera.visibleBounds, width),
     [camera.visibleBounds, pins, width],
@@ -91,12 +93,13 @@ export function OpportunityMap({
 
   return (
     <>
-      <MapCanvas
+      {/* Android detaches a hidden screen, and a detached map loses marker changes and camera moves. */}
+      {isScreenFocused && <MapCanvas
         camera={camera}
         markers={clusters.map(createMarker)}
         onPress={() => changeSelection([])}
         onLoadError={onLoadError}
-      />
+      />}
       <View style={styles.overlay}>
         {selectedIds.length > 0 ? (
           <SelectionPanel key={selectedIds[0]} ids={selectedIds} onClose={() => onSelect([])} />
