@@ -1,6 +1,6 @@
 import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
 import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts";
-import { openTab, pressButton } from "../support/controls.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
 import { LONG_TITLE } from "../support/longText.ts";
 import { deferRefusal } from "../support/network.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
@@ -27,14 +27,20 @@ const test = screenTest.extend({
 test("map, card, list, near me and offline", async ({
   page,
   context,
+  server,
   t,
   openMap,
   captureScreen,
 }) => {
-  await openMap(buildSeedOpportunities(new Date()));
+  await openMap(buildSeedOpportunities(server.clock.now()));
   const nearMe = page.getByRole("switch", { name: t("map.nearMe.label") });
   await expect(nearMe).toBeVisible();
   await captureScreen("map-country");
+
+  await context.grantPermissions([]);
+  await nearMe.click();
+  await expect(page.getByText(t("map.nearMe.denied"))).toBeVisible();
+  await captureScreen("map-near-me-denied");
 
   await context.grantPermissions(["geolocation"]);
   await context.setGeolocation({ latitude: 48.86, longitude: 2.35 });
@@ -79,6 +85,16 @@ test("a pin's card and a shared location", async ({ page, t, openMap, captureScr
   await captureScreen("map-card");
 });
 
+test("the pin of a detail", async ({ page, t, openMap, captureScreen }) => {
+  await openMap([YAOUNDE]);
+  await openTab(page, t("common.tabs.Home"));
+  await pressButton(page, "Ateliers du Wouri");
+  await pressButton(page, t("opportunities.detail.showOnMap"));
+  await expect(page.getByRole("button", { name: t("common.close"), exact: true })).toBeVisible();
+  await expect(page.getByText(t("opportunities.detail.about.job"))).toBeHidden();
+  await captureScreen("map-focused-pin");
+});
+
 test("loading, error and empty states", async ({ page, t, openMap, captureScreen }) => {
   const sendRefusal = await deferRefusal(page, "**/opportunities/markers");
   await openMap([]);
@@ -99,6 +115,10 @@ test("loading, error and empty states", async ({ page, t, openMap, captureScreen
   await page.getByRole("radio", { name: t("enums.opportunityTypePlural.job") }).click();
   await expect(page.getByRole("heading", { name: t("map.noResult.title") })).toBeVisible();
   await captureScreen("map-list-no-result");
+
+  await pressButton(page, t("map.showMap"));
+  await expect(getButton(page, t("map.noResult.title"))).toBeVisible();
+  await captureScreen("map-no-result");
 });
 
 test("the location fields of the offer form", async ({
@@ -131,4 +151,6 @@ test("the location fields of the offer form", async ({
   await captureFields("location-outside-region", "map.location.outsideRegion");
   await page.getByLabel(t("map.location.lat")).fill("9,2");
   await captureFields("location-outside-cameroon", "map.location.outsideCameroon");
+  await page.context().setOffline(true);
+  await captureFields("location-offline", "map.unavailable.offline");
 });

@@ -1,7 +1,7 @@
 import { createOpportunity } from "../../backend/dev/factories.ts";
 import { getButton } from "../support/controls.ts";
 import { LONG_NAME, LONG_TITLE } from "../support/longText.ts";
-import { deferRefusal } from "../support/network.ts";
+import { deferRefusal, refuseRoute } from "../support/network.ts";
 import { insertSeedOpportunities } from "../support/opportunities.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
@@ -72,6 +72,10 @@ test("Home loading and failing", async ({ page, server, t, openApp, captureScree
   sendRefusal();
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("home-error");
+
+  await page.context().setOffline(true);
+  await expect(page.getByRole("heading", { name: t("common.offline.title") })).toBeVisible();
+  await captureScreen("home-offline-no-data");
 });
 
 test("long texts and missing skills", async ({ page, server, t, openApp, captureScreen }) => {
@@ -101,6 +105,10 @@ test("long texts and missing skills", async ({ page, server, t, openApp, capture
   await getButton(page, "Groupement").click();
   await expect(page.getByText(t("opportunities.skills.missingTitle"))).toBeVisible();
   await captureScreen("opportunity-long-text");
+  await page
+    .getByRole("img", { name: t("opportunityCard.score", { score: 88 }) })
+    .evaluate((ring) => ring.scrollIntoView());
+  await captureScreen("opportunity-factors");
   await scrollToHeading(page, t("opportunities.detail.skillsRequired"));
   await captureScreen("opportunity-missing-skills");
 
@@ -119,7 +127,10 @@ test("detail loading and closed, on a read-only account", async ({
 }) => {
   const sendRefusal = await deferRefusal(page, DETAIL_URL_PATTERN, 404, "not_found");
   await createOpportunity(server.context);
-  await openApp(await createBeneficiary(server, {}, { deletionRequestedAt: new Date() }));
+  await openApp(await createBeneficiary(server, {}, { deletionRequestedAt: server.clock.now() }));
+  await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
+  await captureScreen("home-read-only");
+
   await getButton(page, "Ateliers du Wouri").click();
   await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
   await captureScreen("opportunity-loading");
@@ -127,6 +138,52 @@ test("detail loading and closed, on a read-only account", async ({
   sendRefusal();
   await expect(page.getByText(t("opportunities.detail.unavailable.title"))).toBeVisible();
   await captureScreen("opportunity-unavailable");
+});
+
+test("detail failing and offline", async ({ page, server, t, openApp, captureScreen }) => {
+  await refuseRoute(page, DETAIL_URL_PATTERN, 503, "service_unavailable");
+  await createOpportunity(server.context);
+  await openApp(await createBeneficiary(server, {}));
+  await getButton(page, "Ateliers du Wouri").click();
+  await scrollToHeading(page, t("common.loadFailed"));
+  await captureScreen("opportunity-error");
+
+  await page.context().setOffline(true);
+  await scrollToHeading(page, t("common.offline.title"));
+  await captureScreen("opportunity-offline-no-data");
+});
+
+test.describe("in another time zone", () => {
+  test.use({ timezoneId: "America/Los_Angeles" });
+
+  test("a training that matches weakly", async ({ page, server, t, openApp, captureScreen }) => {
+    await createOpportunity(server.context, {
+      type: "training",
+      titleFr: "Pâtisserie et boulangerie",
+      titleEn: "Pastry and baking",
+      region: "centre",
+      town: "Yaoundé",
+      deadline: "2099-02-28",
+      minEducation: "bachelor",
+      skills: ["baking"],
+    });
+    await openApp(await createBeneficiary(server, PROFILE_FIELDS));
+    await getButton(page, "Ateliers du Wouri").click();
+    await expect(page.getByText(t("opportunities.skills.taughtHere"))).toBeVisible();
+    await captureScreen("opportunity-time-zone");
+  });
+});
+
+test("search loading and failing", async ({ page, server, t, openApp, captureScreen }) => {
+  const sendRefusal = await deferRefusal(page, /\/opportunities\?/);
+  await openApp(await createBeneficiary(server, PROFILE_FIELDS));
+  await getButton(page, t("opportunities.search.label")).click();
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+  await captureScreen("search-loading");
+
+  sendRefusal();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("search-error");
 });
 
 test("search", async ({ page, context, server, t, openApp, captureScreen }) => {
@@ -137,7 +194,7 @@ test("search", async ({ page, context, server, t, openApp, captureScreen }) => {
   await expect(getButton(page, "Net Services Mfoundi")).toBeVisible();
   await captureScreen("search-results");
 
-  await getButton(page, t("opportunities.search.allRegions")).click();
+  await getButton(page, t("map.allRegions")).click();
   await captureScreen("search-region");
   await page.getByRole("radio", { name: t("enums.region.adamawa") }).click();
   await expect(page.getByText(t("opportunities.search.empty.title"))).toBeVisible();

@@ -4,7 +4,8 @@ import { getButton } from "./controls.ts";
 import { expect } from "./fixtures.ts";
 
 export async function insertSeedOpportunities({ context }) {
-  for (const row of buildSeedOpportunities(new Date())) await createOpportunity(context, row);
+  for (const row of buildSeedOpportunities(context.clock.now()))
+    await createOpportunity(context, row);
 }
 
 export function getCard(page, title) {

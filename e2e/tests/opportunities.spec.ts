@@ -56,17 +56,29 @@ test("scrolling the search results loads every page", async ({ page, server, ope
   }).toPass({ timeout: 30_000 });
 });
 
-test.describe("in Los Angeles", () => {
-  test.use({ timezoneId: "America/Los_Angeles" });
+for (const [timezoneId, expectedClosingTime] of [
+  ["America/Los_Angeles", "on 1 Mar 2099 at 15:00"],
+  ["Pacific/Auckland", "on 2 Mar 2099 at 12:00"],
+]) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
 
-  test("a deadline shows the same date as in Cameroon", async ({ page, server, openApp }) => {
-    await createOpportunity(server.context, { titleEn: "Mason", deadline: "2099-03-01" });
+    test.beforeEach(async ({ server, openApp }) => {
+      await createOpportunity(server.context, { titleEn: "Mason", deadline: "2099-03-01" });
+      await openApp(await createBeneficiary(server));
+    });
 
-    await openApp(await createBeneficiary(server));
+    test("a deadline shows the same date as in Cameroon", async ({ page }) => {
+      await expect(getCard(page, "Mason")).toContainText("Until 1 Mar 2099");
+    });
 
-    await expect(getCard(page, "Mason")).toContainText("Until 1 Mar 2099");
+    test("the detail gives the closing time on the phone's clock", async ({ page }) => {
+      await getCard(page, "Mason").click();
+
+      await expect(page.getByText(`Closes ${expectedClosingTime} your time`)).toBeVisible();
+    });
   });
-});
+}
 
 test('"I have this skill" raises the score and re-ranks Home', async ({
   page,

@@ -9,8 +9,13 @@ export function getToday(): string {
 }
 
 /** `calendarDate` is YYYY-MM-DD. Returns 0 for today and a negative count for a past date. */
-export function countDaysUntil(calendarDate: string): number {
-  return (Date.parse(calendarDate) - Date.parse(getToday())) / DAY_MS;
+export function countDaysUntil(calendarDate: string, today: string = getToday()): number {
+  return (Date.parse(calendarDate) - Date.parse(today)) / DAY_MS;
+}
+
+/** Returns the midnight in Africa/Douala that ends the day of `deadline`. */
+export function getClosingTime(deadline: string): Date {
+  return new Date(Date.parse(`${deadline}T00:00:00+01:00`) + DAY_MS);
 }
 
 /** Also checks the deadline, which may have passed since a cached opportunity was fetched. */

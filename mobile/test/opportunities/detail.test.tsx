@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking, Share } from "react-native";
+import { createFakeAdapters } from "../support/adapters";
 import { addUser } from "../support/api/auth";
 import { addOpportunity, buildMatch } from "../support/api/opportunities";
 import { getProfile, setProfile } from "../support/api/profile";
@@ -44,6 +45,38 @@ describe("opportunity detail", () => {
       "No education level is asked for, 0 out of 5 points",
     ])
       expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it("says how many of the skills earned partial points", async () => {
+    addJobWithMissingSkill();
+
+    await openDetail();
+
+    expect(await screen.findByText("1 of 2 skills: Welding")).toBeOnTheScreen();
+  });
+
+  it("stays open when the map is requested offline", async () => {
+    addOpportunity();
+    await openDetail();
+    await screen.findByText(DESCRIPTION);
+    setOnline(false);
+
+    await pressControl("Show on the map");
+
+    await screen.findByText("Map unavailable offline");
+    expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
+  });
+
+  it("has no map button in a build without a map key", async () => {
+    addOpportunity();
+    const adapters = createFakeAdapters();
+    adapters.map.isSupported.mockReturnValue(false);
+    await renderApp({ user: addUser(), adapters });
+
+    await pressControl(CARD_NAME);
+
+    await screen.findByText(DESCRIPTION);
+    expect(screen.queryByRole("button", { name: "Show on the map" })).toBeNull();
   });
 
   it("shows the cached card's title and score before the detail arrives", async () => {

@@ -1,37 +1,30 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { focusManager } from "@tanstack/react-query";
+import { act, screen } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 import { errors } from "../../src/i18n/en/errors";
 import { addUser } from "../support/api/auth";
 import { addOpportunity, buildMatch } from "../support/api/opportunities";
 import { EMPTY_PROFILE_FIELDS, removeProfile, setProfile } from "../support/api/profile";
-import { clearOverrides, getRequests, refuseRoute, setOnline } from "../support/api/server";
+import { clearOverrides, refuseRoute, setOnline } from "../support/api/server";
 import { waitForEmptyQueue } from "../support/conditions";
-import { pressControl, renderApp, typeText } from "../support/renderApp";
+import { pressControl, renderApp } from "../support/renderApp";
+import { expectCardTitles, findCard } from "./cardQueries";
 
 const PROMPT = "Complete your profile to get recommendations";
-
-function findCard(title) {
-  return screen.findByRole("button", { name: new RegExp(`^${title},`) });
-}
-
-function getCardTitles() {
-  return screen
-    .queryAllByRole("button", { name: /, Ateliers du Wouri,/ })
-    .map((card) => card.props.accessibilityLabel.split(",")[0]);
-}
-
-async function expectCardTitles(expectedTitles) {
-  await waitFor(() => expect(getCardTitles()).toEqual(expectedTitles));
-}
 
 function pullToRefresh() {
   act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 }
 
-async function openSearch() {
-  await renderApp({ user: addUser() });
-  await pressControl("Search opportunities");
+/** The clock keeps running from `timestamp`, because the app's timers are real. */
+function setCurrentTime(timestamp) {
+  const offsetMs = Date.parse(timestamp) - new Date().getTime();
+  jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + offsetMs);
 }
+
+afterEach(() => {
+  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
+});
 
 describe("Home", () => {
   it("greets the user by their first name", async () => {
@@ -47,6 +40,29 @@ describe("Home", () => {
 
     const card = await screen.findByRole("button", { name: /Match score: 85 out of 100/ });
     expect(card).toHaveTextContent(/2 of 2 skills.*Your region/);
+  });
+
+  it("includes the main reasons in a card's accessibility label", async () => {
+    addOpportunity({ match: buildMatch() });
+
+    await renderApp({ user: addUser() });
+
+    expect(
+      await screen.findByRole("button", { name: /100, 2 of 2 skills, Your region$/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it("updates the days left when the app resumes on a later day", async () => {
+    setCurrentTime("2027-03-10T12:00:00+01:00");
+    addOpportunity({ deadline: "2027-03-13" });
+    await renderApp({ user: addUser() });
+    await screen.findByText("3 days left");
+    act(() => focusManager.setFocused(false));
+    setCurrentTime("2027-03-12T12:00:00+01:00");
+
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText("1 day left")).toBeOnTheScreen();
   });
 
   it("shows the prompt and no score for an empty profile", async () => {
@@ -179,54 +195,5 @@ describe("Home", () => {
     await pressControl("My favourites");
 
     expect(await screen.findByText("No favourites yet")).toBeOnTheScreen();
-  });
-});
-
-describe("search", () => {
-  beforeEach(() => {
-    addOpportunity({ titleEn: "Cook", region: "centre", town: "Yaoundé" });
-    addOpportunity({ titleEn: "Mason" });
-  });
-
-  it("lists the results of the typed text", async () => {
-    await openSearch();
-
-    await typeText("Search opportunities", " Mason ");
-
-    await expectCardTitles(["Mason"]);
-  });
-
-  it("sends the type and region filters", async () => {
-    await openSearch();
-
-    await pressControl("Jobs", "radio");
-    await pressControl("Region, All regions");
-    await pressControl("Centre", "radio");
-
-    await expectCardTitles(["Cook"]);
-    expect(getRequests("GET /opportunities").at(-1).query).toMatchObject({
-      type: "job",
-      region: "centre",
-    });
-  });
-
-  it("clears a search that found nothing", async () => {
-    await openSearch();
-    await typeText("Search opportunities", "Astronaut");
-
-    await pressControl("Show everything");
-
-    await expectCardTitles(["Cook", "Mason"]);
-  });
-
-  it("searches the cached cards offline, ignoring accents", async () => {
-    await renderApp({ user: addUser() });
-    await findCard("Cook");
-    setOnline(false);
-    await pressControl("Search opportunities");
-
-    await typeText("Search opportunities", "yaounde");
-
-    await expectCardTitles(["Cook"]);
   });
 });

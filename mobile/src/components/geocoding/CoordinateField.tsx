@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, TextField } from "../../design-system";
+import { StyleSheet } from "react-native";
+import { Column, TextField, useIsLargeText } from "../../design-system";
 import { parseCoordinate } from "../../domain/coordinateText";
 
 const MAX_DEGREES = { lat: 90, lng: 180 };
@@ -13,8 +14,10 @@ interface CoordinateFieldProps {
   onChange: (degrees: number | null) => void;
 }
 
+/** Put it in a wrapping `Row`. */
 export function CoordinateField({ axis, value, onChange }: CoordinateFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [typedText, setTypedText] = useState("");
   // The typed spelling ("3,80") stays until something else changes the value.
   const text =
@@ -27,7 +30,7 @@ export function CoordinateField({ axis, value, onChange }: CoordinateFieldProps)
   }
 
   return (
-    <Column fill>
+    <Column fill style={isLargeText && styles.fullWidth}>
       <TextField
         label={t(`map.location.${axis}`)}
         value={text}
@@ -41,3 +44,5 @@ export function CoordinateField({ axis, value, onChange }: CoordinateFieldProps)
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { minWidth: "100%" } });

@@ -85,7 +85,7 @@ export function LocationFields({
           />
         )}
       </Column>
-      <Row gap="md" align="flex-start">
+      <Row wrap gap="md" align="flex-start">
         <CoordinateField axis="lat" value={value.lat} onChange={(lat) => updateValue({ lat })} />
         <CoordinateField axis="lng" value={value.lng} onChange={(lng) => updateValue({ lng })} />
       </Row>

@@ -1,32 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Schemas } from "../../api/types";
 import {
+  Badge,
   Card,
-  Column,
   Divider,
   IconLabel,
-  IconTile,
   Row,
   ScoreRing,
   spacing,
-  Text,
   Touchable,
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
-import { isLongTitle } from "../../domain/isLongTitle";
+import { useApplication } from "../../hooks/applications/useApplications";
+import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import { useFormatters } from "../../i18n/useFormatters";
-import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
-import { OpportunityApplicationBadge } from "../applications/OpportunityApplicationBadge";
+import { ApplicationBadges } from "../applications/ApplicationBadges";
+import { describeBadges } from "../applications/describeBadges";
 import { FavouriteButton } from "../favourites/FavouriteButton";
-import { ClosedBadge } from "./ClosedBadge";
-import { MatchReasons } from "./MatchReasons";
+import { CardHeading } from "./CardHeading";
+import { listMatchReasons } from "./listMatchReasons";
 import { useDeadlineLabel } from "./useDeadlineLabel";
-
-// Below this width, the column between the icon and the score is too narrow for any title.
-const MIN_INLINE_WINDOW_WIDTH = 340;
 
 interface OpportunityCardProps {
   opportunity: Schemas["OpportunityCard"];
@@ -48,34 +44,28 @@ export const OpportunityCard = memo(function OpportunityCard({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText, formatLocation } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  // The setting can be switched off offline, while cached cards still hold scores.
+  const { personalisationEnabled } = useCurrentUser();
+  const application = useApplication(opportunity.id);
   const deadline = useDeadlineLabel(opportunity);
-  const { tone, icon } = OPPORTUNITY_TYPE_APPEARANCES[opportunity.type];
-  const typeLabel = t(`enums.opportunityType.${opportunity.type}`);
-  const title = pickText(opportunity.titleFr, opportunity.titleEn);
   const location = formatLocation(opportunity);
   const isClosed = isOpportunityClosed(opportunity);
-  const match = matchDetail === "none" || isClosed ? null : opportunity.match;
+  const match =
+    matchDetail !== "none" && personalisationEnabled && !isClosed ? opportunity.match : null;
   const scoreLabel = match ? t("opportunityCard.score", { score: match.score }) : "";
+  const reasons = match && matchDetail === "reasons" ? listMatchReasons(match, t) : [];
   const accessibilityLabelParts = [
-    title,
-    typeLabel,
+    pickText(opportunity.titleFr, opportunity.titleEn),
+    t(`enums.opportunityType.${opportunity.type}`),
     opportunity.organiser,
     location,
     distanceLabel,
     deadline?.label,
     scoreLabel,
+    ...reasons,
     isClosed && t("opportunityCard.closed"),
+    application && describeBadges(application, t),
   ];
-  const isTitleInline = !isLongTitle(title) && width / fontScale >= MIN_INLINE_WINDOW_WIDTH;
-  const titleBlock = (
-    <Column>
-      <Text variant="heading">{title}</Text>
-      <Text variant="caption" tone="secondary">
-        {opportunity.organiser}
-      </Text>
-    </Column>
-  );
 
   return (
     <View>
@@ -84,23 +74,19 @@ export const OpportunityCard = memo(function OpportunityCard({
         onPress={() => navigation.navigate("OpportunityDetail", { opportunityId: opportunity.id })}
       >
         <Card isHighlighted={isHighlighted}>
-          <Row gap="md" align={isTitleInline ? "flex-start" : "center"}>
-            <IconTile name={icon} tone={tone} />
-            <Column fill>
-              <Row wrap justify="space-between">
-                <Text variant="captionMedium" tone={tone}>
-                  {typeLabel}
-                </Text>
-                {isClosed && <ClosedBadge />}
-              </Row>
-              {isTitleInline && titleBlock}
-            </Column>
-            {match && <ScoreRing score={match.score} label={scoreLabel} />}
-          </Row>
-          {!isTitleInline && titleBlock}
-          {match && matchDetail === "reasons" && <MatchReasons match={match} />}
+          <CardHeading
+            opportunity={opportunity}
+            trailing={match && <ScoreRing score={match.score} label={scoreLabel} />}
+          />
+          {reasons.length > 0 && (
+            <Row wrap gap="xs">
+              {reasons.map((reason) => (
+                <Badge key={reason} icon="checkmark" tone="success" label={reason} />
+              ))}
+            </Row>
+          )}
           <Divider />
-          <Row wrap gap="sm" style={styles.bottomLine}>
+          <Row wrap style={styles.bottomLine}>
             <IconLabel icon="location-outline" label={location} />
             {deadline && (
               <IconLabel icon="time-outline" tone={deadline.tone} label={deadline.label} />
@@ -109,7 +95,7 @@ export const OpportunityCard = memo(function OpportunityCard({
               <IconLabel icon="navigate" tone="accent" label={distanceLabel} />
             ) : null}
             {children}
-            <OpportunityApplicationBadge opportunityId={opportunity.id} />
+            {application && <ApplicationBadges application={application} />}
           </Row>
         </Card>
       </Touchable>
@@ -122,6 +108,11 @@ export const OpportunityCard = memo(function OpportunityCard({
 });
 
 const styles = StyleSheet.create({
-  bottomLine: { minHeight: 22, paddingRight: spacing.xl },
+  bottomLine: {
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    minHeight: 22,
+    paddingRight: spacing.xl,
+  },
   favourite: { position: "absolute", right: 6, bottom: 6 },
 });

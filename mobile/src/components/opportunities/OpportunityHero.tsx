@@ -7,18 +7,19 @@ import {
   Card,
   Column,
   Icon,
+  IconLabel,
   radii,
   Row,
   spacing,
   Text,
-  type IconName,
-  type Tone,
+  useIsLargeText,
 } from "../../design-system";
-import { isOpportunityClosed } from "../../domain/deadline";
+import { getClosingTime, isOpportunityClosed } from "../../domain/deadline";
 import { isLongTitle } from "../../domain/isLongTitle";
 import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 import { ClosedBadge } from "./ClosedBadge";
+import { FactRow, type FactRowProps } from "./FactRow";
 import { useDeadlineLabel } from "./useDeadlineLabel";
 
 /** Multiplied by the font scale, so that the two tiles stack under large text. */
@@ -29,26 +30,23 @@ export type OpportunitySummary = Pick<
   "type" | "titleFr" | "titleEn" | "organiser" | "town" | "deadline" | "status"
 > & { region: Schemas["Region"] | null };
 
-interface FactTileProps {
-  icon: IconName;
-  label: string;
-  value: string;
-  labelTone?: Tone;
-}
-
-function FactTile({ icon, label, value, labelTone = "secondary" }: FactTileProps): ReactElement {
+function FactTile(props: FactRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <Card style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
-      <Icon name={icon} tone="accent" />
-      <Column fill accessible>
-        <Text variant="caption" tone={labelTone}>
-          {label}
-        </Text>
-        <Text variant="bodyMedium">{value}</Text>
-      </Column>
+      <FactRow {...props} />
     </Card>
   );
+}
+
+/** Gives the closing time on the phone's clock. Renders nothing in Cameroon's time zone. */
+function LocalClosingTime({ deadline }: { deadline: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const closingTime = getClosingTime(deadline);
+  if (closingTime.getHours() === 0 && closingTime.getMinutes() === 0) return null;
+  const label = t("opportunities.detail.localClosingTime", { time: formatDayAndTime(closingTime) });
+  return <IconLabel icon="earth-outline" label={label} />;
 }
 
 /** The top of the detail. It needs only the fields of a card. */
@@ -63,6 +61,9 @@ export function OpportunityHero({
   const { tone, icon } = OPPORTUNITY_TYPE_APPEARANCES[type];
   const title = pickText(opportunity.titleFr, opportunity.titleEn);
   const deadlineLabel = useDeadlineLabel(opportunity);
+  const isLargeText = useIsLargeText();
+  const hasLargeTitle = !isLargeText && !isLongTitle(title);
+  const isClosed = isOpportunityClosed(opportunity);
   const isUrgent = deadlineLabel?.tone === "warning";
 
   return (
@@ -73,9 +74,9 @@ export function OpportunityHero({
       <Column gap="sm">
         <Row wrap gap="sm">
           <Badge icon={icon} tone={tone} label={t(`enums.opportunityType.${type}`)} />
-          {isOpportunityClosed(opportunity) && <ClosedBadge />}
+          {isClosed && <ClosedBadge />}
         </Row>
-        <Text variant="title" role="heading" style={!isLongTitle(title) && styles.largeTitle}>
+        <Text variant="title" role="heading" style={hasLargeTitle && styles.largeTitle}>
           {title}
         </Text>
         <Text tone="secondary">{opportunity.organiser}</Text>
@@ -91,6 +92,7 @@ export function OpportunityHero({
           value={deadline ? formatDay(deadline, "long") : t("opportunities.detail.noDeadline")}
         />
       </Row>
+      {deadline && !isClosed ? <LocalClosingTime deadline={deadline} /> : null}
     </Column>
   );
 }
@@ -108,9 +110,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "center",
     padding: spacing.md,
     borderRadius: radii.input,
   },

@@ -1,20 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import {
-  Badge,
-  Card,
-  Column,
-  Icon,
-  Notice,
-  Row,
-  SectionTitle,
-  Text,
-  type IconName,
-} from "../../design-system";
+import { Badge, Card, Column, Notice, Row, SectionTitle, Text } from "../../design-system";
 import { useCatalogLabels } from "../../hooks/catalog/useCatalogLabels";
 import { useFormatters } from "../../i18n/useFormatters";
 import { ContactList } from "./ContactList";
+import { FactRow } from "./FactRow";
 import type { OpportunitySummary } from "./OpportunityHero";
 
 export type OpportunityContent = OpportunitySummary &
@@ -47,28 +38,6 @@ function TextSection({ title, frenchText, englishText }: TextSectionProps): Reac
         {text}
       </Text>
     </Column>
-  );
-}
-
-function FactRow({
-  icon,
-  label,
-  value,
-}: {
-  icon: IconName;
-  label: string;
-  value: string;
-}): ReactElement {
-  return (
-    <Row gap="md" accessible>
-      <Icon name={icon} tone="accent" />
-      <Column fill>
-        <Text variant="caption" tone="secondary">
-          {label}
-        </Text>
-        <Text variant="bodyMedium">{value}</Text>
-      </Column>
-    </Row>
   );
 }
 

@@ -6,6 +6,7 @@ import { useDevice } from "../useDevice";
 export interface NearMe {
   state: PositionResult | { status: "idle" | "locating" | "abroad" };
   locateUser: () => void;
+  /** Also cancels a request in progress, and dismisses a failure. */
   clearPosition: () => void;
   openSettings: () => void;
 }

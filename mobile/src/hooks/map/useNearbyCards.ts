@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { searchOpportunities } from "../../api/opportunities";
 import type { Schemas } from "../../api/types";
 import { isOpportunityClosed } from "../../domain/deadline";
@@ -43,9 +43,22 @@ export function useNearbyCards(
     enabled: isOnline,
   });
 
+  // A pin without a card was published after the cards were fetched.
+  const { data, refetch } = query;
+  const fetchedIds = new Set(data?.items.map((card) => card.id));
+  const missingIdsKey = data
+    ? pins
+        .map((pin) => pin.id)
+        .filter((id) => !fetchedIds.has(id))
+        .join()
+    : "";
+  useEffect(() => {
+    if (isOnline && missingIdsKey !== "") void refetch({ cancelRefetch: false });
+  }, [isOnline, missingIdsKey, refetch]);
+
   const cards = useMemo(() => {
     const availableCards =
-      query.data?.items ??
+      data?.items ??
       (isOnline ? [] : Array.from(collectCachedCards(queryClient).values(), ({ card }) => card));
     const cardsById = new Map(availableCards.map((card) => [card.id, card]));
     return pins
@@ -56,6 +69,6 @@ export function useNearbyCards(
           : [];
       })
       .sort((first, second) => first.distanceKm - second.distanceKm);
-  }, [isOnline, pins, position, query.data, queryClient]);
+  }, [data, isOnline, pins, position, queryClient]);
   return { query, cards };
 }

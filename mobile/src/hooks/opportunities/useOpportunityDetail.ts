@@ -3,7 +3,7 @@ import { useEffect, useMemo } from "react";
 import { getErrorCode } from "../../api/errors";
 import type { Schemas } from "../../api/types";
 import { collectCachedCards } from "./cachedCards";
-import { createOpportunityDetailQuery, RECOMMENDATIONS_QUERY_KEY_PREFIX } from "./queries";
+import { createOpportunityDetailQuery, invalidateCardLists } from "./queries";
 
 interface OpportunityDetailState {
   query: UseQueryResult<Schemas["OpportunityDetail"]>;
@@ -33,8 +33,7 @@ export function useOpportunityDetail(id: string): OpportunityDetailState {
   }, [dataUpdatedAt, detail, id, queryClient]);
 
   useEffect(() => {
-    if (isUnavailable)
-      void queryClient.invalidateQueries({ queryKey: RECOMMENDATIONS_QUERY_KEY_PREFIX });
+    if (isUnavailable) invalidateCardLists(queryClient);
   }, [isUnavailable, queryClient]);
 
   return { query, card, isUnavailable };

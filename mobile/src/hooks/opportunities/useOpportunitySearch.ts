@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   useInfiniteQuery,
   useQueryClient,
@@ -44,13 +45,15 @@ function searchCachedCards(
 export function useOpportunitySearch(filters: SearchFilters): PagedCards {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isScreenFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: [SCORED_QUERY_KEY, "search", filters],
     queryFn: ({ pageParam, signal }) =>
       searchOpportunities({ ...filters, cursor: pageParam }, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    enabled: isOnline,
+    // Enabling the query again on focus revalidates a stale list.
+    enabled: isOnline && isScreenFocused,
     // Each typed prefix is a query; the default would keep all of them in memory.
     gcTime: 0,
   });

@@ -29,11 +29,10 @@ export const map: typeof english = {
     message: "Essayez une autre région ou un autre type d’offre.",
     action: "Voir toutes les offres",
   },
+  list: { all: "Offres ouvertes", cached: "Sur ce téléphone", nearestFirst: "Les plus proches" },
   nearMe: {
     label: "Près de moi",
     locating: "Recherche…",
-    defaultOrder: "Offres ouvertes",
-    nearestFirst: "Les plus proches",
     privacy: "Distances à vol d’oiseau. Votre position reste sur votre téléphone.",
     distance: "À {{distance}} km",
     shortDistance: "À moins de {{distance}} km",

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MapUnavailableNotice } from "../../components/map/MapUnavailableNotice";
+import { RegionFilter } from "../../components/opportunities/RegionFilter";
 import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { StatusNotices } from "../../components/StatusNotices";
 import { colors, IconButton, Row, Screen } from "../../design-system";
 import { createSquareBounds } from "../../domain/geometry";
-import { TOWN_SPAN_DEGREES } from "../../domain/mapCamera";
+import { panToUncoverPoint, TOWN_SPAN_DEGREES } from "../../domain/mapCamera";
 import { computeRegionBounds } from "../../domain/regionBounds";
 import { useMapAvailability } from "../../hooks/map/useMapAvailability";
 import { useMapCamera } from "../../hooks/map/useMapCamera";
@@ -16,7 +17,7 @@ import type { TabScreenProps } from "../../navigation/types";
 import { MarkersNotice } from "./components/MarkersNotice";
 import { OpportunityList } from "./components/OpportunityList";
 import { OpportunityMap } from "./components/OpportunityMap";
-import { RegionFilter } from "./components/RegionFilter";
+import { useCoveredFraction } from "./useCoveredFraction";
 import { useFocusedPin } from "./useFocusedPin";
 
 const NO_FILTERS: MapFilters = { type: undefined, region: undefined };
@@ -30,6 +31,7 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
   const availability = useMapAvailability();
   const camera = useMapCamera(computeRegionBounds);
   const nearMe = useNearMe();
+  const getCoveredFraction = useCoveredFraction();
   const isMapAvailable = availability.status === "available";
   // "Near me" is a list: centring the map on the user would reveal their position to the tile provider.
   const isMapVisible = isMapAvailable && !prefersList && nearMe.state.status !== "found";
@@ -37,6 +39,7 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
   function changeFilters(nextFilters: MapFilters): void {
     setFilters(nextFilters);
     setSelectedIds([]);
+    if (nearMe.state.status !== "found") nearMe.clearPosition();
   }
 
   function changeFiltersAndFitRegion(nextFilters: MapFilters): void {
@@ -55,10 +58,12 @@ export function MapScreen({ route }: TabScreenProps<"Map">): ReactElement {
   }
 
   useFocusedPin(route.params, query, (pin) => {
+    const townBounds = createSquareBounds(pin, TOWN_SPAN_DEGREES);
+    availability.retryLoad();
     showMap();
     setFilters(NO_FILTERS);
     setSelectedIds([pin.id]);
-    camera.moveCamera(createSquareBounds(pin, TOWN_SPAN_DEGREES));
+    camera.moveCamera(panToUncoverPoint(townBounds, pin, getCoveredFraction(1)) ?? townBounds);
   });
 
   const clearFilters =

@@ -19,14 +19,12 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
   const { t } = useTranslation();
   const [type, setType] = useState<Schemas["OpportunityType"]>();
   const { query, cards, isPersonalised, updatedAt } = useRecommendations(type, useIsFocused());
-  // The setting can be switched off offline, while the cached list still holds scores.
   const hasScores = useCurrentUser().personalisationEnabled && isPersonalised === true;
 
   const renderCard = useCallback(
     (card: Schemas["OpportunityCard"], index: number) => (
       <OpportunityCard
         opportunity={card}
-        matchDetail={hasScores ? "reasons" : "none"}
         isHighlighted={
           hasScores && index === 0 && (card.match?.score ?? 0) >= LIMITS.strongMatchScore
         }

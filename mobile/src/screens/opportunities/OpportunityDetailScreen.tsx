@@ -13,11 +13,13 @@ import {
   IconButton,
   Row,
   ScrollScreen,
+  showToast,
   StackHeader,
   StateMessage,
 } from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
 import { getSharedSkills } from "../../domain/sharedSkills";
+import { useMapAvailability } from "../../hooks/map/useMapAvailability";
 import { useOpportunityDetail } from "../../hooks/opportunities/useOpportunityDetail";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { ScreenProps } from "../../navigation/types";
@@ -36,6 +38,7 @@ export function OpportunityDetailScreen({
   const { opportunityId } = route.params;
   const { query, card, isUnavailable } = useOpportunityDetail(opportunityId);
   const { personalisationEnabled } = useCurrentUser();
+  const { status: mapStatus } = useMapAvailability();
   const [hasOpenedContact, setHasOpenedContact] = useState(false);
 
   if (isUnavailable) {
@@ -60,7 +63,9 @@ export function OpportunityDetailScreen({
   const match = isOpen && personalisationEnabled ? card.match : null;
 
   function showOnMap(): void {
-    navigation.popTo("Tabs", { screen: "Map", params: { focusedOpportunityId: opportunityId } });
+    if (mapStatus === "offline") showToast({ kind: "info", message: t("map.unavailable.offline") });
+    else
+      navigation.popTo("Tabs", { screen: "Map", params: { focusedOpportunityId: opportunityId } });
   }
 
   const header = (
@@ -77,7 +82,7 @@ export function OpportunityDetailScreen({
   const footer = card && (
     <Row gap="sm" align="flex-end">
       {/* The map has pins for open opportunities only. */}
-      {isOpen && (
+      {isOpen && mapStatus !== "unsupported" && (
         <IconButton
           variant="square"
           icon="map-outline"

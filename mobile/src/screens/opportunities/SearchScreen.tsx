@@ -2,12 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
 import { PagedCardList } from "../../components/opportunities/PagedCardList";
+import { RegionFilter } from "../../components/opportunities/RegionFilter";
 import { TypeFilter } from "../../components/opportunities/TypeFilter";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ScreenHeader } from "../../components/ScreenHeader";
 import { SearchField } from "../../components/SearchField";
-import { Screen, SelectField, StateMessage, Text } from "../../design-system";
-import { useRegionOptions } from "../../hooks/geocoding/useRegionOptions";
+import { Row, Screen, StateMessage, Text } from "../../design-system";
 import { useOpportunitySearch } from "../../hooks/opportunities/useOpportunitySearch";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useIsOnline } from "../../hooks/useIsOnline";
@@ -16,53 +16,47 @@ import type { ScreenProps } from "../../navigation/types";
 export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const regionOptions = useRegionOptions();
   const [text, setText] = useState("");
   const [type, setType] = useState(route.params?.type);
-  const [region, setRegion] = useState<Schemas["Region"] | null>(null);
+  const [region, setRegion] = useState<Schemas["Region"]>();
   const searchText = useDebouncedValue(text.trim());
   const { query, fallbackCards } = useOpportunitySearch({
     query: searchText,
     type,
-    region: region ?? undefined,
+    region,
   });
-  const hasFilters = searchText !== "" || type !== undefined || region !== null;
+  const hasFilters = searchText !== "" || type !== undefined || region !== undefined;
 
   function clearFilters(): void {
     setText("");
     setType(undefined);
-    setRegion(null);
+    setRegion(undefined);
   }
 
   const filters = (
     <>
       <TypeFilter value={type} onChange={setType} />
-      <SelectField
-        isLabelHidden
-        label={t("opportunities.search.region")}
-        placeholder={t("opportunities.search.allRegions")}
-        options={[{ value: null, label: t("opportunities.search.allRegions") }, ...regionOptions]}
-        value={region}
-        onChange={setRegion}
-      />
-      {!isOnline && (
+      <Row>
+        <RegionFilter value={region} onChange={setRegion} />
+      </Row>
+      {!isOnline && !query.data && (
         <Text variant="caption" tone="secondary">
           {t("opportunities.search.savedOnly")}
         </Text>
       )}
     </>
   );
+  const emptyKey = hasFilters ? "search" : "home";
   const emptyState = (
     <StateMessage
       shape="magnifier"
-      icon="search"
-      title={t("opportunities.search.empty.title")}
-      message={t(`opportunities.${hasFilters ? "search" : "home"}.empty.message`)}
-      action={
-        hasFilters
-          ? { label: t("opportunities.search.empty.action"), onPress: clearFilters }
-          : { label: t("opportunities.home.empty.action"), onPress: () => void query.refetch() }
-      }
+      icon={hasFilters ? "search" : "time"}
+      title={t(`opportunities.${emptyKey}.empty.title`)}
+      message={t(`opportunities.${emptyKey}.empty.message`)}
+      action={{
+        label: t(`opportunities.${emptyKey}.empty.action`),
+        onPress: hasFilters ? clearFilters : () => void query.refetch(),
+      }}
     />
   );
 
@@ -87,7 +81,8 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         fallbackCards={fallbackCards}
         header={filters}
         placeholder={
-          query.data || !isOnline ? (
+          // Offline, other filters may still match cached cards.
+          query.data || (!isOnline && hasFilters) ? (
             emptyState
           ) : (
             <QueryPlaceholder query={query} shape="magnifier" />

@@ -119,13 +119,14 @@ export function OpportunityList({
   ...actions
 }: OpportunityListProps): ReactElement {
   const { t } = useTranslation();
+  const defaultTitleKey = useIsOnline() ? "map.list.all" : "map.list.cached";
   const position = nearMe.state.status === "found" ? nearMe.state.position : null;
   const header = (
     <>
       {notice}
-      <Row gap="sm">
-        <Text variant="heading" role="heading" fill>
-          {t(position ? "map.nearMe.nearestFirst" : "map.nearMe.defaultOrder")}
+      <Row wrap gap="sm" justify="space-between">
+        <Text variant="heading" role="heading">
+          {t(position ? "map.list.nearestFirst" : defaultTitleKey)}
         </Text>
         {pins.length > 0 && <NearMeButton nearMe={nearMe} />}
       </Row>

@@ -15,14 +15,12 @@ import {
 import { panToUncoverPoint } from "../../../domain/mapCamera";
 import type { MapCamera } from "../../../hooks/map/useMapCamera";
 import type { NearMe } from "../../../hooks/map/useNearMe";
+import { useCoveredFraction } from "../useCoveredFraction";
 import { NearMeButton } from "./NearMeButton";
 import { NearMeNotice } from "./NearMeNotice";
 import { SelectionPanel } from "./SelectionPanel";
 
 type Pin = Schemas["OpportunityMarker"];
-
-/** The part of the map's height that the selection can cover, with room for the marker. */
-const COVERED_FRACTIONS = { card: 0.6, list: 0.82 };
 
 interface OpportunityMapProps {
   pins: Pin[];
@@ -46,6 +44,7 @@ export function OpportunityMap({
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isScreenFocused = useIsFocused();
+  const getCoveredFraction = useCoveredFraction();
   const clusters = useMemo(
     () => computeVisibleClusters(pins, camera.visibleBounds, width),
     [camera.visibleBounds, pins, width],
@@ -59,7 +58,7 @@ export function OpportunityMap({
   function openCluster(cluster: Cluster<Pin>): void {
     const expansionBounds = computeExpansionBounds(cluster.pins);
     changeSelection(expansionBounds ? [] : cluster.pins.map((pin) => pin.id));
-    const coveredFraction = COVERED_FRACTIONS[cluster.pins.length === 1 ? "card" : "list"];
+    const coveredFraction = getCoveredFraction(cluster.pins.length);
     const bounds =
       expansionBounds ?? panToUncoverPoint(camera.visibleBounds, cluster, coveredFraction);
     if (bounds) camera.moveCamera(bounds);
@@ -94,12 +93,14 @@ export function OpportunityMap({
   return (
     <>
       {/* Android detaches a hidden screen, and a detached map loses marker changes and camera moves. */}
-      {isScreenFocused && <MapCanvas
-        camera={camera}
-        markers={clusters.map(createMarker)}
-        onPress={() => changeSelection([])}
-        onLoadError={onLoadError}
-      />}
+      {isScreenFocused && (
+        <MapCanvas
+          camera={camera}
+          markers={clusters.map(createMarker)}
+          onPress={() => changeSelection([])}
+          onLoadError={onLoadError}
+        />
+      )}
       <View style={styles.overlay}>
         {selectedIds.length > 0 ? (
           <SelectionPanel key={selectedIds[0]} ids={selectedIds} onClose={() => onSelect([])} />

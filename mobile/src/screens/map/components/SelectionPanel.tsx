@@ -16,6 +16,9 @@ import {
 } from "../../../design-system";
 import { useCardsByIds } from "../../../hooks/map/useCardsByIds";
 
+/** Leaves the selected marker visible above the panel. */
+const MAX_PANEL_HEIGHT = "72%";
+
 interface SelectionPanelProps {
   ids: string[];
   onClose: () => void;
@@ -51,7 +54,7 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
         <View style={styles.closeButton}>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </View>
-        {/* With large text, the card can be taller than the map. */}
+        {/* A card with large text or a long title can exceed the panel. */}
         <ScrollView alwaysBounceVertical={false} style={styles.panel}>
           {card ? <OpportunityCard opportunity={card} matchDetail="score" /> : renderPlaceholder()}
         </ScrollView>
@@ -79,11 +82,16 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 
 const styles = StyleSheet.create({
   closeButton: { alignSelf: "flex-end", borderRadius: radii.full, backgroundColor: colors.sheet },
-  panel: { flexGrow: 0, borderRadius: radii.card, backgroundColor: colors.sheet },
+  panel: {
+    flexGrow: 0,
+    maxHeight: MAX_PANEL_HEIGHT,
+    borderRadius: radii.card,
+    backgroundColor: colors.sheet,
+  },
   listPanel: {
-    height: "72%",
-    // Cancels the overlay's padding, so that the cards are as wide as in other lists.
-    marginHorizontal: -spacing.lg,
+    height: MAX_PANEL_HEIGHT,
+    // Offsets part of the list's own padding.
+    marginHorizontal: -spacing.sm,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     overflow: "hidden",

@@ -1,21 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
 import { IconButton, TabHeader } from "../../../design-system";
 import { useProfile } from "../../../hooks/profile/useProfile";
 import type { TabScreenProps } from "../../../navigation/types";
 
 /** A longer word would be broken across lines beside the two buttons. */
-const MAX_GREETING_NAME_LENGTH = 16;
+const MAX_WORD_LENGTHS = { regular: 12, narrow: 9 };
 
 export function HomeHeader({ hasScores }: { hasScores: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<"Home">["navigation"]>();
   const name = useProfile().profile?.fullName.split(" ")[0];
-  const title =
-    name && name.length <= MAX_GREETING_NAME_LENGTH
-      ? t("opportunities.home.greeting", { name })
-      : t("opportunities.home.greetingWithoutName");
+  const maxWordLength = MAX_WORD_LENGTHS[useIsNarrowWindow() ? "narrow" : "regular"];
+  const title = name?.split("-").every((word) => word.length <= maxWordLength)
+    ? t("opportunities.home.greeting", { name })
+    : t("opportunities.home.greetingWithoutName");
   return (
     <TabHeader
       title={title}

@@ -10,8 +10,13 @@ import {
   ScoreRing,
   SectionTitle,
   Text,
+  useIsLargeText,
 } from "../../../design-system";
-import { useMatchReasons, type MatchDescription, type MatchFactor } from "./useMatchReasons";
+import {
+  useFactorDescriptions,
+  type MatchDescription,
+  type MatchFactor,
+} from "./useFactorDescriptions";
 
 const FACTORS: MatchFactor[] = ["type", "region", "skills", "sector", "education"];
 const PARTIAL_MATCH_SCORE = 40;
@@ -29,7 +34,14 @@ interface FactorRowProps {
 
 function FactorRow({ reason, points, maxPoints }: FactorRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const tone = points > 0 ? "primary" : "secondary";
+  const pointsText = (
+    <Text
+      variant={isLargeText ? "labelBold" : "label"}
+      tone={tone}
+    >{`${points} / ${maxPoints}`}</Text>
+  );
   return (
     <Row
       gap="sm"
@@ -42,36 +54,45 @@ function FactorRow({ reason, points, maxPoints }: FactorRowProps): ReactElement 
       ) : (
         <Icon name="ellipse-outline" tone="tertiary" />
       )}
-      <Text variant="label" tone={tone} fill>
-        {reason}
-      </Text>
-      <Text variant="label" tone={tone}>{`${points} / ${maxPoints}`}</Text>
+      <Column fill>
+        <Text variant="label" tone={tone}>
+          {reason}
+        </Text>
+        {isLargeText && pointsText}
+      </Column>
+      {!isLargeText && pointsText}
     </Row>
   );
 }
 
 export function MatchBreakdown(props: MatchDescription): ReactElement {
   const { t } = useTranslation();
-  const reasons = useMatchReasons(props);
+  const descriptions = useFactorDescriptions(props);
   const { score, points, maxPoints } = props.match;
+  const isLargeText = useIsLargeText();
   const level = getMatchLevel(score);
+  const HeaderLayout = isLargeText ? Column : Row;
   return (
     <Card isHighlighted={level === "strong"}>
-      <Row gap="md">
-        <ScoreRing size={60} score={score} label={t("opportunityCard.score", { score })} />
-        <Column fill>
+      <HeaderLayout gap="md">
+        <ScoreRing
+          size={isLargeText ? 88 : 60}
+          score={score}
+          label={t("opportunityCard.score", { score })}
+        />
+        <Column fill={!isLargeText}>
           <SectionTitle
             title={t(`opportunities.match.${level}`)}
             subtitle={t("opportunities.match.subtitle")}
           />
         </Column>
-      </Row>
+      </HeaderLayout>
       <Divider />
-      <Column gap="sm" role="list">
+      <Column gap={isLargeText ? "lg" : "sm"} role="list">
         {FACTORS.map((factor) => (
           <FactorRow
             key={factor}
-            reason={reasons[factor]}
+            reason={descriptions[factor]}
             points={points[factor]}
             maxPoints={maxPoints[factor]}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
+import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
 import { WriteStatusBadge } from "../../../components/WriteStatusBadge";
 import {
   Button,
@@ -85,10 +86,11 @@ function TrainingRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickText, formatLocation } = useFormatters();
+  const isNarrowWindow = useIsNarrowWindow();
   const { icon, tone } = OPPORTUNITY_TYPE_APPEARANCES.training;
   return (
     <ListRow
-      leading={<IconTile name={icon} tone={tone} size={38} />}
+      leading={!isNarrowWindow && <IconTile name={icon} tone={tone} size={38} />}
       label={pickText(training.titleFr, training.titleEn)}
       hint={t("opportunities.skills.trainingHint", { location: formatLocation(training) })}
       // `navigate` would replace the params of the current detail instead of opening a second one.

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
 import {
   Button,
   Card,
@@ -21,10 +22,11 @@ import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUse
 function EmptyProfileCard({ hasIdentity }: { hasIdentity: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card isHighlighted>
       <Row gap="md" align="flex-start">
-        <IconTile name="sparkles" />
+        {!isNarrowWindow && <IconTile name="sparkles" />}
         <Column fill>
           <SectionTitle
             title={t("opportunities.prompt.title")}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import type { Schemas } from "../../../api/types";
+import type { Schemas } from "../../api/types";
 import {
   colors,
   Icon,
@@ -11,16 +11,17 @@ import {
   spacing,
   Text,
   Touchable,
-} from "../../../design-system";
-import { useRegionOptions } from "../../../hooks/geocoding/useRegionOptions";
+} from "../../design-system";
+import { useRegionOptions } from "../../hooks/geocoding/useRegionOptions";
 
 interface RegionFilterProps {
   /** Undefined selects all regions. */
   value: Schemas["Region"] | undefined;
-  opportunityCount: number | undefined;
+  opportunityCount?: number;
   onChange: (region: Schemas["Region"] | undefined) => void;
 }
 
+/** Takes the remaining width of a `Row`. */
 export function RegionFilter({
   value,
   opportunityCount,
@@ -42,9 +43,11 @@ export function RegionFilter({
         <Icon name="location-outline" tone="accent" />
         <Row fill wrap justify="space-between" style={styles.labels}>
           <Text variant="bodyMedium">{regionLabel}</Text>
-          <Text variant="caption" tone="secondary">
-            {countLabel}
-          </Text>
+          {countLabel ? (
+            <Text variant="caption" tone="secondary">
+              {countLabel}
+            </Text>
+          ) : null}
         </Row>
         <Icon name="chevron-down" size={18} />
       </Touchable>
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
     minHeight: 48,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,

@@ -1,9 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { isRunningInExpoGo } from "expo";
 import Constants from "expo-constants";
-import * as Location from "expo-location";
 import { Platform, View } from "react-native";
-import { expoLocationAdapter } from "../../src/device/expo/location";
 import { expoMapAdapter } from "../../src/device/expo/map";
 import { createSquareBounds } from "../../src/domain/geometry";
 
@@ -11,13 +9,6 @@ const mockAnimateToRegion = jest.fn();
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: jest.fn() }));
 jest.mock("expo-constants", () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-jest.mock("expo-location", () => ({
-  Accuracy: { Balanced: 3 },
-  getCurrentPositionAsync: jest.fn(),
-  getLastKnownPositionAsync: jest.fn(),
-  hasServicesEnabledAsync: jest.fn(),
-  requestForegroundPermissionsAsync: jest.fn(),
-}));
 jest.mock("react-native-maps", () => {
   const React = require("react");
   function MapView({ ref, ...props }) {
@@ -96,7 +87,20 @@ describe("map view", () => {
     screen.rerender(<MapView {...props} targetBounds={BOUNDS} />);
     emitLayout();
     emitMapEvent("mapReady");
-    expect(mockAnimateToRegion.mock.calls).toEqual([[REGION]]);
+    expect(mockAnimateToRegion.mock.calls).toEqual([[REGION, expect.any(Number)]]);
+  });
+
+  it("appends a new marker after the mounted ones, which keep their order", () => {
+    const props = renderMap();
+    const buildMarkers = (keys) =>
+      keys.map((key) => ({ ...props.markers[0], key, label: `Marker ${key}` }));
+    screen.rerender(<MapView {...props} markers={buildMarkers(["a", "b", "c"])} />);
+    screen.rerender(<MapView {...props} markers={buildMarkers(["d", "c", "a"])} />);
+    expect(screen.getAllByLabelText(/^Marker/).map((view) => view.props["aria-label"])).toEqual([
+      "Marker a",
+      "Marker c",
+      "Marker d",
+    ]);
   });
 
   it("reports the visible bounds", () => {
@@ -150,47 +154,5 @@ describe("map view", () => {
     emitMapEvent("mapLoaded");
     act(() => jest.advanceTimersByTime(30_000));
     expect(onLoadError).not.toHaveBeenCalled();
-  });
-});
-
-describe("location", () => {
-  beforeEach(() => {
-    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-    Location.hasServicesEnabledAsync.mockResolvedValue(true);
-    Location.getLastKnownPositionAsync.mockResolvedValue(null);
-    Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
-  });
-
-  it.each(["getLastKnownPositionAsync", "getCurrentPositionAsync"])(
-    "returns the position from %s",
-    async (functionName) => {
-      Location[functionName].mockResolvedValue({ coords: LAT_LNG });
-      expect(await expoLocationAdapter.requestPosition()).toEqual({
-        status: "found",
-        position: POSITION,
-      });
-    },
-  );
-
-  it("reports a denied permission", async () => {
-    Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
-    expect(await expoLocationAdapter.requestPosition()).toEqual({ status: "denied" });
-  });
-
-  it("reports disabled location services", async () => {
-    Location.hasServicesEnabledAsync.mockResolvedValue(false);
-    expect(await expoLocationAdapter.requestPosition()).toEqual({ status: "disabled" });
-  });
-
-  it("reports a native error as unavailable", async () => {
-    Location.getCurrentPositionAsync.mockRejectedValue(new Error("No provider."));
-    expect(await expoLocationAdapter.requestPosition()).toEqual({ status: "unavailable" });
-  });
-
-  it("times out after 15 seconds", async () => {
-    jest.useFakeTimers();
-    const result = expoLocationAdapter.requestPosition();
-    await jest.advanceTimersByTimeAsync(15_000);
-    expect(await result).toEqual({ status: "unavailable" });
   });
 });

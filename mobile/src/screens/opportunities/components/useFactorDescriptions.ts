@@ -8,12 +8,12 @@ export type MatchFactor = keyof Schemas["MatchPoints"];
 export interface MatchDescription {
   type: Schemas["OpportunityType"];
   match: Schemas["Match"];
-  /** Undefined while only the card is cached; the reasons are then less specific. */
+  /** Undefined while only the card is cached; the descriptions are then less specific. */
   detail: Schemas["OpportunityDetail"] | undefined;
 }
 
 /** Returns a sentence for each factor that says why it earned its points, or none. */
-export function useMatchReasons({
+export function useFactorDescriptions({
   type,
   match,
   detail,
@@ -30,12 +30,15 @@ export function useMatchReasons({
   function describeSkills(): string {
     if (skillCount === 0) return t("opportunities.match.noSkills");
     if (sharedSkillCount === 0) return t("opportunities.match.noSharedSkills");
+    const counts = { shared: sharedSkillCount, count: skillCount };
     const sharedSkills = detail ? getSharedSkills(detail) : [];
-    return sharedSkills.length === sharedSkillCount
-      ? t("opportunities.match.sharedSkills", {
-          skills: sharedSkills.map(getSkillLabel).join(", "),
-        })
-      : t("opportunityCard.reasons.skills", { shared: sharedSkillCount, count: skillCount });
+    // `detail` can be older than `match`.
+    if (sharedSkills.length !== sharedSkillCount)
+      return t("opportunityCard.reasons.skills", counts);
+    const skills = sharedSkills.map(getSkillLabel).join(", ");
+    return sharedSkillCount === skillCount
+      ? t("opportunities.match.allSkills", { skills })
+      : t("opportunities.match.someSkills", { ...counts, skills });
   }
 
   function describeSector(): string {
