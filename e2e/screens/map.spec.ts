@@ -3,11 +3,11 @@ import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts"
 import { getButton, openTab, pressButton } from "../support/controls.ts";
 import { LONG_TITLE } from "../support/longText.ts";
 import { deferRefusal } from "../support/network.ts";
+import { YAOUNDE } from "../support/opportunities.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test as screenTest } from "../support/screenFixtures.ts";
 
 const MOLOUNDOU = { region: "east", town: "Moloundou", lat: 2.04, lng: 15.21 };
-const YAOUNDE = { region: "centre", town: "Yaoundé", lat: 3.848, lng: 11.502 };
 
 const test = screenTest.extend({
   /** `openMap(opportunities)` inserts the opportunities, signs in and opens the Map tab. */

@@ -3,6 +3,8 @@ import { buildSeedOpportunities } from "../../backend/dev/seed/opportunities.ts"
 import { getButton } from "./controls.ts";
 import { expect } from "./fixtures.ts";
 
+export const YAOUNDE = { region: "centre", town: "Yaoundé", lat: 3.848, lng: 11.502 };
+
 export async function insertSeedOpportunities({ context }) {
   for (const row of buildSeedOpportunities(context.clock.now()))
     await createOpportunity(context, row);

@@ -1,9 +1,9 @@
 import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
 import { openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
+import { YAOUNDE } from "../support/opportunities.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
-const YAOUNDE = { region: "centre", town: "Yaoundé", lat: 3.848, lng: 11.502 };
 const MAROUA = { region: "far_north", town: "Maroua", lat: 10.591, lng: 14.316 };
 
 test("opens each of three opportunities on identical coordinates", async ({
@@ -92,7 +92,7 @@ test.describe("the coordinator's pin", () => {
     await expect(page.getByLabel("Longitude")).toHaveValue(/^11\.53/);
   });
 
-  test("is pointed out when its coordinates are in Nigeria", async ({ page }) => {
+  test("shows an error when its coordinates are in Nigeria", async ({ page }) => {
     await page.getByLabel("Latitude").fill("9,2");
     await expect(page.getByText("This pin is outside Cameroon.")).toBeVisible();
   });

@@ -147,6 +147,18 @@ describe("Home", () => {
     await expectCardTitles(["Cook"]);
   });
 
+  it("browses all types from a filtered list that is already complete", async () => {
+    addOpportunity({ titleEn: "Cook" });
+    addOpportunity({ titleEn: "Sewing", type: "training" });
+    await renderApp({ user: addUser() });
+    await pressControl("Training", "radio");
+    await expectCardTitles(["Sewing"]);
+
+    await pressControl("See all opportunities");
+
+    await expectCardTitles(["Cook", "Sewing"]);
+  });
+
   it("hides a listed opportunity whose deadline has passed", async () => {
     addOpportunity({ titleEn: "Mason", deadline: "2020-01-01" });
     addOpportunity({ titleEn: "Cook" });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../api/constants";
 import type { Schemas } from "../../api/types";
-import { Chip, ChipScroller } from "../../design-system";
+import { ChipFilter } from "../../design-system";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 
 interface TypeFilterProps {
@@ -13,22 +13,17 @@ interface TypeFilterProps {
 
 export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
   const { t } = useTranslation();
+  const typeOptions = ENUM_VALUES.OpportunityType.map((type) => ({
+    value: type,
+    label: t(`enums.opportunityTypePlural.${type}`),
+    icon: OPPORTUNITY_TYPE_APPEARANCES[type].outlineIcon,
+  }));
   return (
-    <ChipScroller label={t("opportunityCard.typeFilter")}>
-      <Chip
-        label={t("common.all")}
-        isSelected={value === undefined}
-        onPress={() => onChange(undefined)}
-      />
-      {ENUM_VALUES.OpportunityType.map((type) => (
-        <Chip
-          key={type}
-          icon={OPPORTUNITY_TYPE_APPEARANCES[type].outlineIcon}
-          label={t(`enums.opportunityTypePlural.${type}`)}
-          isSelected={value === type}
-          onPress={() => onChange(type)}
-        />
-      ))}
-    </ChipScroller>
+    <ChipFilter
+      label={t("opportunityCard.typeFilter")}
+      options={[{ value: undefined, label: t("common.all") }, ...typeOptions]}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

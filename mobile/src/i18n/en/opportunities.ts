@@ -58,7 +58,7 @@ export const opportunities = {
     otherRegion: "It is outside your regions",
     allSkills: "Skills: {{skills}}",
     someSkills: "{{shared}} of {{count}} skills: {{skills}}",
-    noSharedSkills: "New skills for you",
+    noSharedSkills: "Skills not in your profile yet",
     noSkills: "No skill is listed",
     sharedSector: "You have worked in this sector",
     otherSector: "A new sector for you",

@@ -60,7 +60,7 @@ export const opportunities: typeof english = {
     otherRegion: "C’est hors de vos régions",
     allSkills: "Compétences : {{skills}}",
     someSkills: "{{shared}} sur {{count}} compétences : {{skills}}",
-    noSharedSkills: "Des compétences nouvelles pour vous",
+    noSharedSkills: "Compétences absentes de votre profil",
     noSkills: "Aucune compétence indiquée",
     sharedSector: "Vous connaissez ce domaine",
     otherSector: "Un nouveau domaine",

@@ -15,6 +15,9 @@ import type { TabScreenProps } from "../../navigation/types";
 import { HomeHeader } from "./components/HomeHeader";
 import { ProfilePrompt } from "./components/ProfilePrompt";
 
+/** The server returns at most this many recommendations. */
+const MAX_CARD_COUNT = 20;
+
 export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement {
   const { t } = useTranslation();
   const [type, setType] = useState<Schemas["OpportunityType"]>();
@@ -36,6 +39,11 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
   async function refreshCards(): Promise<void> {
     const { error, isRefetchError } = await query.refetch();
     if (isRefetchError) showToast({ kind: "error", message: t(`errors.${getErrorCode(error)}`) });
+  }
+
+  function browseOpportunities(): void {
+    // A shorter list already holds every opportunity of `type`.
+    navigation.navigate("Search", { type: cards.length < MAX_CARD_COUNT ? undefined : type });
   }
 
   const emptyKey = type ? "emptyType" : "empty";
@@ -74,7 +82,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
               isCompact
               variant="secondary"
               label={t("opportunities.home.browseAll")}
-              onPress={() => navigation.navigate("Search", { type })}
+              onPress={browseOpportunities}
             />
           ) : null
         }
