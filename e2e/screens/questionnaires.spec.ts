@@ -1,3 +1,4 @@
+import { createQuestionnaireResult } from "../../backend/dev/questionnaireFactories.ts";
 import { seedQuestionnaires } from "../../backend/dev/seed/questionnaires.ts";
 import { openTab, pressButton } from "../support/controls.ts";
 import { refuseRoute } from "../support/network.ts";
@@ -20,6 +21,9 @@ async function answerItems(page, t, answerName, itemCount) {
 
 test("introduction, item and results", async ({ page, server, t, openApp, captureScreen }) => {
   const beneficiary = await createBeneficiary(server);
+  await createQuestionnaireResult(server.context, beneficiary, {
+    takenAt: new Date("2025-09-28T12:00:00Z"),
+  });
   await seedQuestionnaires(server.context, { establishedBeneficiary: beneficiary });
   await openApp(beneficiary);
   await openTab(page, t("common.tabs.Support"));
@@ -37,9 +41,20 @@ test("introduction, item and results", async ({ page, server, t, openApp, captur
   await page.getByRole("radio", { name: t("questionnaires.answers.rarely") }).click();
   await captureScreen("questionnaire-item");
 
-  await answerItems(page, t, "rarely", 3);
+  await answerItems(page, t, "rarely", 2);
+  await captureScreen("questionnaire-last-item");
+
+  await pressButton(page, t("questionnaires.erase.action"));
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await captureScreen("questionnaire-erase");
+  await pressButton(page, t("common.cancel"));
+
+  await answerItems(page, t, "rarely", 1);
   await expect(page.getByText(t("questionnaires.kinds.wellbeing.low.title"))).toBeVisible();
   await captureScreen("questionnaire-result-low");
+
+  await page.getByRole("img").last().scrollIntoViewIfNeeded();
+  await captureScreen("questionnaire-result-trend");
 });
 
 test("pending and first result", async ({ page, context, server, t, openApp, captureScreen }) => {
@@ -67,5 +82,7 @@ test("refused answers", async ({ page, server, t, openApp, captureScreen }) => {
   await expect(
     page.getByRole("heading", { name: t("questionnaires.unscored.refused") }),
   ).toBeVisible();
+  // The toast repeats the reason, and covers the action until it times out.
+  await expect(page.getByText(t("errors.retake_cooldown"))).toHaveCount(1);
   await captureScreen("questionnaire-result-refused");
 });

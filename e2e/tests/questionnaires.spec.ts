@@ -1,16 +1,21 @@
 import { randomUUID } from "node:crypto";
+import { createQuestionnaireResult } from "../../backend/dev/questionnaireFactories.ts";
 import { signAccessToken } from "../../backend/src/modules/auth/tokens.ts";
-import { openTab, pressButton } from "../support/controls.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
-test("acceptance 6: all answers at 2 give 25, low and a suggestion, with no retake that day", async ({
+test.beforeEach(async ({ page, server }) => {
+  server.clock.setTime("2027-03-10T12:00:00+01:00");
+  await page.clock.setSystemTime(server.clock.now());
+});
+
+test("acceptance 6: all answers at 2 give 25, low and a support suggestion", async ({
   page,
   server,
   openApp,
 }) => {
-  const beneficiary = await createBeneficiary(server);
-  await openApp(beneficiary);
+  await openApp(await createBeneficiary(server));
   await openTab(page, "Support");
   await pressButton(page, "Well-being");
   await page.getByRole("checkbox", { name: "I agree" }).click();
@@ -24,14 +29,32 @@ test("acceptance 6: all answers at 2 give 25, low and a suggestion, with no reta
 
   await expect(page.getByRole("img", { name: "Score: 25 out of 100" })).toBeVisible();
   await expect(page.getByText("An advisor can listen and help")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Request support" })).toBeEnabled();
-
+  await expect(getButton(page, "Request support")).toBeEnabled();
   await pressButton(page, "Close");
-  await pressButton(page, /^Well-being, Today · again on .+, Low$/);
-  await expect(page.getByText("You can take it again on")).toBeVisible();
-  await expect(page.getByRole("button", { name: "Take it again" })).toBeHidden();
+  await expect(getButton(page, "Well-being, Today · again on 17 Mar, Low")).toBeVisible();
+});
 
-  const retakeResponse = await page.request.post(`${server.url}/me/questionnaire-results`, {
+test("acceptance 6: the app offers no retake on the same day", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const beneficiary = await createBeneficiary(server);
+  await createQuestionnaireResult(server.context, beneficiary);
+  await openApp(beneficiary);
+  await openTab(page, "Support");
+
+  await pressButton(page, "Well-being, Today");
+
+  await expect(page.getByText("You can take it again on 17 March.")).toBeVisible();
+  await expect(getButton(page, "Take it again")).toBeHidden();
+});
+
+test("acceptance 6: the server refuses a retake on the same day", async ({ request, server }) => {
+  const beneficiary = await createBeneficiary(server);
+  await createQuestionnaireResult(server.context, beneficiary);
+
+  const response = await request.post(`${server.url}/me/questionnaire-results`, {
     headers: { Authorization: `Bearer ${await signAccessToken(server.context, beneficiary)}` },
     data: {
       id: randomUUID(),
@@ -40,5 +63,6 @@ test("acceptance 6: all answers at 2 give 25, low and a suggestion, with no reta
       healthDataConsent: true,
     },
   });
-  expect(await retakeResponse.json()).toMatchObject({ code: "retake_cooldown" });
+
+  expect(await response.json()).toMatchObject({ code: "retake_cooldown" });
 });

@@ -125,6 +125,16 @@ describe("answering", () => {
     await answerItems(Array(10).fill("Often"));
     expect(await screen.findByRole("heading", { name: "Answers not accepted" })).toBeOnTheScreen();
   });
+
+  it("shows the result from another phone once refused answers are erased", async () => {
+    refuseRoute(SUBMIT_ROUTE, 409, "retake_cooldown");
+    await startQuestionnaire();
+    addQuestionnaireResult({ score: 55 });
+    await answerItems(Array(10).fill("Often"));
+    await screen.findByRole("heading", { name: "Answers not accepted" });
+    await pressControl("Erase my answers");
+    expect(await screen.findByLabelText("Score: 55 out of 100")).toBeOnTheScreen();
+  });
 });
 
 describe("result", () => {

@@ -5,7 +5,7 @@ export const questionnaires: typeof english = {
     title: "Questionnaires",
     subtitle: "Dix questions chacun, environ deux minutes.",
     notTaken: "Pas encore rempli",
-    takenOn: "Fait le {{day}}",
+    takenOn: "Rempli le {{day}}",
     cooldown: "{{day}} · prochain le {{retakeDay}}",
     resume: "Reprendre à la question {{number}}",
   },

@@ -25,7 +25,10 @@ export function QuestionnaireScreen({
     setSubmittedDraft(completedDraft);
     const { resultId: id, answers } = completedDraft;
     const isQueued = await enqueueSubmission({ id, kind, answers, healthDataConsent: true });
-    if (!isQueued) return setSubmittedDraft(undefined);
+    if (!isQueued) {
+      setSubmittedDraft(undefined);
+      return;
+    }
     saveDraft(undefined);
     navigation.replace("QuestionnaireResult", { kind });
   }

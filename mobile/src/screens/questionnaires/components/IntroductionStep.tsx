@@ -6,7 +6,7 @@ import { IconList } from "../../../components/IconList";
 import { Introduction } from "../../../components/Introduction";
 import { PinOffer } from "../../../components/pin/PinOffer";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { Button, Card, Checkbox, ScrollScreen } from "../../../design-system";
+import { Button, Card, Checkbox, ScrollScreen, useIsLargeText } from "../../../design-system";
 import { useIsReadOnly } from "../../../hooks/user/useCurrentUser";
 
 const FACTS = [
@@ -24,28 +24,32 @@ interface IntroductionStepProps {
 export function IntroductionStep({ kind, onStart }: IntroductionStepProps): ReactElement {
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
+  const isLargeText = useIsLargeText();
   const [hasConsent, setHasConsent] = useState(false);
   const [hasPressedStart, setHasPressedStart] = useState(false);
   const isConsentMissing = hasPressedStart && !hasConsent;
 
+  // Under large text it would fill half of the screen as a footer, so it follows the content.
+  const consentForm = (
+    <>
+      <Checkbox
+        label={t("questionnaires.introduction.consent")}
+        isChecked={hasConsent}
+        onChange={setHasConsent}
+        error={isConsentMissing ? t("errors.consent_required") : undefined}
+      />
+      <Button
+        label={t("questionnaires.introduction.start")}
+        isDisabled={isReadOnly}
+        onPress={hasConsent ? onStart : () => setHasPressedStart(true)}
+      />
+    </>
+  );
+
   return (
     <ScrollScreen
       header={<ScreenHeader backKind="close" title={t(`enums.theme.${kind}`)} />}
-      footer={
-        <>
-          <Checkbox
-            label={t("questionnaires.introduction.consent")}
-            isChecked={hasConsent}
-            onChange={setHasConsent}
-            error={isConsentMissing ? t("errors.consent_required") : undefined}
-          />
-          <Button
-            label={t("questionnaires.introduction.start")}
-            isDisabled={isReadOnly}
-            onPress={hasConsent ? onStart : () => setHasPressedStart(true)}
-          />
-        </>
-      }
+      footer={!isLargeText && consentForm}
     >
       <Introduction
         {...THEME_APPEARANCES[kind]}
@@ -60,6 +64,7 @@ export function IntroductionStep({ kind, onStart }: IntroductionStepProps): Reac
         />
       </Card>
       <PinOffer />
+      {isLargeText && consentForm}
     </ScrollScreen>
   );
 }

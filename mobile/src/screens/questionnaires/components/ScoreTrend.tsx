@@ -4,11 +4,20 @@ import { StyleSheet, View } from "react-native";
 import { Circle, G, Polyline, Svg, Text as SvgText } from "react-native-svg";
 import type { Schemas } from "../../../api/types";
 import { SCORE_BAND_TONES } from "../../../components/questionnaires/ScoreBandBadge";
-import { colors, Column, Divider, Row, Text, typography } from "../../../design-system";
+import {
+  colors,
+  Column,
+  Divider,
+  Row,
+  Text,
+  typography,
+  useIsLargeText,
+} from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
 
 /** The number of date labels that fit on a 320 px screen. */
 const MAX_POINT_COUNT = 5;
+const MAX_LARGE_TEXT_POINT_COUNT = 3;
 const CHART_HEIGHT = 104;
 /** The y coordinate of a score of 100; the space above it holds the score's label. */
 const PLOT_TOP = 26;
@@ -23,7 +32,8 @@ export function ScoreTrend({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [width, setWidth] = useState(0);
-  const plottedResults = results.slice(0, MAX_POINT_COUNT).reverse();
+  const maxPointCount = useIsLargeText() ? MAX_LARGE_TEXT_POINT_COUNT : MAX_POINT_COUNT;
+  const plottedResults = results.slice(0, maxPointCount).reverse();
   const points = plottedResults.map((result, index) => ({
     ...result,
     day: formatDate(result.takenAt, "d MMM"),
