@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { addUser } from "../support/api/auth";
 import { addRequest } from "../support/api/requests";
 import { getRequests, refuseRoute, setOnline } from "../support/api/server";
@@ -15,6 +16,8 @@ import {
   waitForUploads,
 } from "./support";
 
+const NOTIFY_LABEL = "Tell me when there is a reply";
+
 async function sendAndGetBody() {
   await pressControl("Send request");
   await waitFor(() => expect(getRequests("POST /requests")).toHaveLength(1));
@@ -26,7 +29,7 @@ describe("sending", () => {
     await renderForm();
     await pressControl("Well-being", "radio");
     await typeText(DESCRIPTION_LABEL, `  ${DESCRIPTION} `);
-    await pressControl("Tell me when there is a reply", "checkbox");
+    await pressControl(NOTIFY_LABEL, "checkbox");
     expect(await sendAndGetBody()).toEqual({
       id: expect.any(String),
       theme: "wellbeing",
@@ -59,6 +62,30 @@ describe("sending", () => {
     await waitFor(() =>
       expect(screen.getByRole("button", { name: "Send request" })).toBeDisabled(),
     );
+  });
+});
+
+describe("at the default text size", () => {
+  beforeEach(() => {
+    jest
+      .spyOn(Dimensions, "get")
+      .mockReturnValue({ width: 360, height: 800, scale: 2, fontScale: 1 });
+  });
+  afterEach(() => Dimensions.get.mockRestore());
+
+  it("offers the reply notification beside Send", async () => {
+    await renderForm();
+    const footer = within(await screen.findByTestId("screen-footer"));
+    expect(footer.getByRole("checkbox", { name: NOTIFY_LABEL })).toBeOnTheScreen();
+  });
+
+  it("keeps the notification choice while its checkbox is hidden", async () => {
+    await renderForm();
+    await fillForm();
+    await pressControl(NOTIFY_LABEL, "checkbox");
+    await pressControl("SMS", "radio");
+    await pressControl("In the app", "radio");
+    expect(await sendAndGetBody()).toMatchObject({ notifyOnReply: true });
   });
 });
 
@@ -138,6 +165,15 @@ describe("at three open requests", () => {
     await openFormAtLimit();
     await pressControl("Work on a draft for later");
     expect(await screen.findByRole("button", { name: "Send request" })).toBeDisabled();
+  });
+
+  it("reopens a draft without the explanation screen", async () => {
+    await openFormAtLimit();
+    await pressControl("Work on a draft for later");
+    await fillForm();
+    await pressControl("Close");
+    await pressControl(/Continue my draft/);
+    expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
   });
 });
 

@@ -28,8 +28,9 @@ export const newRequest = {
     label: "How should we reach you?",
     phone: "Number to reach you on",
     notify: "Tell me when there is a reply",
-    notifyHint: "You get a short SMS or e-mail, without your name or what it is about.",
-    smsHint: "We text you when there is a reply, without your name or what it is about.",
+    notifyHint:
+      "If you wish, a short SMS or e-mail tells you of a reply, without your name or the topic.",
+    smsHint: "We text you when there is a reply, without your name or the topic.",
   },
   visibility:
     "Only your advisor and the coordinators will see this request, its photos and your profile. Your advisor also sees your questionnaire results.",

@@ -30,7 +30,8 @@ export const newRequest: typeof english = {
     label: "Comment vous joindre ?",
     phone: "Numéro où vous joindre",
     notify: "Me prévenir quand il y a une réponse",
-    notifyHint: "Vous recevez un court SMS ou e-mail, sans votre nom ni le sujet.",
+    notifyHint:
+      "Si vous le voulez, un court SMS ou e-mail vous prévient d’une réponse, sans votre nom ni le sujet.",
     smsHint: "Un SMS vous prévient quand il y a une réponse, sans votre nom ni le sujet.",
   },
   visibility:

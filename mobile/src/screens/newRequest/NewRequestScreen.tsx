@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { LIMITS } from "../../api/constants";
+import { useRequestDraft } from "../../hooks/newRequest/useRequestDraft";
 import { useOwnRequests } from "../../hooks/requests/useOwnRequests";
 import { createRequestWrite } from "../../hooks/requests/writes";
 import { useQueuedWrites } from "../../hooks/useQueuedWrites";
@@ -10,17 +11,22 @@ import { RequestLimitMessage } from "./components/RequestLimitMessage";
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<"NewRequest">): ReactElement {
   const isAtLimit = useOwnRequests().openCount >= LIMITS.maxOpenRequests;
-  // Decided on opening: a limit reached later must not replace the form while the user types.
-  const [isLimitUnacknowledged, setIsLimitUnacknowledged] = useState(isAtLimit);
+  const { hasContent: hasDraft } = useRequestDraft();
   const [refusedWrite] = useQueuedWrites(
     createRequestWrite,
     ({ payload, status }) => status === "refused" && payload.id === route.params?.refusedRequestId,
   );
+  // Decided on opening: a limit reached later must not replace the form while the user types.
+  // With text to return to, the form opens directly and states the limit itself.
+  const [isLimitUnacknowledged, setIsLimitUnacknowledged] = useState(
+    isAtLimit && !hasDraft && !refusedWrite,
+  );
+  const showRequests = (): void => navigation.popTo("Tabs", { screen: "Support" });
 
   if (isAtLimit && isLimitUnacknowledged) {
     return (
       <RequestLimitMessage
-        onShowRequests={() => navigation.popTo("Tabs", { screen: "Support" })}
+        onShowRequests={showRequests}
         onOpenDraft={() => setIsLimitUnacknowledged(false)}
       />
     );
@@ -39,6 +45,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<"NewRequest"
       isAtLimit={isAtLimit}
       onSubmitted={(requestId) => navigation.replace("RequestDetail", { requestId })}
       onDiscarded={() => navigation.goBack()}
+      onShowRequests={showRequests}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { Control } from "react-hook-form";
 import { z } from "zod";
 import { ENUM_VALUES, LIMITS } from "../../api/constants";
 import type { Schemas } from "../../api/types";
@@ -31,6 +32,7 @@ export const requestFormSchema = requestFieldsSchema
     contactPhone: fields.contactChannel === "in_app" ? undefined : fields.contactPhone,
   }));
 export type ValidRequestFields = z.output<typeof requestFormSchema>;
+export type RequestFormControl = Control<RequestFields, unknown, ValidRequestFields>;
 
 export function createEmptyFields({ identifier }: Schemas["User"]): RequestFields {
   return {

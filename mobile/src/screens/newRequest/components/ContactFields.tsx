@@ -1,18 +1,13 @@
 import type { ReactElement } from "react";
-import { Controller, useController, type Control } from "react-hook-form";
+import { Controller, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../../api/constants";
 import { PhoneField } from "../../../components/identifier/PhoneField";
-import { Checkbox, Column, Field, SegmentedControl, Text } from "../../../design-system";
+import { Field, SegmentedControl } from "../../../design-system";
 import { isForeignPhoneNumber } from "../../../domain/phoneNumber";
-import type { RequestFields } from "../../../hooks/newRequest/useRequestDraft";
-import type { ValidRequestFields } from "../requestFormSchema";
+import type { RequestFormControl } from "../requestFormSchema";
 
-interface ContactFieldsProps {
-  control: Control<RequestFields, unknown, ValidRequestFields>;
-}
-
-export function ContactFields({ control }: ContactFieldsProps): ReactElement {
+export function ContactFields({ control }: { control: RequestFormControl }): ReactElement {
   const { t } = useTranslation();
   const { value: channel, onChange: setChannel } = useController({
     control,
@@ -25,7 +20,10 @@ export function ContactFields({ control }: ContactFieldsProps): ReactElement {
 
   return (
     <>
-      <Field label={t("newRequest.contact.label")}>
+      <Field
+        label={t("newRequest.contact.label")}
+        hint={t(channel === "sms" ? "newRequest.contact.smsHint" : "newRequest.contact.notifyHint")}
+      >
         <SegmentedControl
           label={t("newRequest.contact.label")}
           options={ENUM_VALUES.ContactChannel.map((value) => ({
@@ -50,25 +48,6 @@ export function ContactFields({ control }: ContactFieldsProps): ReactElement {
           )}
         />
       )}
-      <Column>
-        {/* The server always announces a reply on the SMS channel. */}
-        {channel !== "sms" && (
-          <Controller
-            control={control}
-            name="notifyOnReply"
-            render={({ field }) => (
-              <Checkbox
-                label={t("newRequest.contact.notify")}
-                isChecked={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
-        <Text variant="caption" tone="tertiary">
-          {t(channel === "sms" ? "newRequest.contact.smsHint" : "newRequest.contact.notifyHint")}
-        </Text>
-      </Column>
     </>
   );
 }

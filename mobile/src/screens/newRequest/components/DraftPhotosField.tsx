@@ -22,7 +22,7 @@ export function DraftPhotosField({ photos, isEditable }: DraftPhotosFieldProps):
     <Field
       label={t("newRequest.photos.label")}
       counter={photos.length > 0 ? counter : undefined}
-      hint={t("newRequest.photos.hint")}
+      hint={photos.length > 0 ? t("newRequest.photos.hint") : undefined}
     >
       <PhotoGrid
         target={{ kind: "draft" }}

@@ -3,9 +3,10 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useState, type ReactElement } from "react";
 import { useForm, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import type { Schemas } from "../../../api/types";
 import { PinOffer } from "../../../components/pin/PinOffer";
-import { Button, Column, Notice, ScrollScreen } from "../../../design-system";
+import { Button, Column, Notice, ScrollScreen, useIsLargeText } from "../../../design-system";
 import { useRequestDraft, type RequestFields } from "../../../hooks/newRequest/useRequestDraft";
 import { useActiveImports } from "../../../hooks/photos/usePhotoImport";
 import { useFieldScroll } from "../../../hooks/useFieldScroll";
@@ -19,6 +20,7 @@ import { ContactFields } from "./ContactFields";
 import { DiscardDraftButton } from "./DiscardDraftButton";
 import { DraftPhotosField } from "./DraftPhotosField";
 import { NewRequestHeader } from "./NewRequestHeader";
+import { NotifyCheckbox } from "./NotifyCheckbox";
 import { SubjectFields } from "./SubjectFields";
 
 interface RequestFormProps {
@@ -26,6 +28,7 @@ interface RequestFormProps {
   isAtLimit: boolean;
   onSubmitted: (requestId: string) => void;
   onDiscarded: () => void;
+  onShowRequests: () => void;
 }
 
 export function RequestForm({
@@ -33,10 +36,13 @@ export function RequestForm({
   isAtLimit,
   onSubmitted,
   onDiscarded,
+  onShowRequests,
 }: RequestFormProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isReadOnly = useIsReadOnly();
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { fields, photos, hasContent, saveFields, clearDraft, submitDraft } = useRequestDraft();
   const isPreparingPhoto = useActiveImports({ kind: "draft" }).length > 0;
   // Fixed for the life of the form, so that a double tap sends a replay and not a second request.
@@ -71,13 +77,17 @@ export function RequestForm({
       scrollRef={scrollRef}
       header={<NewRequestHeader isDraftSaved={hasContent} />}
       footer={
-        <Button
-          icon="paper-plane"
-          label={t("newRequest.send")}
-          isLoading={isSending || isPreparingPhoto}
-          isDisabled={isAtLimit || isReadOnly}
-          onPress={() => void handleSubmit(sendRequest, scrollToError)()}
-        />
+        <>
+          {/* Beside Send, where it is seen without scrolling, unless the fields need the room. */}
+          {!isLargeText && !isKeyboardVisible && <NotifyCheckbox control={control} />}
+          <Button
+            icon="paper-plane"
+            label={t("newRequest.send")}
+            isLoading={isSending || isPreparingPhoto}
+            isDisabled={isAtLimit || isReadOnly}
+            onPress={() => void handleSubmit(sendRequest, scrollToError)()}
+          />
+        </>
       }
     >
       {isAtLimit && !isSending && (
@@ -86,6 +96,7 @@ export function RequestForm({
           icon="hourglass-outline"
           tone="warning"
           message={t("errors.request_limit")}
+          action={{ label: t("newRequest.limit.showRequests"), onPress: onShowRequests }}
         />
       )}
       <PinOffer />
@@ -93,10 +104,11 @@ export function RequestForm({
         <SubjectFields control={control} />
       </Column>
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
-      <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
       <Column gap="lg" onLayout={(event) => recordFieldOffset("contact", event)}>
         <ContactFields control={control} />
+        {isLargeText && <NotifyCheckbox control={control} />}
       </Column>
+      <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
       {hasContent && <DiscardDraftButton onConfirm={() => void clearDraft().then(onDiscarded)} />}
     </ScrollScreen>
   );

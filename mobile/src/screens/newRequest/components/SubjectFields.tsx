@@ -1,18 +1,13 @@
 import type { ReactElement } from "react";
-import { Controller, useController, type Control } from "react-hook-form";
+import { Controller, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES, LIMITS } from "../../../api/constants";
 import { Chip, Field, Row, TextField } from "../../../design-system";
 import { countCharacters } from "../../../domain/text";
-import type { RequestFields } from "../../../hooks/newRequest/useRequestDraft";
-import type { ValidRequestFields } from "../requestFormSchema";
-
-interface SubjectFieldsProps {
-  control: Control<RequestFields, unknown, ValidRequestFields>;
-}
+import type { RequestFormControl } from "../requestFormSchema";
 
 /** The theme and the description. */
-export function SubjectFields({ control }: SubjectFieldsProps): ReactElement {
+export function SubjectFields({ control }: { control: RequestFormControl }): ReactElement {
   const { t } = useTranslation();
   const { field: themeField, fieldState: themeState } = useController({ control, name: "theme" });
   const selectedTheme = themeField.value;
