@@ -11,19 +11,15 @@ import { photos } from "../../backend/src/db/tables/photos.ts";
 import { supportRequests } from "../../backend/src/db/tables/requests.ts";
 import { readPhotoFile } from "../../backend/src/modules/photos/photoFiles.ts";
 import { expect, test } from "../support/fixtures.ts";
-import { getButton } from "../support/controls.ts";
+import { getButton, openTab } from "../support/controls.ts";
 import { chooseImages, denyCamera } from "../support/photos.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 
 const DESCRIPTION = "My landlord has asked us to leave by the end of the month.";
 
-async function openForm(page) {
-  await page.getByRole("tab", { name: "Support" }).click();
-  await getButton(page, "New request").click();
-}
-
 async function fillForm(page) {
-  await openForm(page);
+  await openTab(page, "Support");
+  await getButton(page, "New request").click();
   await page.getByRole("radio", { name: "Stability" }).click();
   await page.getByLabel("Tell us what is happening").fill(DESCRIPTION);
 }
@@ -84,7 +80,7 @@ test("acceptance 7: at three open requests the limit is shown before any typing"
   const user = await createBeneficiary(server);
   for (let count = 0; count < 3; count += 1) await createRequest(server.context, user);
   await openApp(user);
-  await page.getByRole("tab", { name: "Support" }).click();
+  await openTab(page, "Support");
   await expect(page.getByText("3 of 3 open")).toBeVisible();
 
   await getButton(page, "New request").click();
@@ -160,13 +156,13 @@ test("a photo whose upload is cut is sent after a restart", async ({ page, serve
   expect(await waitForStoredPhoto(server)).toMatchObject({ width: 900, height: 1200 });
 });
 
-test("a profile photo is stored before the profile is saved", async ({ page, server, openApp }) => {
+test("a profile photo arrives at the size of an avatar", async ({ page, server, openApp }) => {
   await openApp(await createUser(server.context, { language: "en" }));
   await getButton(page, "Add my photo").click();
 
-  await chooseImages(getButton(page, "Take a photo"), [await drawJpeg("portrait")]);
+  await chooseImages(getButton(page, "Take a photo"), [await drawCameraJpeg("portrait", 2400)]);
 
-  expect(await waitForStoredPhoto(server)).toMatchObject({ width: 600, height: 600 });
+  expect(await waitForStoredPhoto(server)).toMatchObject({ width: 640, height: 640 });
 });
 
 test.describe("the advisor's viewer", () => {

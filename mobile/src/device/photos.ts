@@ -1,7 +1,11 @@
 export type PhotoSource = "camera" | "gallery";
 
-/** `denied`: the system will ask again. `blocked`: only Settings can grant it. */
-export type CameraPermission = "granted" | "denied" | "blocked";
+/**
+ * `denied`: the system will ask again. `blocked`: only Settings can grant it.
+ * `storageBlocked`: only Settings can grant the storage permission that the camera needs before Android 10.
+ */
+export type CameraRefusal = "denied" | "blocked" | "storageBlocked";
+export type CameraPermission = "granted" | CameraRefusal;
 
 export interface Size {
   width: number;

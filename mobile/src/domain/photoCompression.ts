@@ -9,14 +9,14 @@ export interface CompressedPhoto extends Size {
 }
 
 /**
- * Returns the successive sizes that bring `source` within the limit; none when it already fits.
+ * Returns the successive sizes that bring the long side of `source` to `maxSidePixels`; none when it already fits.
  * Android scales bilinearly, which skips pixels beyond a factor of 2 and breaks thin strokes of text,
  * so no step shrinks by more than that.
  */
-export function planResizeSteps(source: Size): Size[] {
+export function planResizeSteps(source: Size, maxSidePixels: number): Size[] {
   const sourceSide = Math.max(source.width, source.height);
   const steps: Size[] = [];
-  for (let side: number = LIMITS.maxPhotoSidePixels; side < sourceSide; side *= 2) {
+  for (let side = maxSidePixels; side < sourceSide; side *= 2) {
     const scaleLength = (length: number): number =>
       Math.max(1, Math.round((length * side) / sourceSide));
     steps.unshift({ width: scaleLength(source.width), height: scaleLength(source.height) });
@@ -33,10 +33,13 @@ async function encodeAtBestQuality(bitmap: Bitmap): Promise<Uint8Array> {
 }
 
 /** Releases `source`, and each intermediate bitmap as soon as the next exists. */
-export async function compressPhoto(source: Bitmap): Promise<CompressedPhoto> {
+export async function compressPhoto(
+  source: Bitmap,
+  maxSidePixels: number,
+): Promise<CompressedPhoto> {
   let bitmap = source;
   try {
-    for (const size of planResizeSteps(source)) {
+    for (const size of planResizeSteps(source, maxSidePixels)) {
       const resizedBitmap = await bitmap.createResizedCopy(size);
       bitmap.release();
       bitmap = resizedBitmap;

@@ -40,16 +40,22 @@ describe("camera permission", () => {
     expect(await adapter.requestCameraPermission()).toBe(expectedPermission);
   });
 
-  it("also needs the storage permission on Android 9 only", async () => {
-    setApiLevel(28);
-    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-    ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
-      granted: false,
-      canAskAgain: true,
-    });
-    const expectedPermission = Platform.OS === "android" ? "denied" : "granted";
-    expect(await adapter.requestCameraPermission()).toBe(expectedPermission);
-  });
+  it.each([
+    [true, "denied"],
+    [false, "storageBlocked"],
+  ])(
+    "reports a storage refusal with canAskAgain %s on Android 9 only",
+    async (canAskAgain, androidPermission) => {
+      setApiLevel(28);
+      ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+      ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({
+        granted: false,
+        canAskAgain,
+      });
+      const expectedPermission = Platform.OS === "android" ? androidPermission : "granted";
+      expect(await adapter.requestCameraPermission()).toBe(expectedPermission);
+    },
+  );
 });
 
 describe("picking", () => {

@@ -3,14 +3,12 @@ import { isSystemActivityOpen } from "../../src/device/systemActivity";
 import { signOut } from "../../src/session/sessionLifecycle";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser } from "../support/api/auth";
-import { addRequest } from "../support/api/requests";
 import { getSession, pressControl, renderApp, restartApp } from "../support/renderApp";
 import {
   addPhotos,
-  DESCRIPTION,
-  openRequest,
   pickFromGallery,
   renderForm,
+  renderRequest,
   stubPick,
   waitForImages,
   waitForUploads,
@@ -133,6 +131,18 @@ describe("camera permission", () => {
     expect(screen.queryByRole("button", { name: "Allow the camera" })).toBeNull();
   });
 
+  it("names the storage permission when that is the one blocked", async () => {
+    await refuseCamera("storageBlocked");
+    expect(await screen.findByText(/allow Storage in Sanaga’s permissions/)).toBeOnTheScreen();
+  });
+
+  it("does not offer to send a request that is already sent", async () => {
+    const { photos } = await renderRequest();
+    photos.requestCameraPermission.mockResolvedValueOnce("blocked");
+    await pressTakePhoto();
+    expect(await screen.findByText(/can also help you without a photo/)).toBeOnTheScreen();
+  });
+
   it.each(["denied", "blocked"])("leads to Settings when %s", async (permission) => {
     const { photos } = await refuseCamera(permission);
     await pressControl("Open Settings");
@@ -192,9 +202,7 @@ describe("after Android killed the app during a pick", () => {
   });
 
   it("uploads the photo to the request that it was taken for", async () => {
-    addRequest({ description: DESCRIPTION });
-    const adapters = await renderApp({ user: addUser() });
-    await openRequest();
+    const adapters = await renderRequest();
     await pressControl("Add a photo");
     await killAppWhileTakingPhoto(adapters, "letter");
     await waitForUploads(["letter"]);

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { addUser } from "../support/api/auth";
-import { photosState } from "../support/api/photos";
-import { requestsState } from "../support/api/requests";
+import { addPhoto, photosState } from "../support/api/photos";
+import { addRequest, requestsState } from "../support/api/requests";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
 
 export const DESCRIPTION_LABEL = "Tell us what is happening";
@@ -27,6 +27,14 @@ export async function fillForm() {
 export async function openRequest(description = DESCRIPTION) {
   await pressControl(/^Support/, "tab");
   await pressControl(new RegExp(description));
+}
+
+export async function renderRequest(photoNames = [], overrides = {}) {
+  addRequest({ description: DESCRIPTION, photos: photoNames.map(addPhoto), ...overrides });
+  const adapters = await renderApp({ user: addUser() });
+  await openRequest();
+  await screen.findByRole("button", { name: "Back" });
+  return adapters;
 }
 
 /** Makes the next pick return one image for each of `names`. */

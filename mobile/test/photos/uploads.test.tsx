@@ -1,40 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { HttpResponse } from "msw";
-import { addUser } from "../support/api/auth";
-import { addPhoto, photosState } from "../support/api/photos";
-import { removeProfile } from "../support/api/profile";
-import { addRequest, requestsState } from "../support/api/requests";
-import {
-  getRequests,
-  overrideRoute,
-  refuseRoute,
-  serverState,
-  setOnline,
-} from "../support/api/server";
+import { requestsState } from "../support/api/requests";
+import { overrideRoute, refuseRoute, serverState, setOnline } from "../support/api/server";
 import { waitForEmptyQueue } from "../support/conditions";
-import { getSession, pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
+import { getSession, pressControl, restartApp, typeText } from "../support/renderApp";
 import {
   addPhotos,
-  DESCRIPTION,
   fillForm,
-  getUploadedName,
-  openRequest,
   pickFromGallery,
   renderForm,
+  renderRequest,
   waitForImages,
   waitForUploads,
 } from "./support";
 
 const UPLOAD_ROUTE = "PUT /requests/:id/photos/:photoId";
-const DOWNLOAD_ROUTE = "GET /photos/:photoId";
-
-async function renderRequest(photoNames = [], overrides = {}) {
-  addRequest({ description: DESCRIPTION, photos: photoNames.map(addPhoto), ...overrides });
-  const adapters = await renderApp({ user: addUser() });
-  await openRequest();
-  await screen.findByRole("button", { name: "Back" });
-  return adapters;
-}
 
 async function queueRequestOffline(...photoNames) {
   const adapters = await renderForm();
@@ -95,6 +75,19 @@ describe("photos of an open request", () => {
     expect(await screen.findByRole("button", { name: /Sending, \d+%/ })).toBeOnTheScreen();
   });
 
+  it("asks to keep the app open during an upload", async () => {
+    stallUploads();
+    await addPhotos(await renderRequest(), "letter");
+    expect(await screen.findByText("1 photo left to send. Keep Sanaga open.")).toBeOnTheScreen();
+  });
+
+  it("counts the unsent photos on the request's card", async () => {
+    stallUploads();
+    await addPhotos(await renderRequest(), "letter", "house");
+    await pressControl("Back");
+    expect(await screen.findByRole("button", { name: /2 photos left to send$/ })).toBeOnTheScreen();
+  });
+
   it("sends a message while an upload is stalled", async () => {
     stallUploads();
     await addPhotos(await renderRequest(), "letter");
@@ -121,11 +114,24 @@ describe("photos of an open request", () => {
     await waitForUploads(["letter"]);
   });
 
-  it("explains a refused photo and still sends the next", async () => {
+  it("sends the next photo after a refused one", async () => {
     refuseRoute(UPLOAD_ROUTE, 422, "invalid_image", 1);
     await addPhotos(await renderRequest(), "letter", "house");
     await waitForUploads(["house"]);
-    expect(await screen.findByText(/was not sent. This photo cannot be read/)).toBeOnTheScreen();
+  });
+
+  it("removes an unreadable photo from the notice that explains it", async () => {
+    refuseRoute(UPLOAD_ROUTE, 422, "invalid_image", 1);
+    await addPhotos(await renderRequest(), "letter");
+    await pressControl(/^Photo 1 was not sent. This photo cannot be read.+Remove the photo$/);
+    await waitForImages([]);
+  });
+
+  it("offers a retry for a photo that found no free slot", async () => {
+    refuseRoute(UPLOAD_ROUTE, 409, "photo_limit", 1);
+    await addPhotos(await renderRequest(), "letter");
+    await pressControl(/^Photo 1 was not sent.+Try again$/);
+    await waitForUploads(["letter"]);
   });
 
   it("deletes on the server a removed photo whose response was lost", async () => {
@@ -157,87 +163,5 @@ describe("photos of an open request", () => {
     await waitForUploads(["house", "receipt", "sharp"]);
     const methods = listPhotoCalls().map(({ method }) => method);
     expect(methods.filter((method) => method !== "GET")).toEqual(["DELETE", "PUT"]);
-  });
-});
-
-describe("viewer", () => {
-  it("moves to the photo chosen in the strip", async () => {
-    await renderRequest(["letter", "house"]);
-    await pressControl(/^Photo 1,/);
-    await pressControl("Photo 2", "radio");
-    expect(await screen.findByText("Photo 2 of 2")).toBeOnTheScreen();
-  });
-
-  it("offers no edit on a closed request", async () => {
-    await renderRequest(["letter"], { state: "closed", allowedActions: [] });
-    await pressControl(/^Photo 1,/);
-    await screen.findByRole("button", { name: "Rotate" });
-    expect(screen.queryByRole("button", { name: /^(Retake|Remove)$/ })).toBeNull();
-  });
-
-  it("loads the full photo on retry after a failure", async () => {
-    await renderRequest(["letter"]);
-    await waitForImages(["letter"]);
-    refuseRoute(DOWNLOAD_ROUTE, 503, "service_unavailable", 1);
-    await pressControl(/^Photo 1,/);
-    await pressControl(/Sanaga is not available right now/);
-    await waitForImages(["letter", "letter", "letter"]);
-  });
-
-  it("refreshes an expired token to download a photo", async () => {
-    refuseRoute(DOWNLOAD_ROUTE, 401, "unauthenticated", 1);
-    await renderRequest(["letter"]);
-    await waitForImages(["letter"]);
-  });
-
-  it("keeps no downloaded photo across a restart", async () => {
-    const adapters = await renderRequest(["letter"]);
-    await waitForImages(["letter"]);
-    setOnline(false);
-    await restartApp(adapters);
-    await openRequest();
-    await pressControl(/^Photo 1,/);
-    await screen.findByText(/sent photos are not kept on the phone/);
-    await waitForImages([]);
-  });
-});
-
-describe("profile photo", () => {
-  async function addPhotoDuringSetup() {
-    const user = addUser();
-    removeProfile(user);
-    const adapters = await renderApp({ user });
-    await pressControl("Add my photo");
-    await pickFromGallery(adapters, "portrait");
-    return adapters;
-  }
-
-  function waitForProfilePhotos(expectedNames) {
-    return waitFor(() => {
-      const photoIds = [...photosState.profilePhotoIdsByUserId.values()];
-      expect(photoIds.map(getUploadedName)).toEqual(expectedNames);
-    });
-  }
-
-  it("is uploaded before the profile exists", async () => {
-    await addPhotoDuringSetup();
-    await waitForProfilePhotos(["portrait"]);
-  });
-
-  it("replaces a stalled upload with the newer photo", async () => {
-    overrideRoute("PUT /me/profile/photo", () => new Promise(() => undefined), 1);
-    const adapters = await addPhotoDuringSetup();
-    await waitFor(() => expect(getRequests("PUT /me/profile/photo")).toHaveLength(1));
-    await pressControl("Change my photo");
-    await pickFromGallery(adapters, "newer portrait");
-    await waitForProfilePhotos(["newer portrait"]);
-  });
-
-  it("can be removed", async () => {
-    await addPhotoDuringSetup();
-    await waitForProfilePhotos(["portrait"]);
-    await pressControl("Change my photo");
-    await pressControl("Remove my photo");
-    await waitForProfilePhotos([]);
   });
 });

@@ -91,6 +91,17 @@ describe("request list", () => {
   });
 });
 
+describe("emergency numbers", () => {
+  it("closes the sheet, which would hide the toast of a device that cannot call", async () => {
+    jest.spyOn(Linking, "openURL").mockRejectedValueOnce(new Error("No dialler."));
+    await renderSupportTab();
+    await pressControl(/See emergency numbers/);
+    await pressControl("Police, 117");
+    await screen.findByText(/cannot .*call.+117/);
+    expect(screen.queryByRole("button", { name: "Police, 117" })).not.toBeOnTheScreen();
+  });
+});
+
 describe("queued request", () => {
   async function queueRequestOffline() {
     await renderSupportTab();

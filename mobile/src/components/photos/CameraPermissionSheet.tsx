@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "../../design-system";
-import type { PhotoSource } from "../../device/photos";
+import type { CameraRefusal, PhotoSource } from "../../device/photos";
+import type { PhotoTarget } from "../../hooks/photos/photoTarget";
 
 interface CameraPermissionSheetProps {
   isVisible: boolean;
-  /** True when the system no longer shows its prompt. */
-  isBlocked: boolean;
-  isForProfile: boolean;
+  refusal: CameraRefusal;
+  targetKind: PhotoTarget["kind"];
   onChooseSource: (source: PhotoSource) => void;
   onOpenSettings: () => void;
   onClose: () => void;
@@ -15,28 +15,28 @@ interface CameraPermissionSheetProps {
 }
 
 export function CameraPermissionSheet({
-  isBlocked,
-  isForProfile,
+  refusal,
+  targetKind,
   onChooseSource,
   onOpenSettings,
   ...sheetProps
 }: CameraPermissionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const permission = isBlocked ? "blocked" : "denied";
-  const explanation = t(`photos.permission.${permission}.message`);
-  const alternative = t(`photos.permission.optional.${isForProfile ? "profile" : "request"}`);
+  const canAskAgain = refusal === "denied";
+  const explanation = t(`photos.permission.${refusal}.message`);
+  const alternative = t(`photos.permission.optional.${targetKind}`);
   return (
     <Sheet
       {...sheetProps}
       icon="camera"
-      title={t(`photos.permission.${permission}.title`)}
+      title={t(`photos.permission.${refusal}.title`)}
       message={`${explanation} ${alternative}`}
     >
-      {!isBlocked && (
+      {canAskAgain && (
         <Button label={t("photos.permission.allow")} onPress={() => onChooseSource("camera")} />
       )}
       <Button
-        variant={isBlocked ? "primary" : "secondary"}
+        variant={canAskAgain ? "secondary" : "primary"}
         label={t("common.openSettings")}
         onPress={onOpenSettings}
       />

@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import { LIMITS } from "../../api/constants";
-import { Button, Column, Row } from "../../design-system";
+import { Column, Row } from "../../design-system";
 import type { PhotoTarget } from "../../hooks/photos/photoTarget";
 import { useActiveImports } from "../../hooks/photos/usePhotoImport";
 import type { PhotoItem } from "../../hooks/photos/useRequestPhotos";
+import { AddFirstPhotoButton, AddPhotoTile } from "./AddPhotoButtons";
 import { PhotoPicker } from "./PhotoPicker";
-import { AddPhotoTile, PhotoTile, PreparingTile } from "./PhotoTiles";
+import { PhotoTile, PreparingTile } from "./PhotoTiles";
 import { RemovePhotoSheet } from "./RemovePhotoSheet";
 
 interface PhotoGridProps {
@@ -30,10 +30,7 @@ export function PhotoGrid({ target, items, isEditable }: PhotoGridProps): ReactE
   // More than the limit when another phone filled the request while a photo was queued here.
   const slotCount = Math.max(LIMITS.maxRequestPhotos, usedSlotCount);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
+  const openPicker = (): void => setIsPickerOpen(true);
 
   function openViewer(initialIndex: number): void {
     navigation.navigate("PhotoViewer", {
@@ -63,14 +60,8 @@ export function PhotoGrid({ target, items, isEditable }: PhotoGridProps): ReactE
 
   return (
     <Column>
-      {usedSlotCount === 0 && !isDraft ? (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="camera-outline"
-          label={t("photos.add")}
-          onPress={openPicker}
-        />
+      {usedSlotCount === 0 ? (
+        <AddFirstPhotoButton hasHint={isDraft} isDisabled={!isEditable} onPress={openPicker} />
       ) : (
         <Row gap="sm">
           {Array.from({ length: slotCount }, (_, index) => (

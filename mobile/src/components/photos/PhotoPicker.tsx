@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, IconTile, ListGroup, ListRow, Notice, Sheet } from "../../design-system";
-import type { PhotoSource } from "../../device/photos";
+import type { CameraRefusal, PhotoSource } from "../../device/photos";
 import type { PickOptions } from "../../hooks/photos/photoTarget";
 import { usePhotoImport } from "../../hooks/photos/usePhotoImport";
 import { usePhotoPicking } from "../../hooks/photos/usePhotoPicking";
@@ -30,12 +30,13 @@ export function PhotoPicker({
   const { t } = useTranslation();
   const { requestCameraPermission, openSettings, pickImages } = usePhotoPicking();
   const importImages = usePhotoImport();
-  const [refusal, setRefusal] = useState({ isVisible: false, isBlocked: false });
+  const [isRefusalVisible, setIsRefusalVisible] = useState(false);
+  // Kept after its sheet closes, so that the text does not change during the fade.
+  const [refusal, setRefusal] = useState<CameraRefusal>("denied");
   const chosenSource = useRef<PhotoSource | null>(null);
-  const isForProfile = options.target.kind === "profile";
 
   function closeSheets(): void {
-    setRefusal((current) => ({ ...current, isVisible: false }));
+    setIsRefusalVisible(false);
     onClose();
   }
 
@@ -51,7 +52,8 @@ export function PhotoPicker({
 
     const permission = source === "camera" ? await requestCameraPermission() : "granted";
     if (permission !== "granted") {
-      setRefusal({ isVisible: true, isBlocked: permission === "blocked" });
+      setRefusal(permission);
+      setIsRefusalVisible(true);
       return;
     }
     const uris = await pickImages(source, options);
@@ -85,7 +87,7 @@ export function PhotoPicker({
             onPress={() => chooseSource("gallery")}
           />
         </ListGroup>
-        {isForProfile ? (
+        {options.target.kind === "profile" ? (
           <Notice icon="lock-closed-outline" message={t("photos.profile.privacy")} />
         ) : (
           <Notice icon="document-text-outline" tone="info" message={t("photos.documentTip")} />
@@ -94,8 +96,9 @@ export function PhotoPicker({
         <Button variant="text" label={t("common.cancel")} onPress={onClose} />
       </Sheet>
       <CameraPermissionSheet
-        {...refusal}
-        isForProfile={isForProfile}
+        isVisible={isRefusalVisible}
+        refusal={refusal}
+        targetKind={options.target.kind}
         onChooseSource={chooseSource}
         onOpenSettings={() => {
           closeSheets();

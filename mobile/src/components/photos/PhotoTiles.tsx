@@ -8,7 +8,7 @@ import { formatByteCount } from "./formatByteCount";
 import { PhotoThumbnail } from "./PhotoThumbnail";
 
 /** A tile cannot grow with its text; its accessibility label holds the same information. */
-const MAX_FONT_SCALE = 1.3;
+export const MAX_TILE_FONT_SCALE = 1.3;
 
 interface UploadOverlayProps {
   isPending: boolean;
@@ -27,7 +27,7 @@ function UploadOverlay({ isPending, percent }: UploadOverlayProps): ReactElement
         />
       ) : (
         <>
-          <Text variant="labelBold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="labelBold" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
             {t("photos.percent", { percent })}
           </Text>
           <View style={styles.progressTrack}>
@@ -73,7 +73,7 @@ export function PhotoTile({ item, number, onOpen, onRemove }: PhotoTileProps): R
           <UploadOverlay isPending={isPending} percent={percent} />
         ) : (
           <View style={styles.sizeBadge}>
-            <Text variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="small" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
               {sizeLabel}
             </Text>
           </View>
@@ -103,18 +103,6 @@ export function PreparingTile(): ReactElement {
   );
 }
 
-export function AddPhotoTile({ onPress }: { onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Touchable label={t("photos.add")} onPress={onPress} style={[styles.tile, styles.addTile]}>
-      <Icon name="camera-outline" size={24} tone="accent" />
-      <Text variant="small" tone="accent" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {t("photos.addShort")}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   tile: {
     aspectRatio: 1,
@@ -123,13 +111,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: radii.button,
     backgroundColor: colors.surface,
-  },
-  addTile: {
-    gap: 2,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: getTint("accent", 0.6),
-    backgroundColor: colors.transparent,
   },
   overlay: {
     position: "absolute",

@@ -62,7 +62,13 @@ export function ProfilePhotoField(): ReactElement {
             <WriteStatusBadge status="pending" />
           </Row>
         )}
-        {write && <PhotoWriteNotice write={write} message={t("photos.profile.notSaved")} />}
+        {write && (
+          <PhotoWriteNotice
+            write={write}
+            message={t("photos.profile.notSaved")}
+            discardLabel={t("photos.cancelChange")}
+          />
+        )}
         {photo && (
           <Button
             variant="danger"

@@ -1,11 +1,59 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import type { Schemas } from "../../api/types";
 import { Column, Text } from "../../design-system";
-import { useRequestPhotos } from "../../hooks/photos/useRequestPhotos";
+import {
+  usePendingUploadCount,
+  useRequestPhotos,
+  type PhotoItem,
+} from "../../hooks/photos/useRequestPhotos";
+import { useIsOnline } from "../../hooks/useIsOnline";
 import { PhotoGrid } from "./PhotoGrid";
 import { PhotoWriteNotice } from "./PhotoWriteNotice";
+
+function PendingUploadStatus({ requestId }: { requestId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const count = usePendingUploadCount(requestId);
+  if (count === 0) return null;
+
+  const status = t("photos.waiting", { count });
+  return (
+    <Text variant="caption" tone="secondary" aria-live="polite">
+      {isOnline ? `${status}. ${t("photos.keepAppOpen")}` : status}
+    </Text>
+  );
+}
+
+/** `number` is counted from 1. */
+function PhotoItemNotice({
+  item,
+  number,
+}: {
+  item: PhotoItem;
+  number: number;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (item.upload) {
+    return (
+      <PhotoWriteNotice
+        write={item.upload}
+        message={t("photos.notSent", { number })}
+        discardLabel={t("photos.removal.confirm")}
+      />
+    );
+  }
+  if (item.deletion) {
+    return (
+      <PhotoWriteNotice
+        write={item.deletion}
+        message={t("photos.notRemoved", { number })}
+        discardLabel={t("photos.removal.cancel")}
+      />
+    );
+  }
+  return null;
+}
 
 interface RequestPhotosProps {
   requestId: string;
@@ -14,32 +62,22 @@ interface RequestPhotosProps {
   isEditable: boolean;
 }
 
+/** Needs a parent with a width of its own, which the tiles share. */
 export function RequestPhotos({
   requestId,
   photos,
   isEditable,
 }: RequestPhotosProps): ReactElement | null {
-  const { t } = useTranslation();
   const items = useRequestPhotos(requestId, photos);
   if (items.length === 0 && !isEditable) return null;
 
-  const pendingCount = items.filter(({ upload }) => upload?.status === "pending").length;
   return (
-    <Column gap="sm" style={styles.container}>
+    <Column gap="sm">
       <PhotoGrid target={{ kind: "request", requestId }} items={items} isEditable={isEditable} />
-      {pendingCount > 0 && (
-        <Text variant="caption" tone="secondary" aria-live="polite">
-          {t("photos.waiting", { count: pendingCount })}
-        </Text>
-      )}
-      {items.map(({ upload, deletion }, index) => {
-        const write = upload ?? deletion;
-        const message = t(upload ? "photos.notSent" : "photos.notRemoved", { number: index + 1 });
-        return write && <PhotoWriteNotice key={write.id} write={write} message={message} />;
-      })}
+      <PendingUploadStatus requestId={requestId} />
+      {items.map((item, index) => (
+        <PhotoItemNotice key={item.photo.id} item={item} number={index + 1} />
+      ))}
     </Column>
   );
 }
-
-// A message bubble is only as wide as its text.
-const styles = StyleSheet.create({ container: { minWidth: 200 } });

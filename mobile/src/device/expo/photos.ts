@@ -17,12 +17,13 @@ function convertPermission({ granted, canAskAgain }: PermissionResponse): Camera
 }
 
 async function requestCameraPermission(): Promise<CameraPermission> {
-  const response = await requestCameraPermissionsAsync();
+  const cameraPermission = convertPermission(await requestCameraPermissionsAsync());
   // Before Android 10, launchCameraAsync also rejects without WRITE_EXTERNAL_STORAGE.
-  if (response.granted && Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL) {
-    return convertPermission(await requestMediaLibraryPermissionsAsync(true));
-  }
-  return convertPermission(response);
+  const needsStorage = Platform.OS === "android" && Platform.Version < ANDROID_10_API_LEVEL;
+  if (cameraPermission !== "granted" || !needsStorage) return cameraPermission;
+
+  const storagePermission = convertPermission(await requestMediaLibraryPermissionsAsync(true));
+  return storagePermission === "blocked" ? "storageBlocked" : storagePermission;
 }
 
 export const expoPhotoAdapter: PhotoAdapter = {

@@ -4,10 +4,9 @@ import type { Schemas } from "../../api/types";
 import type { PhotoFileStore } from "../../device/photos";
 import { createCachedQuery } from "../../offline/cachedQuery";
 import { readLocalPhoto } from "../../store/localPhotos";
+import { encodeDataUri } from "./encodeDataUri";
 
 const UNUSED_PHOTO_LIFETIME_MS = 10 * 60_000;
-/** Well below the number of arguments that a call accepts. */
-const BASE64_CHUNK_SIZE = 8192;
 
 /** `encryptionKey` is set while the photo is only on the phone. */
 export interface PhotoReference {
@@ -18,16 +17,6 @@ export interface PhotoReference {
 export type ViewablePhoto = Schemas["Photo"] & PhotoReference;
 
 export const profilePhotoQuery = createCachedQuery(["profilePhoto"], getProfilePhoto);
-
-export function encodeDataUri(jpeg: Uint8Array): string {
-  const chunks: string[] = [];
-  for (let offset = 0; offset < jpeg.length; offset += BASE64_CHUNK_SIZE) {
-    const bytes = jpeg.subarray(offset, offset + BASE64_CHUNK_SIZE);
-    // A spread would run the iterator protocol for each of up to a million bytes.
-    chunks.push(Reflect.apply(String.fromCharCode, null, bytes));
-  }
-  return `data:image/jpeg;base64,${btoa(chunks.join(""))}`;
-}
 
 export function getPhotoQueryKey(photoId: string, size: Schemas["PhotoSize"]): string[] {
   return ["photo", photoId, size];

@@ -7,6 +7,7 @@ import type { PhotoTarget, PickOptions } from "./photoTarget";
 import {
   deletePhotoWrite,
   getPhotoRecordKey,
+  isWaitingForRequest,
   PROFILE_PHOTO_RECORD_KEY,
   updateProfilePhotoWrite,
   uploadPhotoWrite,
@@ -15,13 +16,6 @@ import {
 interface PhotoEditor {
   attachPhoto: (options: PickOptions, photo: LocalPhoto) => Promise<void>;
   removePhoto: (target: PhotoTarget, photoId: string) => Promise<void>;
-}
-
-/** True while the request that `write` belongs to has not reached the server. */
-export function isWaitingForRequest(write: QueuedWrite, allWrites: QueuedWrite[]): boolean {
-  return allWrites.some(
-    ({ createsRecord, recordKey }) => createsRecord && recordKey === write.parentKey,
-  );
 }
 
 /** The functions read the stores when called, so they stay valid after the calling screen closes. */

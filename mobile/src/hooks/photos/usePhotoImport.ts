@@ -1,6 +1,7 @@
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { shallow } from "zustand/shallow";
+import { LIMITS } from "../../api/constants";
 import { showToast } from "../../design-system";
 import { compressPhoto } from "../../domain/photoCompression";
 import { saveLocalPhoto } from "../../store/localPhotos";
@@ -10,6 +11,9 @@ import type { PhotoTarget, PickOptions } from "./photoTarget";
 import { usePhotoEditor } from "./usePhotoEditor";
 
 export const IMPORT_MUTATION_KEY = ["photoImport"];
+
+/** A profile photo is only shown as an avatar, so more pixels would only cost mobile data. */
+const MAX_PROFILE_SIDE_PIXELS = 640;
 
 type ImportVariables = PickOptions & { uri: string };
 
@@ -24,8 +28,10 @@ export function usePhotoImport(): (options: PickOptions, uris: string[]) => Prom
     // Mutations of one scope run one at a time: a decoded 12-megapixel photo takes 48 MB.
     scope: { id: "photoImport" },
     async mutationFn({ uri, ...options }: ImportVariables) {
+      const maxSidePixels =
+        options.target.kind === "profile" ? MAX_PROFILE_SIDE_PIXELS : LIMITS.maxPhotoSidePixels;
       try {
-        const compressedPhoto = await compressPhoto(await adapter.decodeImage(uri));
+        const compressedPhoto = await compressPhoto(await adapter.decodeImage(uri), maxSidePixels);
         await attachPhoto(options, await saveLocalPhoto(adapter, userId, compressedPhoto));
       } finally {
         await adapter.deleteTemporaryFile(uri);
@@ -35,7 +41,7 @@ export function usePhotoImport(): (options: PickOptions, uris: string[]) => Prom
   });
 
   return async (options, uris) => {
-    // The gallery picker of an old Android version does not enforce the selection limit.
+    // `maxCount` is only a request to the picker.
     const excessUris = uris.slice(options.maxCount);
     if (excessUris.length > 0) showToast({ kind: "info", message: t("errors.photo_limit") });
     await Promise.allSettled([

@@ -2,7 +2,8 @@ import { skipToken, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { downloadPhoto } from "../../api/photos";
 import { useSession } from "../useSession";
-import { encodeDataUri, getPhotoQueryKey, profilePhotoQuery } from "./queries";
+import { encodeDataUri } from "./encodeDataUri";
+import { getPhotoQueryKey, profilePhotoQuery } from "./queries";
 
 const THUMBNAIL_QUERY_KEY = "profileThumbnail";
 

@@ -12,6 +12,14 @@ export interface PhotoItem {
   deletion?: QueuedWrite;
 }
 
+/** Counts the request's photos that are being sent or wait to be. */
+export function usePendingUploadCount(requestId: string): number {
+  return useQueuedWrites(
+    uploadPhotoWrite,
+    ({ payload, status }) => payload.requestId === requestId && status === "pending",
+  ).length;
+}
+
 /** Applies the request's queued uploads and deletions to `confirmedPhotos`. */
 export function useRequestPhotos(
   requestId: string,

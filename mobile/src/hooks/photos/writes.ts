@@ -9,6 +9,7 @@ import {
 import { ENUM_VALUES } from "../../api/constants";
 import type { Schemas } from "../../api/types";
 import { updateCachedQuery } from "../../offline/cachedQuery";
+import type { QueuedWrite } from "../../offline/queuedWrite";
 import type { WriteContext, WriteDefinition } from "../../offline/writeDefinition";
 import { readLocalPhoto, type LocalPhoto } from "../../store/localPhotos";
 import { profileQuery } from "../profile/queries";
@@ -21,6 +22,13 @@ export const PROFILE_PHOTO_RECORD_KEY = "profilePhoto";
 
 export function getPhotoRecordKey(photoId: string): string {
   return `photo:${photoId}`;
+}
+
+/** True while the request that `write` belongs to has not reached the server. */
+export function isWaitingForRequest(write: QueuedWrite, allWrites: QueuedWrite[]): boolean {
+  return allWrites.some(
+    ({ createsRecord, recordKey }) => createsRecord && recordKey === write.parentKey,
+  );
 }
 
 async function uploadLocalPhoto(

@@ -3,6 +3,7 @@ import type { photos as english } from "../en/photos";
 export const photos: typeof english = {
   add: "Ajouter une photo",
   addShort: "Ajouter",
+  addHint: "Une lettre, un papier, un lieu… Jusqu’à {{maxCount}}.",
   numbered: "Photo {{number}}",
   removeNumbered: "Retirer la photo {{number}}",
   preparing: "Préparation de votre photo",
@@ -12,10 +13,11 @@ export const photos: typeof english = {
   sendingPercent: "Envoi en cours, {{percent}} %",
   waiting_one: "Encore 1 photo à envoyer",
   waiting_other: "Encore {{count}} photos à envoyer",
+  keepAppOpen: "Laissez Sanaga ouvert.",
   notSent: "La photo {{number}} n’a pas été envoyée.",
   notRemoved: "La photo {{number}} n’a pas été retirée.",
   requestNotOpen: "Cette demande n’est plus ouverte.",
-  discard: "Abandonner",
+  cancelChange: "Annuler ce changement",
   recovered_one: "L’application a redémarré, mais votre photo a été gardée.",
   recovered_other: "L’application a redémarré, mais vos photos ont été gardées.",
   importFailed:
@@ -41,8 +43,14 @@ export const photos: typeof english = {
       message:
         "Pour prendre une photo, ouvrez les paramètres et activez Appareil photo dans les autorisations de Sanaga.",
     },
+    storageBlocked: {
+      title: "L’appareil photo ne peut pas enregistrer",
+      message:
+        "Pour prendre une photo, ouvrez les paramètres et activez Stockage dans les autorisations de Sanaga.",
+    },
     optional: {
-      request: "Vous pouvez aussi envoyer votre demande sans photo.",
+      draft: "Vous pouvez aussi envoyer votre demande sans photo.",
+      request: "Votre conseiller peut aussi vous aider sans photo.",
       profile: "Votre profil fonctionne aussi sans photo.",
     },
     allow: "Autoriser l’appareil photo",
@@ -72,7 +80,6 @@ export const photos: typeof english = {
     retakeTitle: "Remplacer cette photo",
     remove: "Retirer",
     loading: "Chargement de la photo…",
-    offline:
-      "Vous êtes hors ligne. Par discrétion, les photos envoyées ne restent pas sur le téléphone.",
+    offline: "Pas de réseau. Par discrétion, les photos envoyées ne restent pas sur le téléphone.",
   },
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatByteCount } from "../../components/photos/formatByteCount";
 import { PhotoPicker } from "../../components/photos/PhotoPicker";
 import { RemovePhotoSheet } from "../../components/photos/RemovePhotoSheet";
-import { colors, Row, Screen, StackHeader, Text } from "../../design-system";
+import { colors, Row, Screen, StackHeader, Text, useIsLargeText } from "../../design-system";
 import type { ScreenProps } from "../../navigation/types";
 import { PhotoStage } from "./components/PhotoStage";
 import { ThumbnailStrip, ToolbarButton } from "./components/ViewerControls";
@@ -15,6 +15,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
   const { photos, initialIndex, editableTarget } = route.params;
   const [{ index, quarterTurns }, setView] = useState({ index: initialIndex, quarterTurns: 0 });
   const [openSheet, setOpenSheet] = useState<"retake" | "remove" | null>(null);
+  const isLargeText = useIsLargeText();
   const zoomRef = useRef<ZoomHandle>(null);
 
   const photo = photos[index];
@@ -63,9 +64,11 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<"PhotoViewe
           backKind="close"
           title={title}
           trailing={
-            <Text variant="caption" tone="secondary">
-              {formatByteCount(photo.byteCount)}
-            </Text>
+            !isLargeText && (
+              <Text variant="caption" tone="secondary">
+                {formatByteCount(photo.byteCount)}
+              </Text>
+            )
           }
         />
       }

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { QuestionnaireList } from "../../components/questionnaires/QuestionnaireList";
 import { StatusNotices } from "../../components/StatusNotices";
 import { Button, Column, Row, ScrollScreen, Text } from "../../design-system";
@@ -23,8 +24,8 @@ export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactE
       onRefresh={() => Promise.all([requestsQuery.refetch(), resultsQuery.refetch()])}
     >
       {/* Unlike in TabHeader, the button wraps below the title when both do not fit. */}
-      <Row gap="sm" justify="space-between" wrap>
-        <Column>
+      <Row gap="sm" wrap>
+        <Column style={styles.title}>
           <Text variant="display" role="heading">
             {t("common.tabs.Support")}
           </Text>
@@ -32,13 +33,15 @@ export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactE
             {t("support.subtitle")}
           </Text>
         </Column>
-        <Button
-          isCompact
-          icon="add"
-          label={t("support.newRequest")}
-          isDisabled={isReadOnly}
-          onPress={() => navigation.navigate("NewRequest")}
-        />
+        <View style={styles.action}>
+          <Button
+            isCompact
+            icon="add"
+            label={t("support.newRequest")}
+            isDisabled={isReadOnly}
+            onPress={() => navigation.navigate("NewRequest")}
+          />
+        </View>
       </Row>
       <EmergencyNumbers />
       <OwnRequestList />
@@ -46,3 +49,6 @@ export function SupportScreen({ navigation }: TabScreenProps<"Support">): ReactE
     </ScrollScreen>
   );
 }
+
+// On a shared line the title takes the free width; on its own line the button does.
+const styles = StyleSheet.create({ title: { flexGrow: 100 }, action: { flexGrow: 1 } });

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { getErrorCode } from "../../../api/errors";
 import { PhotoImage } from "../../../components/photos/PhotoImage";
 import { PhotoThumbnail } from "../../../components/photos/PhotoThumbnail";
-import { colors, Notice, radii, Row, spacing, Text } from "../../../design-system";
+import { colors, Icon, Notice, radii, Row, spacing, Text } from "../../../design-system";
 import type { ViewablePhoto } from "../../../hooks/photos/queries";
 import { usePhotoUri } from "../../../hooks/photos/usePhotoUri";
 import { useIsOnline } from "../../../hooks/useIsOnline";
@@ -55,6 +55,9 @@ export function PhotoStage({ photo, zoomRef, ...zoomProps }: PhotoStageProps): R
         photoSize={photo}
         frame={frame}
       >
+        <View style={styles.placeholder}>
+          <Icon name="image-outline" size={56} tone="tertiary" />
+        </View>
         <PhotoThumbnail photo={photo} />
         {uri ? <PhotoImage isZoomable uri={uri} /> : null}
       </ZoomablePhoto>
@@ -65,6 +68,12 @@ export function PhotoStage({ photo, zoomRef, ...zoomProps }: PhotoStageProps): R
 
 const styles = StyleSheet.create({
   stage: { flex: 1, justifyContent: "flex-end" },
+  placeholder: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.surface,
+  },
   status: { margin: spacing.screen, borderRadius: radii.input, backgroundColor: colors.sheet },
   loading: { padding: spacing.md },
 });

@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
   type IconName,
   type Tone,
 } from "../../../design-system";
@@ -54,8 +55,13 @@ interface ToolbarButtonProps {
 }
 
 export function ToolbarButton({ icon, label, tone, onPress }: ToolbarButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable label={label} onPress={onPress} style={styles.toolbarButton}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.toolbarButton, isLargeText && styles.halfWidthButton]}
+    >
       <Icon name={icon} size={23} tone={tone} />
       <Text variant="small" tone={tone} align="center">
         {label}
@@ -83,4 +89,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: spacing.xs,
   },
+  halfWidthButton: { flexBasis: "50%", flexDirection: "row", gap: spacing.sm },
 });

@@ -19,6 +19,12 @@ export function EmergencyNumbers(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const numbers = configQuery.data?.emergencyNumbers;
 
+  function callNumber(phoneNumber: string): void {
+    // The sheet would hide the toast of a device that cannot call.
+    setIsSheetVisible(false);
+    openDialler(phoneNumber);
+  }
+
   return (
     <>
       <Notice
@@ -48,7 +54,7 @@ export function EmergencyNumbers(): ReactElement {
                     {numbers[name]}
                   </Text>
                 }
-                onPress={() => openDialler(numbers[name])}
+                onPress={() => callNumber(numbers[name])}
               />
             ))}
           </ListGroup>

@@ -18,8 +18,10 @@ import {
   SectionTitle,
   SkeletonCards,
   Text,
+  useIsLargeText,
 } from "../../../design-system";
 import { isRequestActive } from "../../../domain/requestState";
+import { usePendingUploadCount } from "../../../hooks/photos/useRequestPhotos";
 import { useOwnRequests, type OwnRequest } from "../../../hooks/requests/useOwnRequests";
 import { useIsOnline } from "../../../hooks/useIsOnline";
 import { RequestDraftNotice } from "./RequestDraftNotice";
@@ -32,11 +34,14 @@ function OwnRequestCard({ request }: { request: OwnRequest }): ReactElement {
   const navigation = useNavigation();
   const { icon, tone } = THEME_APPEARANCES[request.theme];
   const writeStatus = request.creationWrite?.status;
+  const uploadCount = usePendingUploadCount(request.id);
 
   function openRequest(): void {
-    if (writeStatus === "refused")
+    if (writeStatus === "refused") {
       navigation.navigate("NewRequest", { refusedRequestId: request.id });
-    else navigation.navigate("RequestDetail", { requestId: request.id });
+    } else {
+      navigation.navigate("RequestDetail", { requestId: request.id });
+    }
   }
 
   return (
@@ -50,6 +55,7 @@ function OwnRequestCard({ request }: { request: OwnRequest }): ReactElement {
           <IconTile name={icon} tone={tone} size={44} />
         )
       }
+      footnote={uploadCount > 0 ? t("photos.waiting", { count: uploadCount }) : undefined}
       writeStatus={writeStatus}
       onPress={openRequest}
     />
@@ -58,10 +64,13 @@ function OwnRequestCard({ request }: { request: OwnRequest }): ReactElement {
 
 function EmptyRequestList(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const illustration = <Illustration shape="chat" icon="heart" scale={0.46} />;
   return (
     <Card>
+      {isLargeText && illustration}
       <Row gap="md">
-        <Illustration shape="chat" icon="heart" scale={0.46} />
+        {!isLargeText && illustration}
         <Column gap="xs" fill>
           <Text variant="heading">{t("support.list.emptyTitle")}</Text>
           <Text variant="caption" tone="secondary">
