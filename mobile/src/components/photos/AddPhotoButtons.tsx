@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { LIMITS } from "../../api/constants";
 import { Column, getTint, Icon, radii, sizes, spacing, Text, Touchable } from "../../design-system";
 import { MAX_TILE_FONT_SCALE } from "./PhotoTiles";
 
@@ -18,7 +17,7 @@ export function AddFirstPhotoButton({
   onPress,
 }: AddFirstPhotoButtonProps): ReactElement {
   const { t } = useTranslation();
-  const hint = hasHint ? t("photos.addHint", { maxCount: LIMITS.maxRequestPhotos }) : undefined;
+  const hint = hasHint ? t("photos.addHint") : undefined;
   return (
     <Touchable
       label={t("photos.add")}

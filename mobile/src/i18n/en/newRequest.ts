@@ -22,7 +22,7 @@ export const newRequest = {
   photos: {
     label: "Photos (optional)",
     counter: "{{photoCount}} of {{maxCount}} · {{size}}",
-    hint: "The location is removed from each photo.",
+    hint: "Only your advisor and the coordinators will see them. Their location is removed.",
   },
   contact: {
     label: "How should we reach you?",

@@ -1,7 +1,7 @@
 export const photos = {
   add: "Add a photo",
   addShort: "Add",
-  addHint: "A letter, a paper, a place… Up to {{maxCount}}.",
+  addHint: "A letter, a paper, a place…",
   numbered: "Photo {{number}}",
   removeNumbered: "Remove photo {{number}}",
   preparing: "Preparing your photo",

@@ -24,7 +24,7 @@ export const newRequest: typeof english = {
   photos: {
     label: "Photos (facultatif)",
     counter: "{{photoCount}} sur {{maxCount}} · {{size}}",
-    hint: "La position GPS est retirée de chaque photo.",
+    hint: "Seuls votre conseiller et les coordinateurs les verront. Leur position GPS est retirée.",
   },
   contact: {
     label: "Comment vous joindre ?",

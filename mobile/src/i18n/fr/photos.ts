@@ -3,7 +3,7 @@ import type { photos as english } from "../en/photos";
 export const photos: typeof english = {
   add: "Ajouter une photo",
   addShort: "Ajouter",
-  addHint: "Une lettre, un papier, un lieu… Jusqu’à {{maxCount}}.",
+  addHint: "Une lettre, un papier, un lieu…",
   numbered: "Photo {{number}}",
   removeNumbered: "Retirer la photo {{number}}",
   preparing: "Préparation de votre photo",
