@@ -6,7 +6,7 @@ export const errors: Record<ErrorCode, string> = {
   malformed_body: "This could not be sent. Please try again.",
   unauthenticated: "Please sign in again.",
   account_erased: "This account has been deleted.",
-  invalid_code: "That code is not right. Check it and try again.",
+  invalid_code: "That code is not right. Check it, or ask for a new one.",
   expired_code: "That code has expired. Ask for a new one.",
   forbidden: "Your account cannot do this. Ask a coordinator for help.",
   tls_required: "The connection is not secure. Try another network.",

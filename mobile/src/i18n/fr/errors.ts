@@ -6,7 +6,7 @@ export const errors: typeof english = {
   malformed_body: "L’envoi a échoué. Réessayez.",
   unauthenticated: "Veuillez vous reconnecter.",
   account_erased: "Ce compte a été supprimé.",
-  invalid_code: "Ce code n’est pas le bon. Vérifiez-le et réessayez.",
+  invalid_code: "Ce code n’est pas le bon. Vérifiez-le ou demandez-en un nouveau.",
   expired_code: "Ce code a expiré. Demandez-en un nouveau.",
   forbidden: "Votre compte ne permet pas cette action. Demandez de l’aide à un coordinateur.",
   tls_required: "La connexion n’est pas sécurisée. Essayez un autre réseau.",
