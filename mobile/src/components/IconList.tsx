@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Column, Icon, Row, Text, type IconName, type Tone } from "../design-system";
+import { Column, LineIcon, Row, Text, type IconName, type Tone } from "../design-system";
 
 interface IconListProps<Name> {
   items: readonly { name: Name; icon: IconName }[];
@@ -16,7 +16,7 @@ export function IconList<Name extends string>({
     <Column gap="md" role="list">
       {items.map(({ name, icon }) => (
         <Row key={name} gap="md" align="flex-start" role="listitem">
-          <Icon name={icon} tone={tone} />
+          <LineIcon name={icon} tone={tone} />
           <Text fill>{getLabel(name)}</Text>
         </Row>
       ))}

@@ -10,7 +10,7 @@ export { FadeInView } from "./components/FadeInView";
 export { Field, FieldError } from "./components/Field";
 export { Gradient } from "./components/Gradient";
 export { SectionTitle, StackHeader, TabHeader } from "./components/Headers";
-export { Icon, IconTile, type IconName } from "./components/Icon";
+export { Icon, IconTile, LineIcon, type IconName } from "./components/Icon";
 export { IconButton } from "./components/IconButton";
 export { Illustration, type IllustrationShape } from "./components/Illustration";
 export { InitialsAvatar } from "./components/InitialsAvatar";

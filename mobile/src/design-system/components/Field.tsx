@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { colors, radii, sizes, spacing } from "../tokens";
 import { useAnnouncement } from "../useAnnouncement";
-import { Icon } from "./Icon";
+import { LineIcon } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
@@ -21,7 +21,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start" role="alert">
-      <Icon name="alert-circle" size={17} tone="danger" />
+      <LineIcon variant="caption" name="alert-circle" size={17} tone="danger" />
       <Text variant="caption" tone="danger" fill>
         {message}
       </Text>

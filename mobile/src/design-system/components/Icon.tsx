@@ -1,7 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, getTint, radii, type Tone } from "../tokens";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { colors, getTint, radii, typography, type TextVariant, type Tone } from "../tokens";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,6 +16,19 @@ export function Icon({ name, size = 20, tone = "primary" }: IconProps): ReactEle
   return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
 }
 
+/** Centred on the first line of a `variant` text, in a `Row` aligned to `flex-start`. */
+export function LineIcon({
+  variant = "body",
+  ...iconProps
+}: IconProps & { variant?: TextVariant }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={[styles.line, { minHeight: typography[variant].lineHeight * fontScale }]}>
+      <Icon {...iconProps} />
+    </View>
+  );
+}
+
 /** An icon on a tinted rounded square. */
 export function IconTile({ name, size = 46, tone = "accent" }: IconProps): ReactElement {
   return (
@@ -26,5 +39,6 @@ export function IconTile({ name, size = 46, tone = "accent" }: IconProps): React
 }
 
 const styles = StyleSheet.create({
+  line: { justifyContent: "center" },
   tile: { alignItems: "center", justifyContent: "center", borderRadius: radii.input },
 });

@@ -27,10 +27,11 @@ function RowContent({
   children,
 }: RowContentProps & { children?: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
+  const hasIcon = icon !== undefined && !isLargeText;
   return (
     <>
       {leading ??
-        (icon && <Icon name={icon} size={21} tone={isDestructive ? "danger" : "accent"} />)}
+        (hasIcon && <Icon name={icon} size={21} tone={isDestructive ? "danger" : "accent"} />)}
       <Column fill>
         <Text variant="bodyMedium" tone={isDestructive ? "danger" : "primary"}>
           {label}
@@ -40,7 +41,7 @@ function RowContent({
             {hint}
           </Text>
         ) : null}
-        {isLargeText && <Row>{children}</Row>}
+        {isLargeText && children ? <Row style={styles.stackedValue}>{children}</Row> : null}
       </Column>
       {!isLargeText && children}
     </>
@@ -93,10 +94,11 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): React
       disabled={content.isDisabled}
       style={styles.row}
     >
-      <RowContent {...content} />
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={[styles.thumb, isOn && styles.thumbOn]} />
-      </View>
+      <RowContent {...content}>
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
+        </View>
+      </RowContent>
     </Touchable>
   );
 }
@@ -126,7 +128,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.input,
     paddingVertical: spacing.md,
   },
-
+  stackedValue: { paddingTop: spacing.xs },
   inlineValue: { maxWidth: "40%", textAlign: "right" },
   track: { width: 48, padding: 3, borderRadius: radii.full, backgroundColor: colors.borderStrong },
   trackOn: { alignItems: "flex-end", backgroundColor: colors.accent },

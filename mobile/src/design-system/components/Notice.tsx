@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { getTint, radii, sizes, spacing, type Tone } from "../tokens";
 import { useAnnouncement } from "../useAnnouncement";
+import { useIsLargeText } from "../useIsLargeText";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -30,6 +31,7 @@ export function Notice({
   isAlert = false,
 }: NoticeProps): ReactElement {
   useAnnouncement(isAlert ? message : undefined);
+  const isLargeText = useIsLargeText();
   const content = (
     <Row
       gap="md"
@@ -39,7 +41,7 @@ export function Notice({
         { borderColor: getTint(tone, 0.32), backgroundColor: getTint(tone, 0.11) },
       ]}
     >
-      <Icon name={icon} tone={tone} />
+      {!isLargeText && <Icon name={icon} tone={tone} />}
       <Column fill>
         <Text variant="caption">{message}</Text>
         {action && (

@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { spacing } from "../tokens";
 import { Field, inputStyles, type FieldProps } from "./Field";
 import { Icon, type IconName } from "./Icon";
 import { OptionSheet, type Option } from "./OptionSheet";
@@ -27,7 +29,7 @@ export function PickerField({
         onPress={onPress}
         style={[inputStyles.frame, fieldProps.error ? inputStyles.invalid : null]}
       >
-        <Text tone={valueLabel ? "primary" : "tertiary"} fill>
+        <Text tone={valueLabel ? "primary" : "tertiary"} fill style={styles.value}>
           {valueLabel ?? placeholder}
         </Text>
         <Icon name={icon} tone="tertiary" />
@@ -68,3 +70,5 @@ export function SelectField<Value extends string | number | null>({
     </>
   );
 }
+
+const styles = StyleSheet.create({ value: { paddingVertical: spacing.sm } });

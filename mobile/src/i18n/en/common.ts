@@ -21,6 +21,8 @@ export const common = {
   storageFailed: "This could not be saved on your phone. Free some space and try again.",
   readOnlyNotice: "You asked to delete your account. You can read, but not change anything.",
   readOnlyAction: "Changed your mind?",
+  readOnlyShortNotice: "Account being deleted",
+  readOnlyShortAction: "View or cancel",
   offline: {
     title: "You are offline",
     message: "This page will load as soon as the network is back.",

@@ -23,6 +23,8 @@ export const common: typeof english = {
   storageFailed: "Impossible d’enregistrer sur votre téléphone. Libérez de la place et réessayez.",
   readOnlyNotice: "Votre compte va être supprimé. Vous pouvez lire, mais pas modifier.",
   readOnlyAction: "Vous avez changé d’avis ?",
+  readOnlyShortNotice: "Compte en suppression",
+  readOnlyShortAction: "Voir ou annuler",
   offline: {
     title: "Vous êtes hors ligne",
     message: "Cette page s’affichera dès le retour du réseau.",
