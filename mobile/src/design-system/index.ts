@@ -36,3 +36,4 @@ export { Touchable } from "./components/Touchable";
 export { hideToast, showToast } from "./toastStore";
 export { colors, getTint, radii, sizes, spacing, typography, type Tone } from "./tokens";
 export { useIsLargeText } from "./useIsLargeText";
+export { useIsShortWindow } from "./useIsShortWindow";

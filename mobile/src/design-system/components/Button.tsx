@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { colors, getTint, radii, sizes, spacing, type Tone } from "../tokens";
+import { useIsLargeText } from "../useIsLargeText";
 import { Gradient } from "./Gradient";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -39,6 +40,7 @@ export function Button({
   fill = false,
 }: ButtonProps): ReactElement {
   const tone = CONTENT_TONES[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={label}
@@ -51,7 +53,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[tone]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && !isLargeText && <Icon name={icon} tone={tone} />
       )}
       <Text
         variant={variant === "text" ? "bodyMedium" : "heading"}

@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { spacing } from "../tokens";
+import { useIsShortWindow } from "../useIsShortWindow";
 import { Button } from "./Button";
 import { Illustration, type IllustrationProps } from "./Illustration";
 import { Column } from "./Layout";
 import type { Action } from "./Notice";
 import { Text } from "./Text";
 
-/** In a shorter window (height divided by font scale), the drawing shrinks so that the action stays visible. */
-const MIN_HEIGHT_FOR_FULL_SIZE = 680;
 const COMPACT_SCALE = 0.55;
 
 interface StateMessageProps extends IllustrationProps {
@@ -25,8 +24,7 @@ export function StateMessage({
   message,
   action,
 }: StateMessageProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_SIZE;
+  const isCompact = useIsShortWindow();
   return (
     <Column gap="lg" align="center" style={[styles.container, isCompact && styles.compact]}>
       <Illustration shape={shape} icon={icon} scale={isCompact ? COMPACT_SCALE : 1} />
