@@ -1,7 +1,7 @@
 import { createOpportunity, createUser } from "../../backend/dev/factories.ts";
-import { openTab, pressButton } from "../support/controls.ts";
+import { getButton, openTab, pressButton } from "../support/controls.ts";
 import { LONG_NAME } from "../support/longText.ts";
-import { refuseRoute } from "../support/network.ts";
+import { deferRefusal, refuseRoute } from "../support/network.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
@@ -19,7 +19,10 @@ test("profile setup", async ({ page, server, t, openApp, captureScreen }) => {
   await page.getByLabel(t("profile.identity.fullName")).fill("Aïcha Ngono");
   await page.getByRole("radio", { name: t("enums.category.diaspora") }).click();
   await pressButton(page, t("profile.identity.plannedRegion"));
+  await captureScreen("profile-setup-1-region");
   await page.getByRole("radio", { name: "Littoral" }).click();
+  // In a browser, a sheet holds the focus until it has closed, then scrolls back to its field.
+  await expect(getButton(page, t("profile.identity.plannedRegion"))).toBeFocused();
   await pressButton(page, t("profile.identity.birthYear"));
   await page.getByTestId("date-picker").fill(String(new Date().getFullYear() - 17));
   await pressButton(page, t("common.confirm"));
@@ -47,6 +50,8 @@ test("profile setup", async ({ page, server, t, openApp, captureScreen }) => {
 
   await page.getByLabel(t("catalog.searchLabel")).fill("repar");
   await captureScreen("profile-setup-3-search");
+  await page.getByLabel(t("catalog.searchLabel")).fill("Pilotage de drone");
+  await captureScreen("profile-setup-3-no-result");
   await pressButton(page, t("catalog.browse"));
   await captureScreen("profile-skills-sectors");
   await pressButton(page, /Coiffure|Hair/);
@@ -73,7 +78,10 @@ test("Profile tab with a change that is pending, then refused", async ({
   await context.setOffline(true);
   await page.getByLabel(t("profile.identity.fullName")).fill(LONG_NAME);
   await captureScreen("profile-tab-edit-offline");
-  await pressButton(page, t("common.save"));
+  await pressButton(page, t("common.back"));
+  await captureScreen("profile-tab-edit-discard");
+  await pressButton(page, t("common.discard.cancel"));
+  await page.getByRole("button", { name: t("common.save"), exact: true }).click();
   await expect(page.getByRole("heading", { name: LONG_NAME })).toBeVisible();
   await captureScreen("profile-tab-pending");
 
@@ -105,6 +113,41 @@ test("Profile tab while loading, after an error and without a profile", async ({
   await pendingRoutes[0].continue();
   await expect(page.getByText(t("profile.empty.title"))).toBeVisible();
   await captureScreen("profile-tab-empty");
+});
+
+test("Profile tab offline with nothing cached", async ({
+  page,
+  context,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await page.route("**/me/profile", (route) => route.abort());
+  await openApp(await createUser(server.context));
+  await openTab(page, t("common.tabs.Profile"));
+  await context.setOffline(true);
+  await expect(page.getByText(t("common.offline.title")).last()).toBeVisible();
+  await captureScreen("profile-tab-offline");
+});
+
+test("catalog while loading and after an error", async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  const sendRefusal = await deferRefusal(page, "**/catalog");
+  await openApp(await createBeneficiary(server));
+  await openTab(page, t("common.tabs.Profile"));
+  await pressButton(page, t("profile.skills.name"));
+  await page.getByRole("progressbar").scrollIntoViewIfNeeded();
+  await captureScreen("profile-skills-loading");
+
+  sendRefusal();
+  await page.getByText(t("catalog.loadFailed")).scrollIntoViewIfNeeded();
+  await captureScreen("profile-skills-error");
 });
 
 test("skill limit", async ({ page, server, t, openApp, captureScreen }) => {

@@ -39,6 +39,13 @@ describe("Android dialog", () => {
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
+  it("cancels when the dialog fails to open", () => {
+    const props = createProps();
+    render(<AndroidDatePicker {...props} />);
+    DateTimePickerAndroid.open.mock.lastCall[0].onError(new Error("E_NO_ACTIVITY"));
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
+  });
+
   it("reports the selected date", () => {
     const props = createProps();
     render(<AndroidDatePicker {...props} />);
@@ -50,9 +57,15 @@ describe("Android dialog", () => {
 describe("iOS sheet", () => {
   it("reports the spinner's date once, on confirmation", () => {
     const props = createProps();
-    render(<IosDatePicker {...props} />);
+    render(<IosDatePicker {...props} mode="date" />);
     fireEvent(screen.getByTestId("native-picker"), "valueChange", {}, SELECTED_DATE);
     fireEvent.press(screen.getByRole("button", { name: i18n.t("common.confirm") }));
     expect(props.onSelect.mock.calls).toEqual([[SELECTED_DATE]]);
+  });
+
+  it("names the selected year on its button in year mode", () => {
+    render(<IosDatePicker {...createProps()} />);
+    fireEvent(screen.getByTestId("native-picker"), "valueChange", {}, SELECTED_DATE);
+    expect(screen.getByRole("button", { name: /1996/ })).toBeOnTheScreen();
   });
 });

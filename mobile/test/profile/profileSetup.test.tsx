@@ -94,7 +94,7 @@ describe("step 1", () => {
   it("shows an error beside each missing field", async () => {
     await openSetup();
     await pressControl("Continue");
-    expect(await screen.findByText("Enter your name, in 2 to 80 characters.")).toBeOnTheScreen();
+    expect(await screen.findByText("Enter your name (2 to 80 characters).")).toBeOnTheScreen();
     expect(screen.getByText("Choose your situation.")).toBeOnTheScreen();
     expect(screen.getByText("Choose a region.")).toBeOnTheScreen();
     expect(screen.getByText("Choose your year of birth.")).toBeOnTheScreen();
@@ -158,6 +158,24 @@ describe("step 1", () => {
     );
   });
 
+  it("saves a correction of an existing profile when the user goes back to Home", async () => {
+    const { user } = await openStep2();
+    await pressControl("Back");
+    await typeText("Full name", "Brice Tchoumi Junior");
+    await pressControl("Back");
+    await waitFor(() => expect(getProfile(user)?.fullName).toBe("Brice Tchoumi Junior"));
+  });
+
+  it("reports no unsent work at sign-out after the typed name was erased", async () => {
+    await openSetup();
+    await typeText("Full name", "B");
+    await typeText("Full name", "");
+    await pressControl("Back");
+    await pressControl("Profile", "tab");
+    await pressControl("Sign out");
+    expect(await screen.findByText("Sign out of this phone?")).toBeOnTheScreen();
+  });
+
   it("returns to step 1 with the input when the server refuses the first save", async () => {
     const { user } = await openSetup();
     setOnline(false);
@@ -202,6 +220,11 @@ describe("steps 2 and 3", () => {
         preferredRegions: ["west"],
       }),
     );
+  });
+
+  it("offers only other regions than the user's own", async () => {
+    await openStep3();
+    expect(screen.queryByRole("checkbox", { name: "Littoral" })).not.toBeOnTheScreen();
   });
 
   it("keeps the choices of a step after going back and forward", async () => {

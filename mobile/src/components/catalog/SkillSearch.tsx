@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
-import { Column } from "../../design-system";
+import { Column, useIsLargeText } from "../../design-system";
 import { buildSkillIndex, isNewCustomSkill, searchSkills } from "../../domain/skillSearch";
 import { countCharacters } from "../../domain/text";
 import { useCatalog } from "../../hooks/catalog/useCatalog";
@@ -15,6 +15,7 @@ export interface SkillSearchProps extends SkillSelectionProps {
 
 export function SkillSearch({ value, onChange, onSearchStart }: SkillSearchProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { data: catalog } = useCatalog();
   const index = useMemo(() => buildSkillIndex(catalog?.skills ?? []), [catalog]);
   const [query, setQuery] = useState("");
@@ -34,7 +35,9 @@ export function SkillSearch({ value, onChange, onSearchStart }: SkillSearchProps
     <Column gap="sm">
       <SearchField
         label={t("catalog.searchLabel")}
-        placeholder={t("catalog.searchPlaceholder")}
+        placeholder={t(
+          isLargeText ? "catalog.shortSearchPlaceholder" : "catalog.searchPlaceholder",
+        )}
         error={isTooLong ? t("catalog.skillTooLong", { max: LIMITS.customSkill.max }) : undefined}
         value={query}
         onChangeText={changeQuery}

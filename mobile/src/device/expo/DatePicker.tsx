@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Button, Sheet } from "../../design-system";
 import type { DatePickerProps } from "../datePicker";
 
+/** Neither platform has a year mode: Android opens on its list of years, and iOS shows three wheels. */
 function getNativeMode(mode: DatePickerProps["mode"]): "date" | "time" {
   return mode === "time" ? "time" : "date";
 }
@@ -18,6 +19,7 @@ export function AndroidDatePicker({
   onSelect,
   onCancel,
 }: DatePickerProps): null {
+  const { t } = useTranslation();
   const handleSelect = useEffectEvent(onSelect);
   const handleCancel = useEffectEvent(onCancel);
   const [options] = useState({
@@ -27,6 +29,9 @@ export function AndroidDatePicker({
     maximumDate,
     startOnYearSelection: mode === "year",
     is24Hour: true,
+    // The default labels follow the phone's language, which can differ from the app's.
+    positiveButton: { label: t("common.confirm") },
+    negativeButton: { label: t("common.cancel") },
   });
 
   useEffect(() => {
@@ -34,6 +39,7 @@ export function AndroidDatePicker({
       ...options,
       onValueChange: (_event, value) => handleSelect(value),
       onDismiss: () => handleCancel(),
+      onError: () => handleCancel(),
     });
     return () => void DateTimePickerAndroid.dismiss(options.mode);
   }, [options]);
@@ -52,8 +58,17 @@ export function IosDatePicker({
 }: DatePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const [value, setValue] = useState(initialValue);
+  const isYearMode = mode === "year";
+  const confirmLabel = isYearMode
+    ? t("profile.yearPicker.confirm", { year: value.getFullYear() })
+    : t("common.confirm");
   return (
-    <Sheet isVisible title={title} onClose={onCancel}>
+    <Sheet
+      isVisible
+      title={title}
+      message={isYearMode ? t("profile.yearPicker.message") : undefined}
+      onClose={onCancel}
+    >
       <DateTimePicker
         display="spinner"
         themeVariant="dark"
@@ -63,10 +78,14 @@ export function IosDatePicker({
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onValueChange={(_event, nextValue) => setValue(nextValue)}
+        style={styles.wheels}
       />
-      <Button label={t("common.confirm")} onPress={() => onSelect(value)} />
+      <Button label={confirmLabel} onPress={() => onSelect(value)} />
     </Sheet>
   );
 }
 
 export const NativeDatePicker = Platform.OS === "android" ? AndroidDatePicker : IosDatePicker;
+
+// The native view sets its own width, so it does not stretch across the sheet.
+const styles = StyleSheet.create({ wheels: { alignSelf: "center" } });

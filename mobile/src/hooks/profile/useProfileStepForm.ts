@@ -75,7 +75,10 @@ export function useProfileStepForm({
     return form.subscribe({
       formState: { values: true },
       callback: ({ type, values }) => {
-        if (type === "change") saveDraft(pickChangedFields(step, values, baseline));
+        if (type !== "change") return;
+        const changes = pickChangedFields(step, values, baseline);
+        // Sign-out would report an empty draft as unsent work.
+        saveDraft(Object.keys(changes).length > 0 ? changes : undefined);
       },
     });
   }, [baseline, form, keepsDraft, saveDraft, step]);

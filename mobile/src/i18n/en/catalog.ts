@@ -2,6 +2,7 @@ export const catalog = {
   loadFailed: "The list did not load. You can fill in the rest.",
   searchLabel: "Search skills",
   searchPlaceholder: "Search, e.g. tailoring",
+  shortSearchPlaceholder: "Search",
   addCustomSkill: "Add “{{skill}}”",
   skillTooLong: "Use a shorter name, up to {{max}} characters.",
   skillCounter: "{{selectedCount}} of {{max}}",

@@ -4,6 +4,7 @@ export const catalog: typeof english = {
   loadFailed: "La liste ne s’est pas chargée. Vous pouvez remplir le reste.",
   searchLabel: "Chercher une compétence",
   searchPlaceholder: "Chercher, ex. couture",
+  shortSearchPlaceholder: "Chercher",
   addCustomSkill: "Ajouter « {{skill}} »",
   skillTooLong: "Choisissez un nom plus court : {{max}} caractères au plus.",
   skillCounter: "{{selectedCount}} sur {{max}}",

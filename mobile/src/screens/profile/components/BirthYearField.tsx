@@ -25,6 +25,7 @@ export function BirthYearField({ value, onChange, error }: BirthYearFieldProps):
     <DateField
       mode="year"
       label={t("profile.identity.birthYear")}
+      hint={t("profile.identity.birthYearHint")}
       value={value === null ? null : getMidYearDate(value)}
       defaultValue={getMidYearDate(currentYear - INITIAL_AGE)}
       minimumDate={new Date(LIMITS.minBirthYear, 0, 1, 12)}

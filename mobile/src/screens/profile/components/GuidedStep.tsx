@@ -1,4 +1,9 @@
-import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -34,14 +39,19 @@ export function GuidedStep({
   const previousStep = PROFILE_STEPS.find((candidate) => candidate === step - 1);
   const nextStep = PROFILE_STEPS.find((candidate) => candidate === step + 1);
 
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (previousStep && BACK_ACTION_TYPES.includes(action.type)) {
-      void stepForm.saveStep().then(() => onChangeStep(previousStep));
+  async function leaveStep(action: NavigationAction): Promise<void> {
+    const isBackAction = BACK_ACTION_TYPES.includes(action.type);
+    // Only "Continue" and "Save and finish later" create a profile; until then the input is a draft.
+    if (isBackAction && profile) await stepForm.saveStep();
+    if (isBackAction && previousStep) {
+      onChangeStep(previousStep);
       return;
     }
     onClose();
     navigation.dispatch(action);
-  });
+  }
+
+  usePreventRemove(true, ({ data }) => void leaveStep(data.action));
 
   function openHome(): void {
     if (!isOnline) showToast({ kind: "info", message: t("profile.savedOffline") });
@@ -56,7 +66,7 @@ export function GuidedStep({
           <StepProgress step={step} stepCount={PROFILE_STEPS.length} />
         </StackHeader>
       }
-      subtitle={t(`profile.${STEP_NAMES[step]}.message`)}
+      subtitle={t(isOnline ? `profile.${STEP_NAMES[step]}.message` : "profile.canContinueOffline")}
       saveLabel={t(nextStep ? "common.continue" : "profile.seeMatches")}
       onSaved={nextStep ? () => onChangeStep(nextStep) : openHome}
       secondaryAction={

@@ -21,7 +21,9 @@ export function SkillFields({
   const [region, sectors] = useWatch<ValidProfileValues, ["region", "sectors"]>({
     name: ["region", "sectors"],
   });
-  const regionOptions = useRegionOptions();
+  const otherRegions = useRegionOptions()
+    .map(({ value }) => value)
+    .filter((value) => value !== region);
   const skills = useProfileField("skills");
   const preferredTypes = useProfileField("preferredTypes");
   const preferredRegions = useProfileField("preferredRegions");
@@ -55,7 +57,7 @@ export function SkillFields({
         hint={t("profile.skills.homeRegionHint", { region: t(`enums.region.${region}`) })}
       >
         <ChipGroup
-          options={regionOptions.map(({ value }) => value)}
+          options={otherRegions}
           selectedValues={preferredRegions.value}
           getLabel={(value) => t(`enums.region.${value}`)}
           onToggle={(value) =>

@@ -4,7 +4,15 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet } from "react-native";
 import { ProfilePhotoField } from "../../../components/photos/ProfilePhotoField";
 import { StatusNotices } from "../../../components/StatusNotices";
-import { Button, Column, Notice, Row, ScrollScreen, Text } from "../../../design-system";
+import {
+  Button,
+  Column,
+  Notice,
+  Row,
+  ScrollScreen,
+  Text,
+  useIsLargeText,
+} from "../../../design-system";
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
 import { STEP_NAMES } from "../../../domain/profileSteps";
 import type { ProfileStepForm } from "../../../hooks/profile/useProfileStepForm";
@@ -20,6 +28,7 @@ interface StepLayoutProps {
   subtitle?: string;
   saveLabel: string;
   onSaved: () => void;
+  /** In the footer, or after the fields under large text. */
   secondaryAction?: ReactNode;
 }
 
@@ -32,6 +41,7 @@ export function StepLayout({
   secondaryAction,
 }: StepLayoutProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const isReadOnly = useIsReadOnly();
   const { step, form, refusalCode, saveStep } = stepForm;
   const { scrollRef, ...fieldScroll } = stepForm.fieldScroll;
@@ -63,7 +73,7 @@ export function StepLayout({
                 isLoading={form.formState.isSubmitting}
                 onPress={submitForm}
               />
-              {secondaryAction}
+              {!isLargeText && secondaryAction}
             </>
           )
         }
@@ -88,6 +98,7 @@ export function StepLayout({
           {step === 1 && <IdentityFields {...fieldScroll} />}
           {step === 2 && <BackgroundFields />}
           {step === 3 && <SkillFields {...fieldScroll} />}
+          {isLargeText && !isReadOnly && secondaryAction}
         </Column>
       </ScrollScreen>
     </FormProvider>

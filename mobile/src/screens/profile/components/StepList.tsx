@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge, Icon, ListGroup, ListRow, type IconName } from "../../../design-system";
+import {
+  Badge,
+  Icon,
+  ListGroup,
+  ListRow,
+  type IconName,
+  useIsLargeText,
+} from "../../../design-system";
 import {
   listMissingFields,
   PROFILE_STEPS,
@@ -26,6 +33,7 @@ function StepRow({
   onOpenStep,
 }: StepListProps & { step: ProfileStep }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const missingLabels = listMissingFields(profile, step).map((name) =>
     t(`profile.missingFields.${name}`),
   );
@@ -44,10 +52,10 @@ function StepRow({
       }
       value={statusLabel}
       trailing={
-        isComplete ? (
+        isComplete && !isLargeText ? (
           <Icon name="checkmark-circle" tone="success" />
         ) : (
-          <Badge tone="accent" label={statusLabel} />
+          <Badge tone={isComplete ? "success" : "accent"} label={statusLabel} />
         )
       }
       onPress={() => onOpenStep(step)}
