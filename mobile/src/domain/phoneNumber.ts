@@ -1,5 +1,9 @@
 export const CAMEROON_CALLING_CODE = "+237";
 
+export function isEmailIdentifier(identifier: string): boolean {
+  return identifier.includes("@");
+}
+
 /** Groups a Cameroonian number as "+237 6 71 23 45 67". Returns any other identifier unchanged. */
 export function formatIdentifier(identifier: string): string {
   const groups = /^(?:\+237|00237|237)?([26])(\d\d)(\d\d)(\d\d)(\d\d)$/.exec(

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { Keyboard } from "react-native";
 import { addUser, authState, VALID_CODE } from "../support/api/auth";
-import { getRequests, refuseRoute, setOnline } from "../support/api/server";
+import { dropResponses, getRequests, refuseRoute, setOnline } from "../support/api/server";
 import { pressControl, renderApp, restartApp, typeText } from "../support/renderApp";
 
 async function openSignIn() {
@@ -65,6 +65,15 @@ describe("sign-in form", () => {
     expect(await screen.findByText(/nine digits and starts with 6/)).toBeOnTheScreen();
   });
 
+  it("accepts a code that arrived although the response to its request was lost", async () => {
+    dropResponses("POST /auth/request-code");
+    await openSignIn();
+    await submitPhoneNumber();
+    await pressControl("I received a code");
+    await typeText("Six-digit code", VALID_CODE);
+    expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
+  });
+
   it("prefixes the calling code of the chosen country", async () => {
     await openSignIn();
     await pressControl("Country code, +237");
@@ -117,7 +126,7 @@ describe("code screen", () => {
 
   it("reopens after the app is killed", async () => {
     await restartApp(await openCodeScreen());
-    expect(await screen.findByText(/We sent it to \+237.6.50.63.59.99/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^\+237.6.50.63.59.99/)).toBeOnTheScreen();
   });
 
   it("offers a new code once the resend delay has passed", async () => {

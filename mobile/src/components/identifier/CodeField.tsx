@@ -47,6 +47,8 @@ export function CodeField({ value, onChange, onComplete, error }: CodeFieldProps
           caretHidden
           aria-label={t("auth.code.label")}
           value={value}
+          // A tap on the first box would otherwise move the hidden caret between two digits.
+          selection={{ start: value.length, end: value.length }}
           onChangeText={handleChange}
           keyboardType="number-pad"
           keyboardAppearance="dark"

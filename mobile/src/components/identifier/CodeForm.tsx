@@ -12,7 +12,8 @@ import {
   showToast,
   Text,
 } from "../../design-system";
-import { formatIdentifier } from "../../domain/phoneNumber";
+import { formatIdentifier, isEmailIdentifier } from "../../domain/phoneNumber";
+import { useIsShortWindow } from "../../hooks/auth/useIsShortWindow";
 import { CodeField } from "./CodeField";
 import { ResendCodeButton } from "./ResendCodeButton";
 
@@ -38,10 +39,14 @@ export function CodeForm({
   codeRequest,
 }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const [code, setCode] = useState("");
+  const isEmail = isEmailIdentifier(identifier);
   const error = codeRequest.error ?? verification.error;
 
   function submitCode(completeCode: string): void {
+    // The field stays editable during a verification, and a code works only once.
+    if (verification.isPending) return;
     codeRequest.reset();
     verification.mutate(completeCode, {
       onError(verificationError) {
@@ -72,14 +77,17 @@ export function CodeForm({
         />
       }
     >
-      <IconTile name={identifier.includes("@") ? "mail-unread" : "chatbox-ellipses"} size={56} />
+      {!isShortWindow && <IconTile name={isEmail ? "mail-unread" : "chatbox-ellipses"} size={56} />}
       <Column gap="xs">
         <Text variant="display" role="heading">
           {t("auth.code.title")}
         </Text>
-        <Text tone="secondary">
-          {t("auth.code.message", { identifier: formatIdentifier(identifier) })}
-        </Text>
+        <Column accessible>
+          <Text tone="secondary">
+            {t(isEmail ? "auth.code.sentByEmail" : "auth.code.sentBySms")}
+          </Text>
+          <Text variant="bodyBold">{formatIdentifier(identifier)}</Text>
+        </Column>
       </Column>
       <CodeField
         value={code}
@@ -87,6 +95,11 @@ export function CodeForm({
         onComplete={submitCode}
         error={error ? t(`errors.${getErrorCode(error)}`) : undefined}
       />
+      {isEmail && (
+        <Text tone="secondary" align="center">
+          {t("auth.code.spamHint")}
+        </Text>
+      )}
       <ResendCodeButton
         codeSentAt={codeSentAt}
         isLoading={codeRequest.isPending}

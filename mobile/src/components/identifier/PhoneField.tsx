@@ -3,12 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import {
   colors,
+  Column,
   Icon,
   OptionSheet,
+  PickerField,
   spacing,
   Text,
   TextField,
   Touchable,
+  useIsLargeText,
 } from "../../design-system";
 import { addCallingCode, CAMEROON_CALLING_CODE } from "../../domain/phoneNumber";
 
@@ -45,6 +48,7 @@ export function PhoneField({
   ...fieldProps
 }: PhoneFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [input, setInput] = useState({
     callingCode: CAMEROON_CALLING_CODE,
     text: defaultValue.replace(CAMEROON_CALLING_CODE, ""),
@@ -57,6 +61,7 @@ export function PhoneField({
     onChange(addCallingCode(nextInput.callingCode, nextInput.text));
   }
 
+  const hasTypedCallingCode = input.text.startsWith("+");
   const countryButton = (
     <Touchable
       label={`${t("auth.country")}, ${input.callingCode}`}
@@ -71,16 +76,27 @@ export function PhoneField({
 
   return (
     <>
-      <TextField
-        {...fieldProps}
-        value={input.text}
-        onChangeText={(text) => updateInput({ text })}
-        onSubmitEditing={onSubmit}
-        placeholder={input.callingCode === CAMEROON_CALLING_CODE ? "6 71 23 45 67" : undefined}
-        keyboardType="phone-pad"
-        autoComplete="tel"
-        leading={input.text.startsWith("+") ? null : countryButton}
-      />
+      <Column gap="lg">
+        {/* Beside the calling code, large text would leave room for half of the number. */}
+        {isLargeText && (
+          <PickerField
+            label={t("auth.country")}
+            valueLabel={input.callingCode}
+            placeholder={t("common.choose")}
+            onPress={() => setIsCountrySheetOpen(true)}
+          />
+        )}
+        <TextField
+          {...fieldProps}
+          value={input.text}
+          onChangeText={(text) => updateInput({ text })}
+          onSubmitEditing={onSubmit}
+          placeholder={input.callingCode === CAMEROON_CALLING_CODE ? "6 71 23 45 67" : undefined}
+          keyboardType="phone-pad"
+          autoComplete="tel"
+          leading={isLargeText || hasTypedCallingCode ? null : countryButton}
+        />
+      </Column>
       <OptionSheet
         isVisible={isCountrySheetOpen}
         title={t("auth.country")}

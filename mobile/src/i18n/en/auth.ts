@@ -15,6 +15,7 @@ export const auth = {
     assurance: "We never sell your data, and we never ask you for money.",
     readNotice: "Read the privacy notice",
     sendCode: "Send my code",
+    enterCode: "I received a code",
   },
   sessionEnd: {
     expired: "Please sign in again with the same number or e-mail to carry on where you left off.",
@@ -46,12 +47,14 @@ export const auth = {
   },
   code: {
     title: "Enter your code",
-    message: "We sent it to {{identifier}}. It works for 10 minutes.",
+    sentBySms: "We sent it by SMS to:",
+    sentByEmail: "We sent it by e-mail to:",
+    spamHint: "No e-mail? Look in your spam folder.",
     label: "Six-digit code",
     submit: "Sign in",
     resend: "Send a new code",
-    resendIn: "You can ask for a new code in {{seconds}} s",
+    resendIn: "You can ask for a new code in {{seconds}} s",
     resent: "A new code is on its way.",
-    warning: "Keep this code to yourself. Our team will never ask for it.",
+    warning: "The code works for 10 minutes. Keep it to yourself: our team will never ask for it.",
   },
 };

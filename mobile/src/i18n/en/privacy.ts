@@ -1,10 +1,10 @@
 export const privacy = {
   title: "Privacy notice",
   introduction:
-    "Your data is protected by Cameroon’s Law No. 2024/017 of 23 December 2024. Here is what we do with it.",
+    "Your data is protected by Cameroon’s Law No. 2024/017 of 23 December 2024. Here is what we do with it.",
   controller: "{{agency}} is responsible for your data. For any question, write to {{contact}}.",
   controllerUnavailable:
-    "Connect to see the name and address of the agency responsible for your data.",
+    "Go online to see the name and address of the agency responsible for your data.",
   purposes: {
     title: "Why we use it",
     text: "To sign you in, suggest opportunities, keep your applications and let an advisor help you. We use it because you agree. If you are under 18, a parent or guardian must agree too.",

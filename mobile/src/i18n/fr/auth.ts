@@ -19,6 +19,7 @@ export const auth: typeof english = {
     assurance: "Nous ne vendons jamais vos données et ne demandons jamais d’argent.",
     readNotice: "Lire l’avis de confidentialité",
     sendCode: "Recevoir mon code",
+    enterCode: "J’ai reçu un code",
   },
   sessionEnd: {
     expired: "Reconnectez-vous avec le même numéro ou e-mail pour reprendre où vous en étiez.",
@@ -50,12 +51,15 @@ export const auth: typeof english = {
   },
   code: {
     title: "Entrez votre code",
-    message: "Code envoyé : {{identifier}}. Il est valable 10 minutes.",
+    sentBySms: "Nous l’avons envoyé par SMS au :",
+    sentByEmail: "Nous l’avons envoyé par e-mail à :",
+    spamHint: "Pas d’e-mail ? Regardez dans vos spams.",
     label: "Code à six chiffres",
     submit: "Me connecter",
     resend: "Recevoir un nouveau code",
-    resendIn: "Nouveau code possible dans {{seconds}} s",
+    resendIn: "Nouveau code possible dans {{seconds}} s",
     resent: "Un nouveau code est en route.",
-    warning: "Gardez ce code pour vous. Notre équipe ne vous le demandera jamais.",
+    warning:
+      "Ce code est valable 10 minutes. Gardez-le pour vous : notre équipe ne vous le demandera jamais.",
   },
 };

@@ -3,7 +3,7 @@ import type { privacy as english } from "../en/privacy";
 export const privacy: typeof english = {
   title: "Avis de confidentialité",
   introduction:
-    "Vos données sont protégées par la loi camerounaise n° 2024/017 du 23 décembre 2024. Voici ce que nous en faisons.",
+    "Vos données sont protégées par la loi camerounaise n° 2024/017 du 23 décembre 2024. Voici ce que nous en faisons.",
   controller:
     "{{agency}} est responsable de vos données. Pour toute question, écrivez à {{contact}}.",
   controllerUnavailable:

@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, type ReactElement } from "react";
-import { Controller, useForm } from "react-hook-form";
+import type { ReactElement } from "react";
+import { Controller, useForm, type FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { Keyboard, View } from "react-native";
 import { z } from "zod";
-import { getErrorCode } from "../../api/errors";
+import { getErrorCode, isConnectionError } from "../../api/errors";
 import { IdentifierField } from "../../components/identifier/IdentifierField";
 import {
   Button,
@@ -19,7 +18,9 @@ import {
   StackHeader,
   Text,
 } from "../../design-system";
+import { useIsShortWindow } from "../../hooks/auth/useIsShortWindow";
 import { useRequestCode } from "../../hooks/auth/useSignInCode";
+import { useFieldScroll } from "../../hooks/useFieldScroll";
 import type { ScreenProps } from "../../navigation/types";
 import { useAuthStore } from "../../store/authStore";
 
@@ -32,7 +33,8 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
   const { t } = useTranslation();
   const endReason = useAuthStore((state) => state.endReason);
   const codeRequest = useRequestCode((pendingSignIn) => navigation.navigate("Code", pendingSignIn));
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isShortWindow = useIsShortWindow();
+  const { scrollRef, recordFieldOffset, scrollToFields } = useFieldScroll<"identifier">();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { identifier: "", hasConsented: false },
@@ -40,15 +42,20 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
 
   function showRequestError(error: Error): void {
     const errorCode = getErrorCode(error);
-    setError(errorCode === "validation_failed" ? "identifier" : "root", {
-      message: t(`errors.${errorCode}`),
-    });
+    Keyboard.dismiss();
+    if (errorCode === "validation_failed") {
+      setError("identifier", { type: errorCode });
+      scrollToFields(["identifier"]);
+    } else {
+      setError("root", { message: t(`errors.${errorCode}`) });
+    }
   }
 
-  /** On a small screen, the consent checkbox is behind the keyboard or the footer. */
-  function revealFieldErrors(): void {
+  /** On a small screen, a field's error is behind the keyboard or the footer. */
+  function revealFieldErrors(errors: FieldErrors): void {
     Keyboard.dismiss();
-    scrollRef.current?.scrollToEnd({ animated: false });
+    if (errors.identifier) scrollToFields(["identifier"]);
+    else scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   function submitForm(): void {
@@ -58,6 +65,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
       ({ identifier }) => codeRequest.mutate(identifier, { onError: showRequestError }),
       revealFieldErrors,
     )();
+  }
+
+  /** The server may have sent a code although its response was lost, and a new request would replace it. */
+  function enterReceivedCode(): void {
+    const { variables: identifier, submittedAt: codeSentAt } = codeRequest;
+    if (identifier) navigation.navigate("Code", { identifier, codeSentAt });
   }
 
   return (
@@ -72,51 +85,55 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
             isLoading={codeRequest.isPending}
             onPress={submitForm}
           />
+          {isConnectionError(codeRequest.error) && (
+            <Button variant="text" label={t("auth.signIn.enterCode")} onPress={enterReceivedCode} />
+          )}
         </>
       }
     >
-      {endReason ? (
+      {endReason && (
         <Notice
           isAlert
           icon="information-circle-outline"
           tone="info"
           message={t(`auth.sessionEnd.${endReason}`)}
         />
-      ) : (
-        <Logo size={56} />
       )}
+      {!endReason && !isShortWindow && <Logo size={56} />}
       <Column gap="xs">
         <Text variant="display" role="heading">
           {t("auth.signIn.title")}
         </Text>
         <Text tone="secondary">{t("auth.signIn.message")}</Text>
       </Column>
-      <Card>
-        <Controller
-          control={control}
-          name="identifier"
-          render={({ field, fieldState }) => (
-            <IdentifierField
-              value={field.value}
-              onChange={field.onChange}
-              onSubmit={submitForm}
-              isInvalid={fieldState.invalid}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="hasConsented"
-          render={({ field, fieldState }) => (
-            <Checkbox
-              label={t("auth.signIn.consent")}
-              isChecked={field.value}
-              onChange={field.onChange}
-              error={fieldState.invalid ? t("auth.signIn.consentRequired") : undefined}
-            />
-          )}
-        />
-      </Card>
+      <View onLayout={(event) => recordFieldOffset("identifier", event)}>
+        <Card>
+          <Controller
+            control={control}
+            name="identifier"
+            render={({ field, fieldState }) => (
+              <IdentifierField
+                value={field.value}
+                onChange={field.onChange}
+                onSubmit={submitForm}
+                isInvalid={fieldState.invalid}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="hasConsented"
+            render={({ field, fieldState }) => (
+              <Checkbox
+                label={t("auth.signIn.consent")}
+                isChecked={field.value}
+                onChange={field.onChange}
+                error={fieldState.invalid ? t("auth.signIn.consentRequired") : undefined}
+              />
+            )}
+          />
+        </Card>
+      </View>
       <Notice
         icon="shield-checkmark-outline"
         message={t("auth.signIn.assurance")}

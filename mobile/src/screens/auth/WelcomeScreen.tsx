@@ -10,6 +10,7 @@ import {
   Row,
   ScrollScreen,
   Text,
+  useIsLargeText,
 } from "../../design-system";
 import type { ScreenProps } from "../../navigation/types";
 import { saveLanguage } from "../../store/languagePreference";
@@ -17,6 +18,7 @@ import { WelcomeMap } from "./components/WelcomeMap";
 
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
   const { t, i18n } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollScreen
       header={
@@ -26,7 +28,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
         </Row>
       }
     >
-      <WelcomeMap />
+      {!isLargeText && <WelcomeMap />}
       <Column gap="sm">
         <Text variant="hero" role="heading">
           {t("auth.welcome.titleStart")}{" "}
@@ -36,9 +38,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
         </Text>
         <Text tone="secondary">{t("auth.welcome.message")}</Text>
       </Column>
-      <Row gap="sm" align="stretch" role="radiogroup" aria-label={t("auth.welcome.language")}>
+      <Row wrap gap="sm" align="stretch" role="radiogroup" aria-label={t("auth.welcome.language")}>
         {ENUM_VALUES.Language.map((language) => (
-          <Column key={language} fill>
+          <Column key={language} fill style={isLargeText && { minWidth: "100%" }}>
             <OptionTile
               label={t(`enums.language.${language}`)}
               icon={i18n.language === language ? "checkmark-circle" : "ellipse-outline"}
