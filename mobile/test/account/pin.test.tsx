@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, Modal, Platform } from "react-native";
 import { runSystemActivity } from "../../src/device/systemActivity";
 import { savePin } from "../../src/store/pinStorage";
 import { createFakeAdapters } from "../support/adapters";
@@ -186,7 +186,7 @@ describe("app switcher", () => {
     await waitFor(() => expect(adapters.screenPrivacy.isProtected).toBe(false));
   });
 
-  it("finds the content hidden in the background", async () => {
+  it("shows no content while the app is in the background", async () => {
     await unlockAndOpenSettings();
     setAppState("background");
     expect(screen.queryByText("Settings")).toBeNull();
@@ -226,7 +226,7 @@ describe("incorrect and forgotten PINs", () => {
     await screen.findByText("Pending");
     suspendApp(MINUTE_MS);
     await pressControl("I forgot my PIN");
-    await pressControl("Get a new code");
+    await pressControl("Sign in again");
     await screen.findByText(/Please sign in again/);
     setOnline(true);
 
@@ -235,10 +235,20 @@ describe("incorrect and forgotten PINs", () => {
     await waitFor(() => expect(user.personalisationEnabled).toBe(false));
   });
 
+  // iOS has no back button.
+  if (Platform.OS === "android") {
+    it("returns from the confirmation to the keypad with the back button", async () => {
+      await startLockedApp();
+      await pressControl("I forgot my PIN");
+      fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+      expect(screen.getByText("Enter your PIN")).toBeOnTheScreen();
+    });
+  }
+
   it("asks for no PIN after the new sign-in", async () => {
     const { user } = await startLockedApp();
     await pressControl("I forgot my PIN");
-    await pressControl("Get a new code");
+    await pressControl("Sign in again");
     await signIn(user);
     expect(await screen.findByRole("tab", { name: "Profile" })).toBeOnTheScreen();
   });

@@ -1,12 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Column, IconTile, Row, showToast, Text } from "../../design-system";
+import {
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  showToast,
+  Text,
+  useIsLargeText,
+} from "../../design-system";
 import { usePinStatus, useSavePin } from "../../hooks/pin/usePin";
 
 /** Renders nothing once the user has chosen a PIN or declined. */
 export function PinOffer(): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const pinStatus = usePinStatus();
   const { mutate: savePin } = useSavePin();
@@ -21,7 +31,7 @@ export function PinOffer(): ReactElement | null {
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <IconTile name="keypad" tone="info" size={38} />
+        {!isLargeText && <IconTile name="keypad" tone="info" size={38} />}
         <Column fill>
           <Text variant="bodyBold">{t("pin.offer.title")}</Text>
           <Text variant="caption" tone="secondary">

@@ -14,7 +14,7 @@ export const pin = {
   choose: { title: "Choose a PIN", message: "Four digits that people near you cannot guess." },
   repeat: { title: "Enter it once more", message: "To be sure that there is no mistake." },
   mismatch: "The two PINs were different. Start again.",
-  incorrect_one: "Wrong PIN. You have {{count}} try left.",
+  incorrect_one: "Wrong PIN. You have {{count}} try left, then you must sign in again.",
   incorrect_other: "Wrong PIN. You have {{count}} tries left.",
   saved: "Your PIN is on.",
   removed: "Your PIN is off.",
@@ -29,7 +29,7 @@ export const pin = {
     action: "I forgot my PIN",
     title: "Sign in with a new code",
     message:
-      "We will send a code to your number or e-mail, so you need the network. What you have not sent yet is kept.",
-    confirm: "Get a new code",
+      "Enter your number or e-mail to get a code. You need the network. What you have not sent yet is kept.",
+    confirm: "Sign in again",
   },
 };

@@ -19,7 +19,7 @@ export const pin: typeof english = {
   choose: { title: "Choisissez un PIN", message: "Quatre chiffres difficiles à deviner." },
   repeat: { title: "Entrez-le encore une fois", message: "Pour éviter toute erreur." },
   mismatch: "Les deux PIN sont différents. Recommencez.",
-  incorrect_one: "PIN incorrect. Il vous reste {{count}} essai.",
+  incorrect_one: "PIN incorrect. Encore {{count}} essai, puis il faudra vous reconnecter.",
   incorrect_other: "PIN incorrect. Il vous reste {{count}} essais.",
   saved: "Votre PIN est activé.",
   removed: "Votre PIN est désactivé.",
@@ -34,7 +34,7 @@ export const pin: typeof english = {
     action: "J’ai oublié mon PIN",
     title: "Connectez-vous avec un nouveau code",
     message:
-      "Nous enverrons un code à votre numéro ou à votre e-mail : il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
-    confirm: "Recevoir un nouveau code",
+      "Entrez votre numéro ou votre e-mail pour recevoir un code. Il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
+    confirm: "Me reconnecter",
   },
 };

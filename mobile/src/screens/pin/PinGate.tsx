@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SheetsHiddenContext } from "../../design-system";
 import { useAutoLock } from "../../hooks/pin/useAutoLock";
@@ -9,7 +8,6 @@ import { useDevice } from "../../hooks/useDevice";
 import { useSession } from "../../hooks/useSession";
 import { requireSignIn } from "../../session/sessionLifecycle";
 import { deletePin, type PinStatus } from "../../store/pinStorage";
-import { WindowOverlay } from "./components/WindowOverlay";
 import { LockScreen } from "./LockScreen";
 
 function PinLock({
@@ -19,7 +17,6 @@ function PinLock({
   pinStatus: PinStatus;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
   const adapters = useDevice();
   const { userId } = useSession();
   const { lockState, unlockApp } = useAutoLock(pinStatus.hasPin);
@@ -55,9 +52,7 @@ function PinLock({
         </SheetsHiddenContext>
       </View>
       {lockState === "locked" && (
-        <WindowOverlay label={t("pin.title")}>
-          <LockScreen onUnlock={handleUnlock} onReset={() => void resetPin()} />
-        </WindowOverlay>
+        <LockScreen onUnlock={handleUnlock} onReset={() => void resetPin()} />
       )}
     </>
   );

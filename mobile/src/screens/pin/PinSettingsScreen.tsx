@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {
+  hideToast,
   ListGroup,
   ListRow,
   ScrollScreen,
@@ -20,6 +21,9 @@ export function PinSettingsScreen({ navigation }: ScreenProps<"PinSettings">): R
   const pinStatus = usePinStatus();
   const { mutate: savePin } = useSavePin();
   const [step, setStep] = useState<Step>(pinStatus?.hasPin ? "verification" : "creation");
+
+  // A toast from the previous screen would cover a row of keys.
+  useEffect(() => hideToast(), []);
 
   function closeScreen(outcome: "saved" | "removed"): void {
     showToast({ message: t(`pin.${outcome}`) });

@@ -1,18 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import {
-  colors,
-  Column,
-  Icon,
-  Logo,
-  radii,
-  Row,
-  spacing,
-  Text,
-  Touchable,
-} from "../../../design-system";
+import { StyleSheet, View } from "react-native";
+import { colors, Column, Icon, Logo, radii, Row, Text, Touchable } from "../../../design-system";
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
+import { useIsShortWindow } from "../../../hooks/auth/useIsShortWindow";
 import { PIN_LENGTH } from "../../../store/pinStorage";
 
 const DIGIT_ROWS = [
@@ -20,7 +11,6 @@ const DIGIT_ROWS = [
   ["4", "5", "6"],
   ["7", "8", "9"],
 ];
-const COMPACT_WINDOW_HEIGHT = 720;
 
 interface PinPadProps {
   title: string;
@@ -37,7 +27,7 @@ interface PinPadProps {
 export function PinPad({ title, message, error, isBusy, onComplete }: PinPadProps): ReactElement {
   const { t } = useTranslation();
   const [digits, setDigits] = useState("");
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   const keyStyle = [styles.key, isCompact && styles.compactKey];
   const visibleError = digits === "" ? error : undefined;
   useAnnouncement(visibleError);
@@ -64,34 +54,37 @@ export function PinPad({ title, message, error, isBusy, onComplete }: PinPadProp
   }
 
   return (
-    <Column gap={isCompact ? "lg" : "xl"} align="center" justify="center" style={styles.container}>
-      {!isCompact && <Logo size={56} />}
-      <Column gap="xs">
-        <Text variant="title" role="heading" align="center">
-          {title}
-        </Text>
-        <Text tone={visibleError ? "danger" : "secondary"} align="center">
-          {visibleError ?? message}
-        </Text>
+    <Column gap="lg" align="center" style={styles.grow}>
+      {/* The prompt takes the spare height, so the keys stay still when its text changes length. */}
+      <Column gap={isCompact ? "lg" : "xl"} align="center" justify="center" style={styles.grow}>
+        {!isCompact && <Logo size={56} />}
+        <Column gap="xs">
+          <Text variant="title" role="heading" align="center">
+            {title}
+          </Text>
+          <Text tone={visibleError ? "danger" : "secondary"} align="center">
+            {visibleError ?? message}
+          </Text>
+        </Column>
+        <Row
+          gap="lg"
+          accessible
+          role="img"
+          aria-live="polite"
+          aria-label={t("pin.pad.progress", { count: digits.length, length: PIN_LENGTH })}
+        >
+          {Array.from({ length: PIN_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                styles.dot,
+                visibleError ? styles.invalidDot : null,
+                (isBusy || index < digits.length) && styles.filledDot,
+              ]}
+            />
+          ))}
+        </Row>
       </Column>
-      <Row
-        gap="lg"
-        accessible
-        role="img"
-        aria-live="polite"
-        aria-label={t("pin.pad.progress", { count: digits.length, length: PIN_LENGTH })}
-      >
-        {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.dot,
-              visibleError ? styles.invalidDot : null,
-              (isBusy || index < digits.length) && styles.filledDot,
-            ]}
-          />
-        ))}
-      </Row>
       <Column gap={isCompact ? "sm" : "md"} style={styles.keys}>
         {DIGIT_ROWS.map((row) => (
           <Row key={row.join("")} gap="md">
@@ -116,7 +109,7 @@ export function PinPad({ title, message, error, isBusy, onComplete }: PinPadProp
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   dot: {
     width: 16,
     height: 16,
@@ -126,7 +119,7 @@ const styles = StyleSheet.create({
   },
   invalidDot: { borderColor: colors.danger },
   filledDot: { borderColor: colors.accent, backgroundColor: colors.accent },
-  keys: { width: "100%", maxWidth: 300, marginTop: spacing.sm },
+  keys: { width: "100%", maxWidth: 300 },
   key: {
     flex: 1,
     minHeight: 68,

@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from "react";
-import { BackHandler, Modal, Platform } from "react-native";
+import { Modal, Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
 interface WindowOverlayProps {
   label: string;
+  /** Called by Android's back button. */
+  onBack: () => void;
   children: ReactNode;
 }
 
 /** Covers the whole window, open sheets included, without unmounting anything beneath. */
-export function WindowOverlay({ label, children }: WindowOverlayProps): ReactElement {
+export function WindowOverlay({ label, onBack, children }: WindowOverlayProps): ReactElement {
   // iOS does not present a Modal while a sibling Modal is open.
   if (Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
@@ -18,7 +20,7 @@ export function WindowOverlay({ label, children }: WindowOverlayProps): ReactEle
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={() => BackHandler.exitApp()}
+      onRequestClose={onBack}
     >
       {children}
     </Modal>
