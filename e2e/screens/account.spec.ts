@@ -1,7 +1,6 @@
 import { createUser } from "../../backend/dev/factories.ts";
 import { createRequest } from "../../backend/dev/requestFactories.ts";
 import { seedDeletions } from "../../backend/dev/seed/deletions.ts";
-import { DAY_MS } from "../../backend/src/domain/calendar.ts";
 import { insertAccessLogEntries } from "../../backend/src/modules/accessLog/repository.ts";
 import { openTab } from "../support/controls.ts";
 import { LONG_NAME } from "../support/longText.ts";
@@ -82,6 +81,7 @@ test("identifier change", async ({
   await openProfileTab();
   await pressLastButton("settings.identifier.phone");
   const phoneInput = page.getByRole("textbox", { name: t("auth.phoneNumber") });
+  await captureWhenVisible(t("settings.identifier.heading"), "settings-identifier");
   await phoneInput.fill("99 88 77 66");
   await pressLastButton("auth.signIn.sendCode");
   await captureWhenVisible(t("auth.invalidPhone"), "settings-identifier-invalid");
@@ -107,20 +107,25 @@ test("staff account", async ({ page, server, t, openApp, captureWhenVisible }) =
 
 test("access log", async ({
   page,
+  context,
   server,
   t,
   openProfileTab,
   pressLastButton,
   captureWhenVisible,
 }) => {
+  server.clock.setTime("2027-03-10T12:00:00+01:00");
+  await page.clock.setSystemTime(server.clock.now());
   const user = await openProfileTab();
   const sendRefusal = await deferRefusal(page, "**/me/access-log*");
   await pressLastButton("settings.accessLog.title");
   await captureWhenVisible(t("settings.accessLog.title"), "data-access-log-loading");
   sendRefusal();
   await captureWhenVisible(t("common.loadFailed"), "data-access-log-error");
+  await context.setOffline(true);
+  await captureWhenVisible(t("common.offline.title"), "data-access-log-offline");
   await page.unrouteAll();
-  await pressLastButton("common.retry");
+  await context.setOffline(false);
   await captureWhenVisible(t("settings.accessLog.emptyTitle"), "data-access-log-empty");
   await pressLastButton("common.back");
 
@@ -134,10 +139,15 @@ test("access log", async ({
     beneficiaryId: user.id,
     requestId: request.id,
     staffId: advisor.id,
-    at: new Date(),
+    at: server.clock.now(),
   };
   await insertAccessLogEntries(server.context.database, [
-    { ...read, staffId: coordinator.id, resource: "request", at: new Date(Date.now() - DAY_MS) },
+    {
+      ...read,
+      staffId: coordinator.id,
+      resource: "request",
+      at: new Date("2027-03-09T16:40:00+01:00"),
+    },
     ...["photo", "questionnaire_results", "profile", ...Array(12).fill("request")].map(
       (resource) => ({ ...read, resource }),
     ),
@@ -201,6 +211,12 @@ test("PIN offer, choice and lock", async ({
   await pressLastButton("pin.title");
   await enterPin(page, "2580");
   await captureWhenVisible(t("pin.manage.title"), "pin-manage");
+
+  await page.reload();
+  await captureWhenVisible(t("pin.unlock.message"), "pin-lock");
+  await pressLastButton("pin.forgotten.action");
+  await pressLastButton("pin.forgotten.confirm");
+  await captureWhenVisible(t("auth.sessionEnd.expired"), "pin-sign-in-again");
 });
 
 test("Deletions tab", async ({
@@ -212,6 +228,8 @@ test("Deletions tab", async ({
   pressLastButton,
   captureWhenVisible,
 }) => {
+  server.clock.setTime("2027-03-10T12:00:00+01:00");
+  await page.clock.setSystemTime(server.clock.now());
   const sendRefusal = await deferRefusal(page, "**/coordinator/deletions");
   await openApp(await createUser(server.context, { role: "coordinator" }));
   await openTab(page, t("common.tabs.Deletions"));
@@ -226,7 +244,7 @@ test("Deletions tab", async ({
   const user = await createBeneficiary(
     server,
     { fullName: LONG_NAME },
-    { deletionRequestedAt: new Date(Date.now() - 29 * DAY_MS) },
+    { deletionRequestedAt: new Date("2027-02-09T12:00:00+01:00") },
   );
   await createRequest(server.context, user);
   await pressLastButton("deletions.list.refresh");

@@ -19,6 +19,10 @@ test("acceptance 12: a confirmed deletion ends access to the data and removes th
   server,
   openApp,
 }) => {
+  // The count of remaining days would change at midnight.
+  server.clock.setTime("2027-03-10T12:00:00+01:00");
+  await page.clock.setSystemTime(server.clock.now());
+  await secondPage.clock.setSystemTime(server.clock.now());
   const user = await createBeneficiary(
     server,
     { fullName: "Aïcha Ngono" },

@@ -31,7 +31,7 @@ describe("deletion request", () => {
   it("makes the account read-only once confirmed", async () => {
     await openConfirmation();
     await pressControl("Yes, delete my account");
-    expect(await screen.findByText("We have your request")).toBeOnTheScreen();
+    await screen.findByText("We have your request");
     await pressControl("Back");
     expect(await screen.findByText(READ_ONLY_NOTICE)).toBeOnTheScreen();
   });
@@ -68,11 +68,17 @@ describe("deletion request", () => {
     expect(await screen.findByText("Settings")).toBeOnTheScreen();
   });
 
-  it("can be withdrawn", async () => {
+  it("is withdrawn on the server", async () => {
     const user = await openPendingRequest();
     await pressControl("Keep my account");
     await screen.findByText(/Your request is withdrawn/);
     expect(user.deletionRequestedAt).toBeNull();
+  });
+
+  it("no longer makes the account read-only once withdrawn", async () => {
+    await openPendingRequest();
+    await pressControl("Keep my account");
+    await screen.findByText("Settings");
     await waitFor(() => expect(screen.queryByText(READ_ONLY_NOTICE)).toBeNull());
   });
 });

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Column, ListGroup, ListRow, SectionTitle } from "../../design-system";
-import { formatIdentifier } from "../../domain/phoneNumber";
+import { formatIdentifier, isEmailIdentifier } from "../../domain/phoneNumber";
 import { usePinStatus } from "../../hooks/pin/usePin";
 import { useQueuedWrites } from "../../hooks/useQueuedWrites";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
@@ -20,7 +20,7 @@ export function SettingsSections(): ReactElement {
   const hasPin = usePinStatus()?.hasPin;
   const pendingWrites = useQueuedWrites(updateUserWrite, ({ status }) => status === "pending");
   const isBeneficiary = role === "beneficiary";
-  const isEmail = identifier.includes("@");
+  const isEmail = isEmailIdentifier(identifier);
   return (
     <>
       <Column gap="md">

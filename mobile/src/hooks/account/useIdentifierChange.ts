@@ -2,6 +2,7 @@ import { useMutation, useQueryClient, type UseMutationResult } from "@tanstack/r
 import { changeIdentifier, requestIdentifierCode } from "../../api/account";
 import type { Schemas } from "../../api/types";
 import { cacheCurrentUser } from "../user/cacheCurrentUser";
+import { currentUserQuery } from "../user/queries";
 
 /** The mutation's variable is the new identifier. */
 export function useRequestIdentifierCode(
@@ -16,14 +17,12 @@ export function useRequestIdentifierCode(
 /** The mutation's variable is the code that was sent to `identifier`. */
 export function useChangeIdentifier(
   identifier: string,
-  onChanged: (user: Schemas["User"]) => void,
-): UseMutationResult<void, Error, string> {
+): UseMutationResult<Schemas["User"], Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn(code) {
-      const user = await changeIdentifier({ identifier, code });
-      await cacheCurrentUser(queryClient, user);
-      onChanged(user);
-    },
+    mutationFn: (code) => changeIdentifier({ identifier, code }),
+    onSuccess: (user) => cacheCurrentUser(queryClient, user),
+    // The server may have committed a change whose response was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: currentUserQuery.queryKey }),
   });
 }

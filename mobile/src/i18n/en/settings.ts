@@ -21,7 +21,7 @@ export const settings = {
   identifier: {
     phone: "My phone number",
     email: "My e-mail",
-    title: "Number or e-mail",
+    title: "How I sign in",
     current: "For now you sign in with {{identifier}}.",
     heading: "New SIM or new e-mail?",
     message: "We send a code to the new one. Everything in your account stays as it is.",

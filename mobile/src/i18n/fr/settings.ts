@@ -23,7 +23,7 @@ export const settings: typeof english = {
   identifier: {
     phone: "Mon numéro",
     email: "Mon e-mail",
-    title: "Numéro ou e-mail",
+    title: "Ma connexion",
     current: "Pour l’instant, vous vous connectez avec {{identifier}}.",
     heading: "Nouvelle SIM ou nouvel e-mail ?",
     message:

@@ -14,6 +14,7 @@ import {
   SectionTitle,
   spacing,
   Text,
+  useIsLargeText,
 } from "../../design-system";
 import { useConfig } from "../../hooks/useConfig";
 
@@ -36,6 +37,7 @@ const CREDITS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { data: config } = useConfig();
   const version = Constants.expoConfig?.version;
   return (
@@ -65,7 +67,7 @@ export function AboutScreen(): ReactElement {
       <ListGroup>
         {CREDITS.map(({ subject, icon, source, licence }) => (
           <Row key={subject} gap="md" accessible style={styles.credit}>
-            <IconTile name={icon} tone="info" size={38} />
+            {!isLargeText && <IconTile name={icon} tone="info" size={38} />}
             <Column fill>
               <Text variant="small" tone="info">
                 {t(`settings.about.subjects.${subject}`)}

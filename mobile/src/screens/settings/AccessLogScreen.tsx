@@ -22,7 +22,7 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
   };
   const emptyState = (
     <StateMessage
-      shape="eye"
+      shape="logbook"
       icon="eye-off"
       title={t("settings.accessLog.emptyTitle")}
       message={t("settings.accessLog.emptyMessage")}
@@ -37,7 +37,7 @@ export function AccessLogScreen({ navigation }: ScreenProps<"AccessLog">): React
     >
       <PagedList
         query={query}
-        placeholder={<QueryPlaceholder query={query} shape="eye" />}
+        placeholder={<QueryPlaceholder query={query} shape="logbook" />}
         renderItem={renderGroup}
         emptyState={emptyState}
         footer={

@@ -13,12 +13,14 @@ import {
   ScrollScreen,
   TabHeader,
   Text,
+  useIsLargeText,
 } from "../../design-system";
 import { useCurrentUser } from "../../hooks/user/useCurrentUser";
 import type { TabScreenProps } from "../../navigation/types";
 
 export function AccountScreen({ navigation }: TabScreenProps<"Account">): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { staffName, staffThemes, role } = useCurrentUser();
   return (
     <ScrollScreen
@@ -31,7 +33,7 @@ export function AccountScreen({ navigation }: TabScreenProps<"Account">): ReactE
     >
       <Card>
         <Row gap="lg">
-          <InitialsAvatar name={staffName} size={60} />
+          {!isLargeText && <InitialsAvatar name={staffName} size={60} />}
           <Column fill>
             <Text variant="heading">{staffName}</Text>
             <Text variant="caption" tone="secondary">

@@ -10,7 +10,7 @@ import { DATA_CATEGORIES } from "./dataCategories";
 
 export function DataExportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { mutate: exportData, isPending, error } = useDataExport();
+  const { exportData, isPending, error } = useDataExport();
   return (
     <ScrollScreen
       header={<ScreenHeader title={t("settings.export.title")} />}
@@ -27,7 +27,7 @@ export function DataExportScreen(): ReactElement {
             icon="share-outline"
             label={t("settings.export.action")}
             isLoading={isPending}
-            onPress={() => exportData()}
+            onPress={exportData}
           />
         </>
       }

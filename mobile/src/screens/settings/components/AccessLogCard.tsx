@@ -10,6 +10,7 @@ import {
   Row,
   Text,
   type IconName,
+  useIsLargeText,
 } from "../../../design-system";
 import type { AccessLogGroup } from "../../../hooks/account/useAccessLog";
 import { useFormatters } from "../../../i18n/useFormatters";
@@ -23,11 +24,12 @@ const RESOURCE_ICONS: Record<Schemas["AccessedResource"], IconName> = {
 
 export function AccessLogCard({ group }: { group: AccessLogGroup }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatRelativeDay, formatTime } = useFormatters();
   return (
     <Card>
       <Row gap="md">
-        <InitialsAvatar name={group.staff.name} />
+        {!isLargeText && <InitialsAvatar name={group.staff.name} />}
         <Column fill>
           <Text variant="heading">{group.staff.name}</Text>
           <Text variant="caption" tone="secondary">
