@@ -36,4 +36,5 @@ export { Touchable } from "./components/Touchable";
 export { hideToast, showToast } from "./toastStore";
 export { colors, getTint, radii, sizes, spacing, typography, type Tone } from "./tokens";
 export { useIsLargeText } from "./useIsLargeText";
+export { useIsNarrowWindow } from "./useIsNarrowWindow";
 export { useIsShortWindow } from "./useIsShortWindow";

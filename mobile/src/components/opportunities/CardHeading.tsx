@@ -1,13 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { Column, IconTile, Row, Text, useIsLargeText } from "../../design-system";
+import {
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useIsLargeText,
+  useIsNarrowWindow,
+} from "../../design-system";
 import { isOpportunityClosed } from "../../domain/deadline";
 import { isLongTitle } from "../../domain/isLongTitle";
 import { useFormatters } from "../../i18n/useFormatters";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../appearances";
 import { ClosedBadge } from "./ClosedBadge";
-import { useIsNarrowWindow } from "./useIsNarrowWindow";
 
 interface CardHeadingProps {
   opportunity: Schemas["OpportunityCard"];

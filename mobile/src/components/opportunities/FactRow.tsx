@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
-import { Column, Icon, Row, Text, type IconName, type Tone } from "../../design-system";
-import { useIsNarrowWindow } from "./useIsNarrowWindow";
+import {
+  Column,
+  Icon,
+  Row,
+  Text,
+  type IconName,
+  type Tone,
+  useIsNarrowWindow,
+} from "../../design-system";
 
 export interface FactRowProps {
   icon: IconName;

@@ -1,8 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
-import { IconButton, TabHeader } from "../../../design-system";
+import { IconButton, TabHeader, useIsNarrowWindow } from "../../../design-system";
 import { useProfile } from "../../../hooks/profile/useProfile";
 import type { TabScreenProps } from "../../../navigation/types";
 

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
-import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
 import { WriteStatusBadge } from "../../../components/WriteStatusBadge";
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   SectionTitle,
   showToast,
   Text,
+  useIsNarrowWindow,
 } from "../../../design-system";
 import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
 import { useProfile } from "../../../hooks/profile/useProfile";

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useIsNarrowWindow } from "../../../components/opportunities/useIsNarrowWindow";
 import {
   Button,
   Card,
@@ -11,6 +10,7 @@ import {
   Row,
   SectionTitle,
   StepProgress,
+  useIsNarrowWindow,
 } from "../../../design-system";
 import { isProfileEmpty, PROFILE_STEPS } from "../../../domain/profileSteps";
 import { useProfile } from "../../../hooks/profile/useProfile";
