@@ -169,14 +169,6 @@ export const ILLUSTRATION_SHAPES = {
       <Path {...solid} d="M108 90l18 18-26 8z" />
     </G>
   ),
-  eye: (
-    <G>
-      <Path {...detail} strokeWidth={5} d="M108 44V32M72 52l-6-11M144 52l6-11" />
-      <Path {...front} d="M36 96q30-40 72-40t72 40q-30 40-72 40T36 96z" />
-      <Circle {...back} cx={108} cy={96} r={28} />
-      <Circle {...solid} cx={108} cy={96} r={14} />
-    </G>
-  ),
   logbook: (
     <G>
       <Rect {...back} x={36} y={58} width={144} height={90} rx={12} />
