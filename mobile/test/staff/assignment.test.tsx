@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { addUser } from "../support/api/auth";
 import { addRequest, buildBeneficiary } from "../support/api/requests";
 import { refuseRoute } from "../support/api/server";
 import { addStaffMember, staffState } from "../support/api/staff";
+import { emitRequestsChanged } from "../support/fakeSocket";
 import { pressControl, renderApp } from "../support/renderApp";
 
 function addAssignableRequest(fullName, overrides = {}) {
@@ -13,7 +15,8 @@ function addAssignableRequest(fullName, overrides = {}) {
   });
 }
 
-async function openAssignment() {
+async function openAssignment({ fontScale = 1 } = {}) {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
   await renderApp({ user: addUser({ role: "coordinator" }) });
   await pressControl(/^Assign/, "tab");
 }
@@ -40,10 +43,39 @@ it("assigns the chosen request to the chosen advisor", async () => {
   const advisor = addStaffMember({ fullName: "Paul Etoundi", openRequestCount: 3 });
   await openAssignment();
   await pressControl(/^Solange Bikoi/);
-  await pressControl("Paul Etoundi, Well-being · 3 open", "radio");
+  const sheet = within(screen.getByLabelText("Choose an advisor"));
+  fireEvent.press(await sheet.findByRole("radio", { name: "Paul Etoundi, Well-being · 3 open" }));
   await pressControl("Assign to Paul");
   await screen.findByText("Request assigned to Paul Etoundi");
   expect(requests.map(({ advisorId }) => advisorId)).toEqual([null, advisor.id]);
+});
+
+it("lists the advisors in a sheet under large text", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  addStaffMember();
+  await openAssignment({ fontScale: 2 });
+  await pressControl(/^Moussa Hamadou/);
+  expect(await screen.findByRole("heading", { name: "Choose an advisor" })).toBeOnTheScreen();
+});
+
+it("closes the sheet when a colleague assigns its request", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  const request = addAssignableRequest("Solange Bikoi");
+  await openAssignment();
+  await pressControl(/^Solange Bikoi/);
+  await screen.findByText("Choose an advisor");
+  request.advisorId = addStaffMember().id;
+  emitRequestsChanged(request.id);
+  await waitFor(() => expect(screen.queryByText("Choose an advisor")).not.toBeOnTheScreen());
+});
+
+it("opens a request from its sheet", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  addAssignableRequest("Solange Bikoi");
+  await openAssignment();
+  await pressControl(/^Solange Bikoi/);
+  await pressControl(/^Solange Bikoi.*Read the request/);
+  expect(await screen.findByLabelText("Note for staff")).toBeOnTheScreen();
 });
 
 it("shows the fourth advisor on demand", async () => {

@@ -67,6 +67,14 @@ describe("editing a member", () => {
     expect(await screen.findByText("Well-being, Stability · 0 open")).toBeOnTheScreen();
   });
 
+  it("warns that an advisor who becomes a coordinator loses their open requests", async () => {
+    addStaffMember({ openRequestCount: 2 });
+    await openTeam();
+    await pressControl(/^Clarisse Mballa/);
+    await pressControl(/^Coordinator/, "radio");
+    expect(await screen.findByText(/Their 2 open requests will go back/)).toBeOnTheScreen();
+  });
+
   it("deactivates after saying what happens to the open requests", async () => {
     const member = addStaffMember({ openRequestCount: 2 });
     await openTeam();

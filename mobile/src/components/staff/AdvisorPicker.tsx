@@ -12,6 +12,7 @@ import {
   showToast,
   sizes,
   SkeletonBlock,
+  useIsLargeText,
 } from "../../design-system";
 import { useAssignRequest } from "../../hooks/staff/useAssignRequest";
 import { useAdvisors } from "../../hooks/staff/useStaff";
@@ -21,26 +22,23 @@ import { describeAdvisor } from "./describeAdvisor";
 const COLLAPSED_ADVISOR_COUNT = 3;
 
 interface AdvisorPickerProps {
-  requestId: string;
-  theme: Schemas["Theme"];
-  currentAdvisorId: string | null;
+  request: Schemas["RequestSummary"];
   onAssigned?: () => void;
   onAddAdvisor: () => void;
 }
 
 /** Lists the advisors with the most suitable one selected, and assigns the request. */
 export function AdvisorPicker({
-  requestId,
-  theme,
-  currentAdvisorId,
+  request,
   onAssigned,
   onAddAdvisor,
 }: AdvisorPickerProps): ReactElement {
   const { t } = useTranslation();
-  const query = useAdvisors(theme);
+  const isLargeText = useIsLargeText();
+  const query = useAdvisors(request.theme);
   const [selectedId, setSelectedId] = useState<string>();
   const [isExpanded, setIsExpanded] = useState(false);
-  const assignment = useAssignRequest(requestId, ({ fullName }) => {
+  const assignment = useAssignRequest(request.id, ({ fullName }) => {
     onAssigned?.();
     showToast({ kind: "success", message: t("staff.picker.assigned", { name: fullName }) });
   });
@@ -57,7 +55,7 @@ export function AdvisorPicker({
     );
   }
 
-  const advisors = query.data.items.filter(({ id }) => id !== currentAdvisorId);
+  const advisors = query.data.items.filter(({ id }) => id !== request.advisorId);
   const selectedAdvisor = advisors.find(({ id }) => id === selectedId) ?? advisors[0];
   if (!selectedAdvisor) {
     return (
@@ -88,7 +86,7 @@ export function AdvisorPicker({
             hasIndicator
             label={advisor.fullName}
             hint={describeAdvisor(t, advisor)}
-            leading={<InitialsAvatar name={advisor.fullName} size={36} />}
+            leading={!isLargeText && <InitialsAvatar name={advisor.fullName} size={36} />}
             isSelected={advisor === selectedAdvisor}
             onPress={() => setSelectedId(advisor.id)}
           />

@@ -26,6 +26,8 @@ export function useAdvisors(theme: Schemas["Theme"]): UseQueryResult<Schemas["St
   return useQuery({
     queryKey: [REQUESTS_QUERY_KEY, "advisors", theme],
     queryFn: () => listAdvisors(theme),
+    // The first advisor is preselected; a cached order would change it once the refetch arrives.
+    gcTime: 0,
   });
 }
 

@@ -50,7 +50,7 @@ export const deletions = {
     erase: "Erase this account",
     confirmTitle: "Erase this account for good?",
     confirmMessage:
-      "The profile, photos, applications, questionnaires and messages of {{name}} are erased. Their requests are closed and keep no name. This cannot be undone.",
+      "The profile, photos, applications, questionnaires and messages of {{name}} will be erased. Their requests will be closed and keep no name. This cannot be undone.",
     confirm: "Yes, erase everything",
     erased: "The account is erased.",
     noLongerPending: "This request was withdrawn, or the account is already erased.",

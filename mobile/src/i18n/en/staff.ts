@@ -63,6 +63,7 @@ export const staff = {
     emptyMessage: "New requests appear here as soon as they arrive.",
   },
   picker: {
+    title: "Choose an advisor",
     assignTo: "Assign to {{name}}",
     assigned: "Request assigned to {{name}}",
     showAll: "See all {{total}} advisors",
@@ -71,8 +72,7 @@ export const staff = {
     advisorUnavailable: "This advisor is no longer available. Choose another one.",
   },
   reassign: {
-    firstTitle: "Choose an advisor",
-    title: "Change the advisor",
+    title: "Change advisor",
     message:
       "The new advisor can read the whole conversation. The current one loses access at once.",
   },
@@ -80,7 +80,7 @@ export const staff = {
     title: "Team",
     add: "Add a team member",
     deactivated: "Deactivated",
-    notSignedIn: "No sign-in yet",
+    notSignedIn: "Never signed in",
   },
   form: {
     add: {
@@ -99,6 +99,10 @@ export const staff = {
       advisor: "Answers the requests assigned to them",
       coordinator: "Manages offers, all requests and the team",
     },
+    roleChangeNotice_one:
+      "A coordinator does not reply to requests. Their open request will go back to the assignment list.",
+    roleChangeNotice_other:
+      "A coordinator does not reply to requests. Their {{count}} open requests will go back to the assignment list.",
     themes: "Themes",
     themesHint: "This advisor is suggested first for requests in these themes.",
     deactivatedNotice: "This account is deactivated and cannot sign in.",

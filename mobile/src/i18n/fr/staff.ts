@@ -20,8 +20,8 @@ export const staff: typeof english = {
     ownWaiting_one: "{{count}} demande attend votre réponse",
     ownWaiting_other: "{{count}} demandes attendent votre réponse",
     teamWaiting_zero: "Personne n’attend de réponse",
-    teamWaiting_one: "{{count}} demande attend une réponse",
-    teamWaiting_other: "{{count}} demandes attendent une réponse",
+    teamWaiting_one: "{{count}} demande sans réponse",
+    teamWaiting_other: "{{count}} demandes sans réponse",
     filterByState: "Filtrer par état",
     filterByTheme: "Filtrer par thème",
     clearTheme: "Retirer le filtre",
@@ -53,8 +53,8 @@ export const staff: typeof english = {
   assignment: {
     title: "Attribution",
     order: "Les plus anciennes d’abord",
-    subtitle_one: "{{count}} demande attend un conseiller",
-    subtitle_other: "{{count}} demandes attendent un conseiller",
+    subtitle_one: "{{count}} demande à attribuer",
+    subtitle_other: "{{count}} demandes à attribuer",
     openTeam: "Gérer l’équipe",
     readRequest: "Lire la demande",
     previousAdvisor: "Avant : {{name}}",
@@ -65,6 +65,7 @@ export const staff: typeof english = {
     emptyMessage: "Les nouvelles demandes apparaissent ici dès leur arrivée.",
   },
   picker: {
+    title: "Choisir un conseiller",
     assignTo: "Attribuer à {{name}}",
     assigned: "Demande attribuée à {{name}}",
     showAll: "Voir les {{total}} conseillers",
@@ -73,7 +74,6 @@ export const staff: typeof english = {
     advisorUnavailable: "Ce conseiller n’est plus disponible. Choisissez-en un autre.",
   },
   reassign: {
-    firstTitle: "Choisir un conseiller",
     title: "Changer de conseiller",
     message:
       "Le nouveau conseiller pourra lire toute la conversation. L’ancien n’y aura plus accès.",
@@ -99,12 +99,16 @@ export const staff: typeof english = {
     invalidName: "Écrivez un nom de {{min}} à {{max}} caractères.",
     identifier: "Se connecte avec",
     identifierHint: "Vérifiez bien : la personne qui reçoit le code aura les accès de l’équipe.",
-    fixedIdentifierHint: "Seul le titulaire du compte peut le modifier.",
+    fixedIdentifierHint: "Seul le titulaire du compte peut changer cette information.",
     role: "Rôle",
     roleHint: {
       advisor: "Répond aux demandes qu’on lui attribue",
       coordinator: "Gère les offres, toutes les demandes et l’équipe",
     },
+    roleChangeNotice_one:
+      "Un coordinateur ne répond pas aux demandes. Sa demande ouverte sera à attribuer de nouveau.",
+    roleChangeNotice_other:
+      "Un coordinateur ne répond pas aux demandes. Ses {{count}} demandes ouvertes seront à attribuer de nouveau.",
     themes: "Thèmes",
     themesHint: "Ce conseiller est proposé en premier pour les demandes de ces thèmes.",
     deactivatedNotice: "Ce compte est désactivé : la connexion est impossible.",

@@ -1,9 +1,20 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { Schemas } from "../../api/types";
 import { PagedList } from "../../components/PagedList";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
+import { AdvisorPicker } from "../../components/staff/AdvisorPicker";
+import { AssignmentSheet } from "../../components/staff/AssignmentSheet";
 import { StatusNotices } from "../../components/StatusNotices";
-import { IconButton, Screen, StateMessage, TabHeader } from "../../design-system";
+import {
+  Card,
+  Divider,
+  IconButton,
+  Screen,
+  StateMessage,
+  TabHeader,
+  useIsLargeText,
+} from "../../design-system";
 import { useCurrentMinute } from "../../hooks/staff/useCurrentMinute";
 import {
   useRefreshRequests,
@@ -11,18 +22,58 @@ import {
   useUnassignedRequests,
 } from "../../hooks/staff/useRequestLists";
 import type { TabScreenProps } from "../../navigation/types";
-import { AssignmentCard } from "./components/AssignmentCard";
+import { UnassignedRequest } from "./components/UnassignedRequest";
 
+/** The oldest request lists its advisors in place; the others open a sheet, so that no row moves. */
 export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const now = useCurrentMinute();
   const query = useUnassignedRequests();
   const { data: counts } = useRequestCounts();
   const refreshRequests = useRefreshRequests();
   const [selectedId, setSelectedId] = useState<string>();
   const requests = query.data?.pages.flatMap((page) => page.items) ?? [];
-  const expandedRequest = requests.find(({ id }) => id === selectedId) ?? requests[0];
+  const selectedRequest = requests.find(({ id }) => id === selectedId);
+  // Otherwise the sheet would reopen if the request returned to the list.
+  if (selectedId && !selectedRequest) setSelectedId(undefined);
   const openTeam = (): void => navigation.navigate("StaffList");
+
+  function openRequest(requestId: string): void {
+    setSelectedId(undefined);
+    navigation.navigate("RequestDetail", { requestId });
+  }
+
+  function renderRequest(request: Schemas["RequestSummary"], index: number): ReactElement {
+    // Under large text, the button would be a screen away from the request that it assigns.
+    if (index > 0 || isLargeText) {
+      return (
+        <UnassignedRequest
+          variant="card"
+          request={request}
+          now={now}
+          onPress={() => setSelectedId(request.id)}
+        />
+      );
+    }
+    return (
+      <Card isHighlighted>
+        <UnassignedRequest
+          variant="excerpt"
+          request={request}
+          now={now}
+          onPress={() => openRequest(request.id)}
+        />
+        <Divider />
+        <AdvisorPicker
+          // The list recycles rows; the key discards the selection made for the previous request.
+          key={request.id}
+          request={request}
+          onAddAdvisor={() => navigation.navigate("StaffForm")}
+        />
+      </Card>
+    );
+  }
 
   return (
     <Screen
@@ -50,14 +101,7 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
       <PagedList
         query={query}
         placeholder={<QueryPlaceholder query={query} shape="signpost" />}
-        renderItem={(request) => (
-          <AssignmentCard
-            request={request}
-            now={now}
-            isExpanded={request.id === expandedRequest?.id}
-            onExpand={() => setSelectedId(request.id)}
-          />
-        )}
+        renderItem={renderRequest}
         emptyState={
           <StateMessage
             shape="signpost"
@@ -69,6 +113,23 @@ export function AssignmentScreen({ navigation }: TabScreenProps<"Assign">): Reac
         }
         onRefresh={refreshRequests}
       />
+      {selectedRequest && (
+        <AssignmentSheet
+          isVisible
+          request={selectedRequest}
+          title={t("staff.picker.title")}
+          onClose={() => setSelectedId(undefined)}
+        >
+          <Card>
+            <UnassignedRequest
+              variant="excerpt"
+              request={selectedRequest}
+              now={now}
+              onPress={() => openRequest(selectedRequest.id)}
+            />
+          </Card>
+        </AssignmentSheet>
+      )}
     </Screen>
   );
 }

@@ -70,6 +70,7 @@ export function StaffFormScreen({ navigation, route }: ScreenProps<"StaffForm">)
         control={control}
         isIdentifierEditable={!member}
         isRoleEditable={!isOwnAccount}
+        openRequestCount={member?.role === "advisor" ? member.openRequestCount : 0}
       />
       {isOwnAccount && (
         <Notice

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
+import { PersonRow } from "../../../components/staff/PersonRow";
 import {
   Badge,
   Button,
   Card,
   colors,
   Column,
-  InitialsAvatar,
   radii,
   Row,
   spacing,
@@ -50,17 +50,11 @@ export function DeletionCard({ deletion, onErase }: DeletionCardProps): ReactEle
 
   return (
     <Card>
-      <Row gap="md">
-        <InitialsAvatar name={fullName} />
-        <Column fill>
-          <Text variant="heading" role="heading">
-            {fullName ?? t("deletions.list.noProfile")}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {formatIdentifier(deletion.identifier)}
-          </Text>
-        </Column>
-      </Row>
+      <PersonRow title={fullName ?? t("deletions.list.noProfile")} avatarName={fullName}>
+        <Text variant="caption" tone="secondary">
+          {formatIdentifier(deletion.identifier)}
+        </Text>
+      </PersonRow>
       <Row gap="sm" wrap>
         <Badge
           icon={remainingDayCount < 0 ? "alert-circle" : "time"}

@@ -2,10 +2,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { describeAdvisor } from "../../../components/staff/describeAdvisor";
+import { BadgeRow, PersonRow } from "../../../components/staff/PersonRow";
 import { Badge, Card, Text, Touchable } from "../../../design-system";
 import { formatIdentifier } from "../../../domain/phoneNumber";
 import { STAFF_ROLE_APPEARANCES } from "../roleAppearances";
-import { BadgeRow, PersonRow } from "./PersonRow";
 
 interface StaffCardProps {
   member: Schemas["StaffMember"];

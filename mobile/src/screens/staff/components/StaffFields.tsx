@@ -5,7 +5,7 @@ import { ENUM_VALUES, LIMITS } from "../../../api/constants";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { ChipGroup } from "../../../components/ChipGroup";
 import { IdentifierField } from "../../../components/identifier/IdentifierField";
-import { Column, Field, OptionTile, Text, TextField } from "../../../design-system";
+import { Column, Field, Notice, OptionTile, Text, TextField } from "../../../design-system";
 import { formatIdentifier } from "../../../domain/phoneNumber";
 import { toggleValue } from "../../../domain/toggleValue";
 import { STAFF_ROLE_APPEARANCES } from "../roleAppearances";
@@ -15,12 +15,15 @@ interface StaffFieldsProps {
   control: Control<StaffFormValues>;
   isIdentifierEditable: boolean;
   isRoleEditable: boolean;
+  /** The open requests that the member would lose by becoming a coordinator. */
+  openRequestCount: number;
 }
 
 export function StaffFields({
   control,
   isIdentifierEditable,
   isRoleEditable,
+  openRequestCount,
 }: StaffFieldsProps): ReactElement {
   const { t } = useTranslation();
   const selectedRole = useWatch({ control, name: "role" });
@@ -85,6 +88,13 @@ export function StaffFields({
               </Column>
             </Field>
           )}
+        />
+      )}
+      {selectedRole === "coordinator" && openRequestCount > 0 && (
+        <Notice
+          icon="swap-horizontal"
+          tone="warning"
+          message={t("staff.form.roleChangeNotice", { count: openRequestCount })}
         />
       )}
       {selectedRole === "advisor" && (

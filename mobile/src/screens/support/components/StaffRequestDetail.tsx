@@ -4,8 +4,7 @@ import { BeneficiaryAvatar } from "../../../components/photos/BeneficiaryAvatar"
 import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { openDialler } from "../../../components/requests/openDialler";
 import { ThreadLayout } from "../../../components/requests/ThreadLayout";
-import { ReassignSheet } from "../../../components/staff/ReassignSheet";
-import { formatIdentifier } from "../../../domain/phoneNumber";
+import { AssignmentSheet } from "../../../components/staff/AssignmentSheet";
 import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
 import { BeneficiarySheet } from "./BeneficiarySheet";
 import { BeneficiarySummary } from "./BeneficiarySummary";
@@ -38,7 +37,7 @@ export function StaffRequestDetail({
   if (contactPhone) {
     menuItems.push({
       icon: "call-outline",
-      label: t("support.staff.callNumber", { number: formatIdentifier(contactPhone) }),
+      label: t("support.staff.call"),
       onSelect: () => openDialler(contactPhone),
     });
   }
@@ -91,10 +90,10 @@ export function StaffRequestDetail({
         />
       )}
       {request.allowedActions.includes("assign") && (
-        <ReassignSheet
-          requestId={request.id}
-          theme={theme}
-          advisorId={advisorId}
+        <AssignmentSheet
+          request={request}
+          title={t(advisorId ? "staff.reassign.title" : "staff.picker.title")}
+          message={advisorId ? t("staff.reassign.message") : undefined}
           isVisible={visibleSheet === "assignment"}
           onClose={() => setVisibleSheet(null)}
         />

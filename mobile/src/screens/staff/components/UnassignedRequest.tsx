@@ -1,41 +1,28 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { ThemeBadge } from "../../../components/requests/RequestBadges";
-import { AdvisorPicker } from "../../../components/staff/AdvisorPicker";
-import {
-  Badge,
-  Card,
-  Column,
-  Divider,
-  Icon,
-  IconLabel,
-  Row,
-  Text,
-  Touchable,
-} from "../../../design-system";
+import { BadgeRow, PersonRow } from "../../../components/staff/PersonRow";
+import { Badge, Card, Column, Icon, IconLabel, Row, Text, Touchable } from "../../../design-system";
 import { useFormatters } from "../../../i18n/useFormatters";
 import { formatWaitingTime, getWaitingTone } from "../waitingTime";
-import { BadgeRow, PersonRow } from "./PersonRow";
 
-interface AssignmentCardProps {
+interface UnassignedRequestProps {
   request: Schemas["RequestSummary"];
   now: number;
-  /** An expanded card shows the description and the advisors. */
-  isExpanded: boolean;
-  onExpand: () => void;
+  /** `card` is a list row. `excerpt` adds the description and has no card of its own. */
+  variant: "card" | "excerpt";
+  onPress: () => void;
 }
 
-export function AssignmentCard({
+export function UnassignedRequest({
   request,
   now,
-  isExpanded,
-  onExpand,
-}: AssignmentCardProps): ReactElement {
+  variant,
+  onPress,
+}: UnassignedRequestProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatLocation } = useFormatters();
   const { beneficiary, theme, contactChannel, createdAt, advisorName } = request;
   const name = getBeneficiaryName(t, request);
@@ -62,16 +49,16 @@ export function AssignmentCard({
   );
   const detailLine = (
     <Text variant="caption" tone="secondary">
-      {details.join(" · ")}
+      {details.join("\u00a0· ")}
     </Text>
   );
   const previousAdvisorBadge = previousAdvisorLabel ? (
     <Badge tone="warning" icon="swap-horizontal" label={previousAdvisorLabel} />
   ) : null;
 
-  if (!isExpanded) {
+  if (variant === "card") {
     return (
-      <Touchable label={accessibilityLabel} aria-expanded={false} onPress={onExpand}>
+      <Touchable label={accessibilityLabel} onPress={onPress}>
         <Card>
           <PersonRow title={name} avatarName={beneficiary?.fullName ?? null} trailing={waitingTime}>
             {detailLine}
@@ -86,38 +73,27 @@ export function AssignmentCard({
   }
 
   return (
-    <Card isHighlighted>
-      <Touchable
-        label={`${accessibilityLabel}, ${t("staff.assignment.readRequest")}`}
-        onPress={() => navigation.navigate("RequestDetail", { requestId: request.id })}
-      >
-        <Column gap="sm">
-          <Row gap="sm" justify="space-between" wrap>
-            <ThemeBadge theme={theme} />
-            {waitingTime}
-          </Row>
-          <Column>
-            <Text variant="heading">{name}</Text>
-            {detailLine}
-          </Column>
-          <Row gap="sm">
-            <Text variant="caption" numberOfLines={3} fill>
-              {request.description}
-            </Text>
-            <Icon name="chevron-forward" size={18} tone="tertiary" />
-          </Row>
-          {previousAdvisorBadge && <Row>{previousAdvisorBadge}</Row>}
+    <Touchable
+      label={`${accessibilityLabel}, ${t("staff.assignment.readRequest")}`}
+      onPress={onPress}
+    >
+      <Column gap="sm">
+        <Row gap="sm" justify="space-between" wrap>
+          <ThemeBadge theme={theme} />
+          {waitingTime}
+        </Row>
+        <Column>
+          <Text variant="heading">{name}</Text>
+          {detailLine}
         </Column>
-      </Touchable>
-      <Divider />
-      <AdvisorPicker
-        // The list recycles cards; the key discards the previous request's selection.
-        key={request.id}
-        requestId={request.id}
-        theme={theme}
-        currentAdvisorId={request.advisorId}
-        onAddAdvisor={() => navigation.navigate("StaffForm")}
-      />
-    </Card>
+        <Row gap="sm">
+          <Text variant="caption" numberOfLines={3} fill>
+            {request.description}
+          </Text>
+          <Icon name="chevron-forward" size={18} tone="tertiary" />
+        </Row>
+        {previousAdvisorBadge && <Row>{previousAdvisorBadge}</Row>}
+      </Column>
+    </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TitleLine } from "../../../components/TitleLine";
-import { Column, InitialsAvatar, Row, spacing } from "../../../design-system";
+import { Column, InitialsAvatar, Row, spacing, useIsLargeText } from "../../design-system";
+import { TitleLine } from "../TitleLine";
 
 interface PersonRowProps {
   title: string;
@@ -13,9 +13,10 @@ interface PersonRowProps {
 
 /** An avatar beside a name and its details: the content of each card in the staff lists. */
 export function PersonRow({ title, avatarName, trailing, children }: PersonRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" align="flex-start">
-      <InitialsAvatar name={avatarName} />
+      {!isLargeText && <InitialsAvatar name={avatarName} />}
       <Column gap="xs" fill>
         <TitleLine title={title} trailing={trailing} />
         {children}
