@@ -27,20 +27,29 @@ test("an advisor's inbox", async ({ page, context, server, t, openApp, captureSc
   await captureScreen("staff-inbox-no-result");
 
   await pressButton(page, t("staff.inbox.noResult.action"));
+  await pressButton(page, "Blaise Tchoupo");
+  await expect(page.getByRole("textbox")).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
   await context.setOffline(true);
-  await expect(page.getByText(t("common.offline.notice"))).toBeVisible();
+  await pressButton(page, t("support.actions.record_call.label"));
+  await captureScreen("staff-thread-call-confirmation");
+  await pressButton(page, t("support.actions.record_call.confirm"));
+  await page.getByText(t("support.queued.call")).scrollIntoViewIfNeeded();
+  await captureScreen("staff-thread-call-pending");
+  await pressButton(page, t("common.back"));
+  await expect(getButton(page, t("common.writeStatus.pending"))).toBeVisible();
   await captureScreen("staff-inbox-offline");
+
+  await page.getByRole("radio", { name: t("staff.inbox.stateFilter.assigned") }).click();
+  await expect(page.getByText(t("common.offline.message"))).toBeVisible();
+  await captureScreen("staff-inbox-offline-no-data");
 });
 
-test("a coordinator's inbox, assignment and team", async ({
-  page,
-  server,
-  t,
-  openApp,
-  captureScreen,
-}) => {
+/** Adds a request with a long name, whose advisor has a long name and is deactivated. */
+async function seedCoordinator(server) {
   const formerAdvisor = await createUser(server.context, {
     role: "advisor",
+    identifier: "+237670000070",
     staffName: LONG_NAME,
     isActive: false,
   });
@@ -49,21 +58,55 @@ test("a coordinator's inbox, assignment and team", async ({
     advisorId: formerAdvisor.id,
     createdAt: new Date(Date.now() - 60 * 3_600_000),
   });
-  await openApp(await seedStaffUser(server, "coordinator"));
+  return seedStaffUser(server, "coordinator");
+}
+
+async function openTeam(page, t) {
+  await openTab(page, t("common.tabs.Assign"));
+  await pressButton(page, t("staff.assignment.openTeam"));
+}
+
+test("a coordinator's inbox and assignment", async ({
+  page,
+  context,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp(await seedCoordinator(server));
   await expect(page.getByText("Moussa Hamadou")).toBeVisible();
   await captureScreen("staff-inbox-coordinator");
 
   await openTab(page, t("common.tabs.Assign"));
-  const assignButton = page.getByRole("button", {
-    name: t("staff.picker.assignTo", { name: "Clarisse" }),
-  });
-  await expect(assignButton).toBeVisible();
+  const requestCard = getButton(page, t("staff.assignment.previousAdvisor", { name: LONG_NAME }));
+  await expect(requestCard).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
   await captureScreen("staff-assignment");
-  await assignButton.click();
-  await expect(page.getByText(t("staff.picker.assignTo", { name: "Paul" }))).toBeVisible();
-  await captureScreen("staff-assignment-long-name");
 
-  await pressButton(page, t("staff.assignment.openTeam"));
+  await requestCard.click();
+  const assignButton = getButton(page, t("staff.picker.assignTo", { name: "Paul" }));
+  await expect(assignButton).toBeVisible();
+  await captureScreen("staff-assignment-sheet");
+
+  await context.setOffline(true);
+  await assignButton.click();
+  await page.getByRole("dialog").getByText(t("errors.network_error")).scrollIntoViewIfNeeded();
+  await captureScreen("staff-assignment-offline");
+});
+
+test("assignment without an advisor", async ({ page, server, t, openApp, captureScreen }) => {
+  await createRequest(server.context, await createBeneficiary(server));
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await pressButton(page, "Aïcha Ngono");
+  await pressButton(page, t("support.staff.assign"));
+  await expect(page.getByText(t("staff.picker.empty"))).toBeVisible();
+  await captureScreen("staff-assignment-no-advisor");
+});
+
+test("the team and its form", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp(await seedCoordinator(server));
+  await openTeam(page, t);
   await expect(page.getByText("wellbeing@sanaga.example")).toBeVisible();
   await captureScreen("staff-team");
 
@@ -74,15 +117,31 @@ test("a coordinator's inbox, assignment and team", async ({
   await expect(page.getByText(t("auth.invalidPhone"))).toBeVisible();
   await captureScreen("staff-team-add-errors");
 
-  await page
-    .getByRole("button", { name: t("common.close") })
-    .first()
-    .click();
+  await getButton(page, t("common.close")).first().click();
+  await pressButton(page, t("staff.team.deactivated"));
+  await expect(page.getByText(t("staff.form.deactivatedNotice"))).toBeVisible();
+  await captureScreen("staff-team-deactivated");
+
+  await getButton(page, t("common.close")).first().click();
   await pressButton(page, /^Paul Etoundi/);
   await expect(page.getByText(t("staff.form.fixedIdentifierHint"))).toBeVisible();
   await captureScreen("staff-team-edit");
+  await page.getByRole("radio", { name: t("staff.form.roleHint.coordinator") }).click();
+  await getButton(page, t("staff.deactivate.label")).scrollIntoViewIfNeeded();
+  await captureScreen("staff-team-role-change");
   await pressButton(page, t("staff.deactivate.label"));
   await captureScreen("staff-team-deactivate");
+});
+
+test("the team while loading and failed", async ({ page, server, t, openApp, captureScreen }) => {
+  const sendRefusal = await deferRefusal(page, "**/coordinator/staff");
+  await openApp(await createUser(server.context, { role: "coordinator" }));
+  await openTeam(page, t);
+  await captureScreen("staff-team-loading");
+
+  sendRefusal();
+  await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
+  await captureScreen("staff-team-error");
 });
 
 test("loading, error and empty staff lists", async ({

@@ -39,7 +39,7 @@ async function openThread(page, t, cardName) {
 
 async function sendMessage(page, t, text) {
   await page.getByRole("textbox").fill(text);
-  await page.getByRole("button", { name: t("support.composer.send"), exact: true }).click();
+  await page.getByRole("button", { name: t("support.composer.reply.submit"), exact: true }).click();
 }
 
 test("list and thread", async ({ page, context, server, t, openApp, captureScreen }) => {
@@ -156,7 +156,7 @@ test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => 
   await openThread(page, t, "Aïcha Ngono");
   await captureScreen("staff-thread-reply");
 
-  await page.getByRole("radio", { name: t("support.composer.note") }).click();
+  await page.getByRole("radio", { name: t("support.composer.note.label") }).click();
   await captureScreen("staff-thread-note");
   await pressButton(page, t("support.detail.options"));
   await captureScreen("staff-thread-menu");
@@ -168,11 +168,30 @@ test("advisor's detail", async ({ page, server, t, openApp, captureScreen }) => 
 test("advisor's resolution", async ({ page, server, t, openApp, captureScreen }) => {
   await openApp((await createConversation(server)).advisor);
   await openThread(page, t, "Aïcha Ngono");
+  await captureScreen("staff-thread-answered");
   await pressButton(page, t("support.actions.resolve.label"));
+  await captureScreen("staff-thread-resolve-confirmation");
   await pressButton(page, t("support.actions.resolve.confirm"));
   await expect(page.getByText(t("support.staff.resolved"))).toBeVisible();
   await expect(page.getByText(t("support.queued.action"))).toBeHidden();
   await captureScreen("staff-thread-resolved");
+});
+
+test("thread that failed to load, and a message that is too long", async ({
+  page,
+  server,
+  t,
+  openApp,
+  captureScreen,
+}) => {
+  await refuseRoute(page, "**/messages", 503, "service_unavailable");
+  await openApp((await createAssignedRequest(server)).advisor);
+  await openThread(page, t, "Aïcha Ngono");
+  await expect(page.getByText(t("support.thread.loadFailed"))).toBeVisible();
+  await captureScreen("staff-thread-messages-error");
+
+  await page.getByRole("textbox").fill("Bonjour. ".repeat(230));
+  await captureScreen("staff-thread-too-long");
 });
 
 test("coordinator's detail", async ({ page, server, t, openApp, captureScreen }) => {

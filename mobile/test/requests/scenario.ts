@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { addUser } from "../support/api/auth";
-import { addRequest } from "../support/api/requests";
-import { getConnectedSockets } from "../support/fakeSocket";
+import { addRequest, setRequestState } from "../support/api/requests";
+import { waitForIdleQueries } from "../support/conditions";
+import { emitToRequestRoom, getConnectedSockets } from "../support/fakeSocket";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
 
 export function addAssignedRequest(overrides = {}) {
@@ -47,4 +48,17 @@ export async function selectMenuItem(label) {
 
 export function waitForRoomJoin(request) {
   return waitFor(() => expect(getConnectedSockets()[0]?.joinedRequestIds).toContain(request.id));
+}
+
+export async function renderLiveThread() {
+  const request = addAssignedRequest();
+  await renderThread();
+  await waitForRoomJoin(request);
+  await waitForIdleQueries();
+  return request;
+}
+
+export function emitStateChange(request, state) {
+  const event = setRequestState(request, state);
+  emitToRequestRoom("request:state", { requestId: request.id, state, event });
 }

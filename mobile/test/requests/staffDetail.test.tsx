@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { addUser } from "../support/api/auth";
 import { addMessage, buildBeneficiary, requestsState } from "../support/api/requests";
-import { getRequests } from "../support/api/server";
+import { getRequests, refuseRoute, setOnline } from "../support/api/server";
 import { addStaffMember } from "../support/api/staff";
 import { waitForEmptyQueue, waitForIdleQueries } from "../support/conditions";
 import { emitRequestsChanged, emitToRequestRoom } from "../support/fakeSocket";
@@ -42,6 +42,12 @@ describe("advisor", () => {
     expect(await screen.findByText("Welding")).toBeOnTheScreen();
   });
 
+  it("finds the contact number in the profile", async () => {
+    await renderDetail("advisor", { contactChannel: "sms", contactPhone: "+237670000001" });
+    await selectMenuItem("Profile and history");
+    expect(await screen.findByText("+237 6 70 00 00 01")).toBeOnTheScreen();
+  });
+
   it("sees the latest questionnaire results", async () => {
     const result = {
       kind: "wellbeing",
@@ -61,7 +67,7 @@ describe("advisor", () => {
     expect(openUrl).toHaveBeenLastCalledWith("tel:+237670000001");
   });
 
-  it("is given the number on a device without a dialler", async () => {
+  it("sees the number on a device without a dialler", async () => {
     jest.spyOn(Linking, "openURL").mockRejectedValue(new Error("No activity handles tel: URLs."));
     await renderDetail("advisor", { contactChannel: "phone", contactPhone: "+237670000001" });
     await pressControl("Call");
@@ -73,6 +79,15 @@ describe("advisor", () => {
     await selectMenuItem("I called");
     await pressControl("Record the call");
     expect(await screen.findByText(/^We talked about your request/)).toBeOnTheScreen();
+  });
+
+  it("does not offer to record a call while one is pending", async () => {
+    await renderDetail("advisor", { contactChannel: "phone", contactPhone: "+237670000001" });
+    setOnline(false);
+    await pressControl("I called");
+    await pressControl("Record the call");
+    await screen.findByText(/^Pending: your call/);
+    expect(screen.queryByRole("button", { name: "I called" })).not.toBeOnTheScreen();
   });
 
   it("sends a reply by default", async () => {
@@ -119,6 +134,28 @@ describe("advisor", () => {
     emitRequestsChanged();
     expect(await screen.findByText("This request is not available")).toBeOnTheScreen();
     expect(screen.queryByText("Aïcha Ngono")).not.toBeOnTheScreen();
+  });
+
+  it("does not see a reassigned request again when a later refetch fails", async () => {
+    const request = await renderDetail("advisor");
+    requestsState.requests = [];
+    emitRequestsChanged();
+    await screen.findByText("This request is not available");
+    refuseRoute("GET /requests/:id", 503, "service_unavailable");
+    emitRequestsChanged();
+    await waitFor(() => expect(getRequests(`GET /requests/${request.id}`).at(-1).status).toBe(503));
+    await waitForIdleQueries();
+    expect(screen.getByText("This request is not available")).toBeOnTheScreen();
+  });
+
+  it("regains access when the request is assigned back", async () => {
+    const request = await renderDetail("advisor");
+    requestsState.requests = [];
+    emitRequestsChanged();
+    await screen.findByText("This request is not available");
+    requestsState.requests = [request];
+    emitRequestsChanged();
+    expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
   });
 
   it("stores nothing of the thread on the phone", async () => {

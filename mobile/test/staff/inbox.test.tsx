@@ -1,8 +1,16 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { sendMessage } from "../requests/scenario";
 import { addUser } from "../support/api/auth";
 import { addMessage, addRequest, buildBeneficiary } from "../support/api/requests";
-import { clearOverrides, getRequests, refuseRoute, setOnline } from "../support/api/server";
+import {
+  clearOverrides,
+  dropResponses,
+  getRequests,
+  refuseRoute,
+  setOnline,
+} from "../support/api/server";
 import { staffState } from "../support/api/staff";
+import { waitForIdleQueries } from "../support/conditions";
 import { emitRequestsChanged, getConnectedSockets } from "../support/fakeSocket";
 import { pressControl, renderApp } from "../support/renderApp";
 
@@ -48,6 +56,28 @@ describe("a request's card", () => {
     addInboxRequest("Grace Fon", { advisorName: "Paul Etoundi" });
     await openInbox(addUser({ role: "coordinator" }));
     expect(await screen.findByText("With Paul Etoundi")).toBeOnTheScreen();
+  });
+
+  it("shows a reply written offline as pending", async () => {
+    addInboxRequest("Grace Fon");
+    await openInbox();
+    await pressControl(/^Grace Fon/);
+    await screen.findByLabelText("Message");
+    setOnline(false);
+    await sendMessage("See you on Monday.");
+    await pressControl("Back");
+    expect(await screen.findByRole("button", { name: /^Grace Fon, Pending/ })).toBeOnTheScreen();
+  });
+
+  it("has no unread count while the read marker is unconfirmed", async () => {
+    const request = addInboxRequest("Grace Fon", { unreadCount: 1 });
+    dropResponses("PUT /requests/:id/read-marker");
+    await openInbox();
+    await pressControl(/^Grace Fon.*1 unread message/);
+    await waitFor(() => expect(request.unreadCount).toBe(0));
+    await pressControl("Back");
+    const card = await screen.findByRole("button", { name: /^Grace Fon/ });
+    expect(card).not.toHaveAccessibleName(/unread/);
   });
 
   it("has no name once the account is erased", async () => {
@@ -98,6 +128,19 @@ describe("counts", () => {
     staffState.counts.waitingCount = 2;
     await openInbox();
     expect(await screen.findByRole("tab", { name: "Inbox, 2 waiting" })).toBeOnTheScreen();
+  });
+
+  it("keep the total of waiting requests in the header under a theme filter", async () => {
+    staffState.counts.waitingCount = 2;
+    await openInbox();
+    await screen.findByText("2 requests are waiting for your reply");
+    await waitForIdleQueries();
+    staffState.counts.waitingCount = 0;
+    await pressControl("Filter by theme");
+    await pressControl("Soft skills", "radio");
+    await screen.findByText("No requests here");
+    await waitForIdleQueries();
+    expect(screen.getByText("2 requests are waiting for your reply")).toBeOnTheScreen();
   });
 
   it("tell an advisor of unassigned requests in their themes", async () => {

@@ -10,6 +10,7 @@ import {
   radii,
   spacing,
   Text,
+  useIsLargeText,
 } from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
@@ -52,11 +53,17 @@ export function Bubble({
   ...delivery
 }: BubbleProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const messageStyle = delivery.isOwn ? styles.own : styles.received;
   return (
     <Column
       gap="xs"
-      style={[styles.bubble, isNote ? styles.note : messageStyle, isWide && styles.wide]}
+      style={[
+        styles.bubble,
+        isLargeText && styles.largeTextBubble,
+        isNote ? styles.note : messageStyle,
+        isWide && styles.wide,
+      ]}
     >
       {isNote && (
         <IconLabel icon="lock-closed" tone="violet" label={t("support.thread.noteLabel")} />
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 1,
   },
+  largeTextBubble: { maxWidth: "94%" },
   own: {
     alignSelf: "flex-end",
     borderBottomRightRadius: spacing.xs,

@@ -13,6 +13,7 @@ import {
   spacing,
   Touchable,
   typography,
+  useIsLargeText,
 } from "../../design-system";
 import { countCharacters, hasValidLength } from "../../domain/text";
 import { useMessageDraft } from "../../hooks/requests/useMessageDraft";
@@ -37,10 +38,12 @@ interface ComposerProps {
 
 export function Composer({ requestId, isNote, onQueued }: ComposerProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const maxHeight = useMaxInputHeight();
   const { text, saveText, sendText } = useMessageDraft(requestId, isNote);
   const characterCount = countCharacters(text);
   const { max } = LIMITS.messageBody;
+  const mode = isNote ? "note" : "reply";
 
   return (
     <>
@@ -54,9 +57,10 @@ export function Composer({ requestId, isNote, onQueued }: ComposerProps): ReactE
       <Row gap="sm" align="flex-end">
         <TextInput
           multiline
-          aria-label={t(isNote ? "support.composer.noteText" : "support.composer.message")}
+          aria-label={t(`support.composer.${mode}.input`)}
+          // A placeholder that wraps doubles the height of the empty input.
           placeholder={t(
-            isNote ? "support.composer.notePlaceholder" : "support.composer.placeholder",
+            `support.composer.${mode}.${isLargeText ? "shortPlaceholder" : "placeholder"}`,
           )}
           placeholderTextColor={colors.tertiary}
           cursorColor={isNote ? colors.violet : colors.accent}
@@ -66,7 +70,7 @@ export function Composer({ requestId, isNote, onQueued }: ComposerProps): ReactE
           style={[styles.input, isNote && styles.noteInput, { maxHeight }]}
         />
         <Touchable
-          label={t(isNote ? "support.composer.addNote" : "support.composer.send")}
+          label={t(`support.composer.${mode}.submit`)}
           disabled={!hasValidLength(text, LIMITS.messageBody)}
           onPress={() => void sendText().then(onQueued)}
           style={[styles.sendButton, isNote && styles.noteButton]}

@@ -1,7 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { colors, Icon, radii, Row, sizes, Text, Touchable } from "../../design-system";
+import {
+  colors,
+  Icon,
+  radii,
+  Row,
+  sizes,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from "../../design-system";
 
 const MODES = [
   { name: "reply", isNote: false, icon: "chatbubble", color: colors.accent },
@@ -15,10 +24,11 @@ interface ComposerModeSwitchProps {
 
 export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap gap="sm" role="radiogroup" aria-label={t("support.composer.mode")}>
       {MODES.map((mode) => {
-        const label = t(`support.composer.${mode.name}`);
+        const label = t(`support.composer.${mode.name}.label`);
         const isSelected = mode.isNote === isNote;
         const tone = isSelected ? "onAccent" : "secondary";
         return (
@@ -33,7 +43,7 @@ export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps
           >
             <Icon name={isSelected ? mode.icon : `${mode.icon}-outline`} size={16} tone={tone} />
             <Text variant={isSelected ? "labelBold" : "label"} tone={tone}>
-              {label}
+              {isLargeText ? t(`support.composer.${mode.name}.shortLabel`) : label}
             </Text>
           </Touchable>
         );

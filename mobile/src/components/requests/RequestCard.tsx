@@ -2,7 +2,16 @@ import { isToday } from "date-fns/isToday";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../api/types";
-import { Card, Column, CountBadge, Row, Text, Touchable, type Tone } from "../../design-system";
+import {
+  Card,
+  Column,
+  CountBadge,
+  Row,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type Tone,
+} from "../../design-system";
 import { useSession } from "../../hooks/useSession";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
@@ -13,6 +22,7 @@ import { RequestStateBadge, ThemeBadge } from "./RequestBadges";
 interface RequestCardProps {
   request: Schemas["RequestSummary"];
   title: string;
+  /** Omitted under large text. */
   leading: ReactNode;
   /** Defaults to the time or day of the last update. */
   time?: string;
@@ -20,7 +30,7 @@ interface RequestCardProps {
   hasThemeBadge?: boolean;
   /** A line under the badges. */
   footnote?: string;
-  /** Shown in place of the state, for a request that the server has not confirmed. */
+  /** Shown in place of the state, while the request or a write to it is unconfirmed. */
   writeStatus?: QueuedWrite["status"];
   onPress: () => void;
 }
@@ -49,6 +59,7 @@ export function RequestCard({
 }: RequestCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { state, theme, unreadCount, updatedAt } = request;
   const previewText = usePreviewText(request);
   const timeText =
@@ -67,7 +78,7 @@ export function RequestCard({
     <Touchable label={labelParts.filter(Boolean).join(", ")} onPress={onPress}>
       <Card>
         <Row gap="md" align="flex-start">
-          {leading}
+          {!isLargeText && leading}
           <Column gap="sm" fill>
             <Column gap="xs">
               <TitleLine

@@ -90,7 +90,9 @@ export function RequestTimeline({ request }: { request: Schemas["RequestDetail"]
           isVertical ? (
             <Row key={step.state} gap="md">
               <StepMarker step={step} />
-              <StepLabel step={step} />
+              <Row fill wrap style={styles.inlineLabel}>
+                <StepLabel step={step} />
+              </Row>
             </Row>
           ) : (
             <Column key={step.state} fill>
@@ -112,6 +114,7 @@ const styles = StyleSheet.create({
   horizontalCard: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   horizontal: { flexDirection: "row" },
   vertical: { gap: spacing.sm },
+  inlineLabel: { columnGap: spacing.md },
   track: { marginBottom: 6 },
   marker: {
     width: MARKER_SIZE,

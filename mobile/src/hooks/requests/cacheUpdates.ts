@@ -1,5 +1,6 @@
 import { matchQuery, type QueryClient } from "@tanstack/react-query";
 import type { Schemas } from "../../api/types";
+import { isRequestActive } from "../../domain/requestState";
 import { upsertCachedQuery } from "../upsertCachedQuery";
 import {
   createRequestDetailQuery,
@@ -51,7 +52,7 @@ export function cacheStateChange(
     if (!request || request.events.some(({ id }) => id === event.id)) return request;
     // The transitions of the new state are unknown until the request is refetched.
     const allowedActions = request.allowedActions.filter(
-      (action) => !TRANSITION_ACTIONS.includes(action),
+      (action) => isRequestActive({ state }) && !TRANSITION_ACTIONS.includes(action),
     );
     return { ...request, state, allowedActions, events: [...request.events, event] };
   });

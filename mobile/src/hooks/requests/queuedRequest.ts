@@ -37,3 +37,15 @@ export function applyStateWrites<Request extends Schemas["RequestSummary"]>(
   );
   return write ? { ...request, state: write.payload.state, allowedActions: [] } : request;
 }
+
+/** Clears the unread count when an unconfirmed read marker covers the last message. */
+export function applyReadMarkers(
+  request: Schemas["RequestSummary"],
+  writes: QueuedWrite<{ requestId: string; messageId?: string }>[],
+): Schemas["RequestSummary"] {
+  const isRead = writes.some(
+    ({ payload }) =>
+      payload.requestId === request.id && payload.messageId === request.lastMessage?.id,
+  );
+  return isRead ? { ...request, unreadCount: 0 } : request;
+}

@@ -4,7 +4,7 @@ import { isRequestOpen } from "../../domain/requestState";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 import { useQueuedWrites } from "../useQueuedWrites";
 import { ownRequestsQuery } from "./queries";
-import { applyStateWrites, buildQueuedRequest } from "./queuedRequest";
+import { applyReadMarkers, applyStateWrites, buildQueuedRequest } from "./queuedRequest";
 import { changeStateWrite, createRequestWrite, markReadWrite } from "./writes";
 
 export type OwnRequest = Schemas["RequestSummary"] & {
@@ -24,12 +24,11 @@ export function useOwnRequests(): OwnRequests {
   const query = useQuery(ownRequestsQuery);
   const creationWrites = useQueuedWrites(createRequestWrite);
   const stateWrites = useQueuedWrites(changeStateWrite);
-  const readMessageIds = useQueuedWrites(markReadWrite).map(({ payload }) => payload.messageId);
+  const markerWrites = useQueuedWrites(markReadWrite);
 
-  const confirmedRequests = (query.data?.items ?? []).map((request) => {
-    const isRead = request.lastMessage !== null && readMessageIds.includes(request.lastMessage.id);
-    return applyStateWrites(isRead ? { ...request, unreadCount: 0 } : request, stateWrites);
-  });
+  const confirmedRequests = (query.data?.items ?? []).map((request) =>
+    applyStateWrites(applyReadMarkers(request, markerWrites), stateWrites),
+  );
   const queuedRequests = creationWrites
     .filter(({ payload }) => !confirmedRequests.some(({ id }) => id === payload.id))
     .map((creationWrite) => ({ ...buildQueuedRequest(creationWrite), creationWrite }))

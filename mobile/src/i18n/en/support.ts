@@ -45,6 +45,7 @@ export const support = {
   queued: {
     request: "Your request is saved on this phone. It will be sent as soon as possible.",
     action: "Pending: this change will be sent as soon as possible.",
+    call: "Pending: your call will be recorded as soon as possible.",
     editRequest: "Edit the draft",
   },
   actions: {
@@ -70,7 +71,7 @@ export const support = {
       label: "Mark as resolved",
       title: "Mark as resolved?",
       message:
-        "The person can confirm, or reopen it by writing. It closes by itself after 14 days.",
+        "The person can confirm, or reopen it by writing. Without a reply, it closes after 14 days.",
       confirm: "Yes, it is resolved",
     },
     record_call: {
@@ -83,21 +84,29 @@ export const support = {
   },
   thread: {
     label: "Messages",
-    sent: "Sent {{time}}",
+    sent: "Sent at {{time}}",
     noteLabel: "Internal note · staff only",
     loadFailed: "Some messages did not load.",
     showNewest: "Go to the latest message",
   },
   composer: {
-    message: "Message",
-    placeholder: "Write a message",
-    send: "Send",
     mode: "Kind of message",
-    reply: "Reply",
-    note: "Internal note",
-    noteText: "Note for staff",
-    notePlaceholder: "Only staff will see this",
-    addNote: "Add the note",
+    reply: {
+      label: "Reply",
+      shortLabel: "Reply",
+      input: "Message",
+      placeholder: "Write a message",
+      shortPlaceholder: "Message",
+      submit: "Send",
+    },
+    note: {
+      label: "Internal note",
+      shortLabel: "Note",
+      input: "Note for staff",
+      placeholder: "Only staff will see this",
+      shortPlaceholder: "Staff only",
+      submit: "Add the note",
+    },
     tooLong: "Too long: {{length}} characters out of {{max}}.",
   },
   staff: {
@@ -109,7 +118,6 @@ export const support = {
     language: { fr: "Reads French", en: "Reads English" },
     channel: { in_app: "Prefers the app", phone: "Prefers a call", sms: "Prefers SMS" },
     call: "Call",
-    callNumber: "Call {{number}}",
     noResults: "No questionnaire taken",
     notTaken: "Not taken",
     advisor: "Advisor: {{name}}",

@@ -31,7 +31,7 @@ export const support: typeof english = {
   },
   detail: {
     title: "Demande",
-    advisorSubtitle: "Vous aide · {{theme}}",
+    advisorSubtitle: "Conseiller · {{theme}}",
     ownTitle: "Votre demande",
     options: "Options de la demande",
     currentState: "État : {{state}}",
@@ -51,6 +51,7 @@ export const support: typeof english = {
   queued: {
     request: "Votre demande est gardée sur ce téléphone. Elle sera envoyée dès que possible.",
     action: "En attente : ce changement sera envoyé dès que possible.",
+    call: "En attente : votre appel sera noté dès que possible.",
     editRequest: "Modifier le brouillon",
   },
   actions: {
@@ -95,15 +96,23 @@ export const support: typeof english = {
     showNewest: "Aller au dernier message",
   },
   composer: {
-    message: "Message",
-    placeholder: "Écrire un message",
-    send: "Envoyer",
     mode: "Type de message",
-    reply: "Réponse",
-    note: "Note interne",
-    noteText: "Note pour l’équipe",
-    notePlaceholder: "Note pour l’équipe",
-    addNote: "Ajouter la note",
+    reply: {
+      label: "Réponse",
+      shortLabel: "Réponse",
+      input: "Message",
+      placeholder: "Écrire un message",
+      shortPlaceholder: "Message",
+      submit: "Envoyer",
+    },
+    note: {
+      label: "Note interne",
+      shortLabel: "Note",
+      input: "Note pour l’équipe",
+      placeholder: "Note pour l’équipe",
+      shortPlaceholder: "Note interne",
+      submit: "Ajouter la note",
+    },
     tooLong: "Trop long : {{length}} caractères sur {{max}}.",
   },
   staff: {
@@ -117,7 +126,6 @@ export const support: typeof english = {
     language: { fr: "Lit le français", en: "Lit l’anglais" },
     channel: { in_app: "Préfère l’appli", phone: "Préfère un appel", sms: "Préfère un SMS" },
     call: "Appeler",
-    callNumber: "Appeler le {{number}}",
     noResults: "Aucun questionnaire rempli",
     notTaken: "Non rempli",
     advisor: "Suivie par {{name}}",

@@ -24,7 +24,7 @@ export function InboxScreen(): ReactElement {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [resetCount, setResetCount] = useState(0);
   const query = useInbox(filters);
-  const { data: counts } = useRequestCounts(filters.theme);
+  const { data: counts } = useRequestCounts();
   const refreshRequests = useRefreshRequests();
   const isCoordinator = user.role === "coordinator";
   const isFiltered = filters.state !== DEFAULT_FILTERS.state || filters.theme !== undefined;
@@ -69,7 +69,6 @@ export function InboxScreen(): ReactElement {
             // A new key scrolls the chips back to the default filter.
             key={resetCount}
             isCoordinator={isCoordinator}
-            counts={counts}
             filters={filters}
             onChange={setFilters}
           />
@@ -87,7 +86,7 @@ export function InboxScreen(): ReactElement {
         emptyState={emptyState}
         placeholder={<QueryPlaceholder query={query} shape="tray" />}
         footer={
-          !isCoordinator && unassignedCount > 0 ? (
+          !isCoordinator && !isFiltered && unassignedCount > 0 ? (
             <Notice
               icon="hourglass-outline"
               tone="info"

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getErrorCode } from "../../api/errors";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { ThreadSkeleton } from "../../components/requests/ThreadSkeleton";
 import { ScreenHeader } from "../../components/ScreenHeader";
@@ -17,11 +16,9 @@ export function RequestDetailScreen({
 }: ScreenProps<"RequestDetail">): ReactElement {
   const { t } = useTranslation();
   const { role } = useSession();
-  const { query, request } = useRequestDetail(route.params.requestId);
-  // Checked before `request`: after a reassignment, the cached copy must no longer be shown.
-  const isUnavailable = getErrorCode(query.error) === "not_found";
+  const { query, request, isUnavailable } = useRequestDetail(route.params.requestId);
 
-  if (request && !isUnavailable) {
+  if (request) {
     const Detail = role === "beneficiary" ? OwnRequestDetail : StaffRequestDetail;
     return <Detail key={request.id} request={request} fetchedAt={query.dataUpdatedAt} />;
   }

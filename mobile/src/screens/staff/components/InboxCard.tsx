@@ -5,6 +5,10 @@ import type { Schemas } from "../../../api/types";
 import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { RequestCard } from "../../../components/requests/RequestCard";
 import { InitialsAvatar } from "../../../design-system";
+import { applyReadMarkers } from "../../../hooks/requests/queuedRequest";
+import { useRequestWrites } from "../../../hooks/requests/useRequestWrites";
+import { markReadWrite } from "../../../hooks/requests/writes";
+import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
 import { formatWaitingTime, getWaitingTone } from "../waitingTime";
 
 interface InboxCardProps {
@@ -20,11 +24,17 @@ export const InboxCard = memo(function InboxCard({
 }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [oldestWrite] = useRequestWrites(request.id);
+  const markerWrites = useQueuedWrites(
+    markReadWrite,
+    ({ payload }) => payload.requestId === request.id,
+  );
   const { advisorName, waitingSince } = request;
   return (
     <RequestCard
       hasThemeBadge
-      request={request}
+      request={applyReadMarkers(request, markerWrites)}
+      writeStatus={oldestWrite?.status}
       title={getBeneficiaryName(t, request)}
       leading={<InitialsAvatar name={request.beneficiary?.fullName ?? null} />}
       time={waitingSince ? formatWaitingTime(t, waitingSince, now) : undefined}

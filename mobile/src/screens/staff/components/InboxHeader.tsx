@@ -15,22 +15,18 @@ import {
   TabHeader,
   Touchable,
 } from "../../../design-system";
-import type { InboxFilters } from "../../../hooks/staff/useRequestLists";
+import { useRequestCounts, type InboxFilters } from "../../../hooks/staff/useRequestLists";
 
 interface InboxHeaderProps {
   isCoordinator: boolean;
-  counts: Schemas["RequestCounts"] | undefined;
   filters: InboxFilters;
   onChange: (filters: InboxFilters) => void;
 }
 
-export function InboxHeader({
-  isCoordinator,
-  counts,
-  filters,
-  onChange,
-}: InboxHeaderProps): ReactElement {
+export function InboxHeader({ isCoordinator, filters, onChange }: InboxHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const waitingCount = useRequestCounts().data?.waitingCount;
+  const { data: filteredCounts } = useRequestCounts(filters.theme);
   const [isThemeSheetOpen, setIsThemeSheetOpen] = useState(false);
   // An advisor can read no request in state `submitted`.
   const stateFilters = ENUM_VALUES.RequestStateFilter.filter(
@@ -39,7 +35,7 @@ export function InboxHeader({
   const subtitleKey = isCoordinator ? "staff.inbox.teamWaiting" : "staff.inbox.ownWaiting";
 
   function getStateLabel(state: Schemas["RequestStateFilter"]): string {
-    const countsByState: Partial<Record<typeof state, number>> = counts?.byState ?? {};
+    const countsByState: Partial<Record<typeof state, number>> = filteredCounts?.byState ?? {};
     const name = t(`staff.inbox.stateFilter.${state}`);
     return countsByState[state] ? `${name} ${countsByState[state]}` : name;
   }
@@ -48,7 +44,11 @@ export function InboxHeader({
     <>
       <TabHeader
         title={t("common.tabs.Inbox")}
-        subtitle={counts ? t(subtitleKey, { count: counts.waitingCount }) : t("staff.inbox.order")}
+        subtitle={
+          waitingCount === undefined
+            ? t("staff.inbox.order")
+            : t(subtitleKey, { count: waitingCount })
+        }
         trailing={
           <IconButton
             icon="options-outline"

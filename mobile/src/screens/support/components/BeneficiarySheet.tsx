@@ -1,7 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
-import { Button, Card, Column, SectionTitle, Sheet, Text } from "../../../design-system";
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconLabel,
+  SectionTitle,
+  Sheet,
+  Text,
+} from "../../../design-system";
+import { formatIdentifier } from "../../../domain/phoneNumber";
 import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
 import { BeneficiaryFacts, type BeneficiaryProps } from "./BeneficiaryFacts";
 
@@ -53,6 +63,16 @@ export function BeneficiarySheet({
     <Sheet {...sheetProps}>
       <Card>
         <BeneficiaryFacts request={request} beneficiary={beneficiary} />
+        {request.contactPhone !== null && (
+          <>
+            <Divider />
+            <IconLabel
+              icon="call-outline"
+              tone="primary"
+              label={formatIdentifier(request.contactPhone)}
+            />
+          </>
+        )}
       </Card>
       <BackgroundCard beneficiary={beneficiary} />
       <SectionTitle title={t("support.staff.history")} />

@@ -13,6 +13,7 @@ import {
   Notice,
   Row,
   spacing,
+  useIsLargeText,
 } from "../../../design-system";
 import { useSession } from "../../../hooks/useSession";
 import { BeneficiaryFacts } from "./BeneficiaryFacts";
@@ -30,6 +31,7 @@ export function BeneficiarySummary({
 }: BeneficiarySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useSession();
+  const isLargeText = useIsLargeText();
   const { advisorName, allowedActions, beneficiary, contactPhone } = request;
   if (!beneficiary)
     return (
@@ -39,6 +41,7 @@ export function BeneficiarySummary({
       </Column>
     );
 
+  const CallActions = isLargeText ? Column : Row;
   return (
     <Card style={styles.card}>
       <BeneficiaryFacts request={request} beneficiary={beneficiary} />
@@ -65,9 +68,9 @@ export function BeneficiarySummary({
         />
       )}
       {contactPhone !== null && allowedActions.includes("record_call") && (
-        <Row gap="sm" align="stretch">
+        <CallActions gap="sm" align="stretch">
           <Button
-            fill
+            fill={!isLargeText}
             isCompact
             variant="secondary"
             icon="call"
@@ -75,13 +78,13 @@ export function BeneficiarySummary({
             onPress={() => openDialler(contactPhone)}
           />
           <Button
-            fill
+            fill={!isLargeText}
             isCompact
             variant="secondary"
             label={t("support.actions.record_call.label")}
             onPress={onRecordCall}
           />
-        </Row>
+        </CallActions>
       )}
     </Card>
   );

@@ -2,8 +2,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Notice, Text } from "../../../design-system";
 import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
-import { sendMessageWrite } from "../../../hooks/requests/writes";
-import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
 import { EndedRequestNotice } from "./EndedRequestNotice";
 import { QueuedRequestNotice } from "./QueuedRequestNotice";
 
@@ -18,11 +16,6 @@ export function OwnRequestStatus({
   onConfirmResolved,
 }: OwnRequestStatusProps): ReactElement {
   const { t } = useTranslation();
-  const pendingMessages = useQueuedWrites(
-    sendMessageWrite,
-    ({ payload, status }) => payload.requestId === id && status === "pending",
-  );
-
   if (creationWrite) return <QueuedRequestNotice requestId={id} write={creationWrite} />;
   if (state === "submitted" || state === "assigned") {
     const isNotified = notifyOnReply || contactChannel === "sms";
@@ -36,8 +29,7 @@ export function OwnRequestStatus({
       />
     );
   }
-  // A pending message will reopen the request, after which the server refuses to close it.
-  if (allowedActions.includes("close") && pendingMessages.length === 0) {
+  if (allowedActions.includes("close")) {
     return (
       <Card>
         <Text>{t("support.detail.resolvedQuestion")}</Text>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Column, Row, StackHeader, Text } from "../../../design-system";
 import { RequestMenu, type MenuItem } from "./RequestMenu";
 
@@ -13,6 +14,7 @@ interface RequestHeaderProps {
   menuItems: MenuItem[];
 }
 
+/** Shrinks to one line while the keyboard is open. */
 export function RequestHeader({
   avatar,
   title,
@@ -20,17 +22,20 @@ export function RequestHeader({
   menuItems,
 }: RequestHeaderProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
-    <StackHeader trailing={<RequestMenu items={menuItems} />}>
+    <StackHeader trailing={menuItems.length > 0 && <RequestMenu items={menuItems} />}>
       <Row gap="sm">
         {width / fontScale >= MIN_WIDTH_FOR_AVATAR && avatar}
         <Column fill>
-          <Text variant="heading" role="heading" numberOfLines={2}>
+          <Text variant="heading" role="heading" numberOfLines={isKeyboardVisible ? 1 : 2}>
             {title}
           </Text>
-          <Text variant="caption" tone="secondary">
-            {subtitle}
-          </Text>
+          {!isKeyboardVisible && (
+            <Text variant="caption" tone="secondary">
+              {subtitle}
+            </Text>
+          )}
         </Column>
       </Row>
     </StackHeader>

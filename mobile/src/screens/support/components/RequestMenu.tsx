@@ -9,12 +9,11 @@ export interface MenuItem {
   onSelect: () => void;
 }
 
-/** Renders nothing without items. An item runs once the menu is gone, so it may open another sheet. */
-export function RequestMenu({ items }: { items: MenuItem[] }): ReactElement | null {
+/** An item runs once the menu is gone, so it may open another sheet. */
+export function RequestMenu({ items }: { items: MenuItem[] }): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   const selectedItem = useRef<MenuItem>(null);
-  if (items.length === 0) return null;
 
   function selectItem(item: MenuItem): void {
     selectedItem.current = item;

@@ -20,7 +20,8 @@ export function StaffRequestStatus({
     return (
       <Row justify="center">
         <Button
-          variant="text"
+          isCompact
+          variant="secondary"
           icon="checkmark-circle-outline"
           label={t("support.actions.resolve.label")}
           onPress={onResolve}
