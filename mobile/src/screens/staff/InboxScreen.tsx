@@ -22,18 +22,12 @@ export function InboxScreen(): ReactElement {
   const user = useCurrentUser();
   const now = useCurrentMinute();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const [resetCount, setResetCount] = useState(0);
   const query = useInbox(filters);
   const { data: counts } = useRequestCounts();
   const refreshRequests = useRefreshRequests();
   const isCoordinator = user.role === "coordinator";
   const isFiltered = filters.state !== DEFAULT_FILTERS.state || filters.theme !== undefined;
   const unassignedCount = counts?.unassignedCount ?? 0;
-
-  function resetFilters(): void {
-    setFilters(DEFAULT_FILTERS);
-    setResetCount(resetCount + 1);
-  }
 
   const emptyState = isFiltered ? (
     <StateMessage
@@ -43,7 +37,7 @@ export function InboxScreen(): ReactElement {
       message={t("staff.inbox.noResult.message")}
       action={{
         label: t("staff.inbox.noResult.action"),
-        onPress: resetFilters,
+        onPress: () => setFilters(DEFAULT_FILTERS),
       }}
     />
   ) : (
@@ -65,13 +59,7 @@ export function InboxScreen(): ReactElement {
     <Screen
       header={
         <>
-          <InboxHeader
-            // A new key scrolls the chips back to the default filter.
-            key={resetCount}
-            isCoordinator={isCoordinator}
-            filters={filters}
-            onChange={setFilters}
-          />
+          <InboxHeader isCoordinator={isCoordinator} filters={filters} onChange={setFilters} />
           <StatusNotices updatedAt={query.dataUpdatedAt} />
         </>
       }

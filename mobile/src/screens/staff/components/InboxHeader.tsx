@@ -5,8 +5,7 @@ import type { Schemas } from "../../../api/types";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { ThemeBadge } from "../../../components/requests/RequestBadges";
 import {
-  Chip,
-  ChipScroller,
+  ChipFilter,
   IconButton,
   IconLabel,
   OptionSheet,
@@ -58,16 +57,12 @@ export function InboxHeader({ isCoordinator, filters, onChange }: InboxHeaderPro
           />
         }
       />
-      <ChipScroller label={t("staff.inbox.filterByState")}>
-        {stateFilters.map((state) => (
-          <Chip
-            key={state}
-            label={getStateLabel(state)}
-            isSelected={state === filters.state}
-            onPress={() => onChange({ ...filters, state })}
-          />
-        ))}
-      </ChipScroller>
+      <ChipFilter
+        label={t("staff.inbox.filterByState")}
+        options={stateFilters.map((state) => ({ value: state, label: getStateLabel(state) }))}
+        value={filters.state}
+        onChange={(state) => onChange({ ...filters, state })}
+      />
       {filters.theme && (
         <Touchable
           label={`${t("staff.inbox.clearTheme")}, ${t(`enums.theme.${filters.theme}`)}`}

@@ -6,14 +6,13 @@ import { openDialler } from "../../../components/requests/openDialler";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
 import {
   Button,
+  ButtonRow,
   Card,
   Column,
   Divider,
   IconLabel,
   Notice,
-  Row,
   spacing,
-  useIsLargeText,
 } from "../../../design-system";
 import { useSession } from "../../../hooks/useSession";
 import { BeneficiaryFacts } from "./BeneficiaryFacts";
@@ -31,7 +30,6 @@ export function BeneficiarySummary({
 }: BeneficiarySummaryProps): ReactElement {
   const { t } = useTranslation();
   const { role } = useSession();
-  const isLargeText = useIsLargeText();
   const { advisorName, allowedActions, beneficiary, contactPhone } = request;
   if (!beneficiary)
     return (
@@ -41,7 +39,6 @@ export function BeneficiarySummary({
       </Column>
     );
 
-  const CallActions = isLargeText ? Column : Row;
   return (
     <Card style={styles.card}>
       <BeneficiaryFacts request={request} beneficiary={beneficiary} />
@@ -68,9 +65,8 @@ export function BeneficiarySummary({
         />
       )}
       {contactPhone !== null && allowedActions.includes("record_call") && (
-        <CallActions gap="sm" align="stretch">
+        <ButtonRow>
           <Button
-            fill={!isLargeText}
             isCompact
             variant="secondary"
             icon="call"
@@ -78,13 +74,12 @@ export function BeneficiarySummary({
             onPress={() => openDialler(contactPhone)}
           />
           <Button
-            fill={!isLargeText}
             isCompact
             variant="secondary"
             label={t("support.actions.record_call.label")}
             onPress={onRecordCall}
           />
-        </CallActions>
+        </ButtonRow>
       )}
     </Card>
   );
