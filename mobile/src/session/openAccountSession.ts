@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { z } from "zod";
 import type { TokenProvider } from "../api/client";
+import type { ErrorCode } from "../api/errors";
 import { showToast } from "../design-system";
 import type { DeviceAdapters } from "../device/deviceAdapters";
 import { getWriteDefinition } from "../hooks/writeDefinitions";
@@ -29,6 +30,12 @@ async function openStorage(
   return role === "coordinator" ? createCoordinatorStorage(encryptedStorage) : encryptedStorage;
 }
 
+/** A write can be refused long after its screen has closed, so the reason alone would be unclear. */
+function showRefusalToast(errorCode: ErrorCode): void {
+  const reason = i18n.t(`errors.${errorCode}`);
+  showToast({ kind: "error", message: i18n.t("common.writeRefused", { reason }) });
+}
+
 async function loadMutationQueue(context: Omit<WriteContext, "signal">): Promise<MutationQueue> {
   const storedWrites = await context.storage.readEntry(QUEUE_ENTRY_NAME);
   return new MutationQueue({
@@ -37,7 +44,7 @@ async function loadMutationQueue(context: Omit<WriteContext, "signal">): Promise
     sendWrite: (write, signal) =>
       getWriteDefinition(write.type).sendWrite(write, { ...context, signal }),
     isOnline: () => onlineManager.isOnline(),
-    onRefusal: (errorCode) => showToast({ kind: "error", message: i18n.t(`errors.${errorCode}`) }),
+    onRefusal: showRefusalToast,
   });
 }
 

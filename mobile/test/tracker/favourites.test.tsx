@@ -92,7 +92,7 @@ it("reverts the toggle when the server refuses it", async () => {
   await renderHome();
   refuseRoute("PUT /me/favourites/:opportunityId", 404, "not_found");
   await pressControl("Add to favourites");
-  await screen.findByText("This is no longer available.");
+  await screen.findByText("Not sent. This is no longer available.");
   expect(screen.getByRole("button", { name: "Add to favourites" })).toBeOnTheScreen();
 });
 

@@ -52,7 +52,7 @@ export function ChipFilter<Value extends string | undefined>({
     >
       {options.map((option) => (
         <View
-          key={option.label}
+          key={String(option.value)}
           onLayout={(event) => recordOffset(option.value, event)}
           style={styles.cell}
         >

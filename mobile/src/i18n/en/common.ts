@@ -29,6 +29,7 @@ export const common = {
     notice: "You are offline.",
     noticeWithTime: "You are offline. Last updated {{time}}.",
   },
+  writeRefused: "Not sent. {{reason}}",
   writeStatus: { pending: "Pending", failed: "Not sent", refused: "Draft" },
   crash: {
     title: "Something went wrong",

@@ -31,6 +31,7 @@ export const common: typeof english = {
     notice: "Pas de réseau.",
     noticeWithTime: "Pas de réseau. Mis à jour {{time}}.",
   },
+  writeRefused: "Envoi impossible. {{reason}}",
   writeStatus: { pending: "En attente", failed: "Non envoyé", refused: "Brouillon" },
   crash: {
     title: "Un problème est survenu",
