@@ -44,7 +44,7 @@ export function findLayoutFaults() {
     if (!textElement) return [`${excerpt} is outside a Text component`];
     if (AXES.some((axis) => isOverflowing(textElement, axis))) return [`${excerpt} overflows`];
     if (getComputedStyle(textElement).webkitLineClamp !== "none") return [];
-    return [...textNode.data.matchAll(/[^ \n/-]+/g)]
+    return [...textNode.data.matchAll(/[^ \n/–-]+/g)]
       .filter((match) => match[0].length <= MAX_WORD_LENGTH && isWrapped(textNode, match))
       .map(([word]) => `${excerpt} wraps inside "${word}"`);
   }

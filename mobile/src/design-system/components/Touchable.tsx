@@ -41,6 +41,8 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const prefersReducedMotion = useReducedMotion();
 
+  const isDimmed = disabled === true && !props["aria-busy"];
+
   function handlePress(): void {
     void playTapFeedback();
     onPress();
@@ -53,13 +55,13 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       // Otherwise Android applies the opacity to each layer, and a gradient button still looks enabled.
-      needsOffscreenAlphaCompositing={disabled === true}
+      needsOffscreenAlphaCompositing={isDimmed}
       onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
         pressed && !prefersReducedMotion && styles.scaled,
-        disabled && styles.disabled,
+        isDimmed && styles.dimmed,
       ]}
     />
   );
@@ -68,5 +70,5 @@ export function Touchable({
 const styles = StyleSheet.create({
   pressed: { opacity: 0.85 },
   scaled: { transform: [{ scale: 0.97 }] },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
 });
