@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Column, FieldError, IconLabel, Row, useIsLargeText } from "../../design-system";
+import { Button, ButtonRow, Column, FieldError, IconLabel } from "../../design-system";
 import { useSession } from "../../hooks/useSession";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 
@@ -13,8 +13,6 @@ interface UnsentWriteActionsProps {
 export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps): ReactElement {
   const { t } = useTranslation();
   const { queue } = useSession();
-  const isLargeText = useIsLargeText();
-  const ButtonLayout = isLargeText ? Column : Row;
   // The confirmation is inline because this component is also rendered inside a sheet.
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -27,22 +25,20 @@ export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps
     return (
       <Column gap="md">
         <FieldError message={t("sync.discardQuestion")} />
-        <ButtonLayout gap="sm" align="stretch">
+        <ButtonRow>
           <Button
-            fill={!isLargeText}
             isCompact
             variant="danger"
             label={t("sync.discardConfirm")}
             onPress={discardWrite}
           />
           <Button
-            fill={!isLargeText}
             isCompact
             variant="secondary"
             label={t("sync.keep")}
             onPress={() => setIsConfirming(false)}
           />
-        </ButtonLayout>
+        </ButtonRow>
       </Column>
     );
   }
@@ -54,22 +50,20 @@ export function UnsentWriteActions({ write, onDiscard }: UnsentWriteActionsProps
         tone="danger"
         label={t(`errors.${write.errorCode ?? "internal_error"}`)}
       />
-      <ButtonLayout gap="sm" align="stretch">
+      <ButtonRow>
         <Button
-          fill={!isLargeText}
           isCompact
           variant="secondary"
           label={t("common.retry")}
           onPress={() => void queue.retryWrite(write.id)}
         />
         <Button
-          fill={!isLargeText}
           isCompact
           variant="danger"
           label={t("sync.discard")}
           onPress={() => setIsConfirming(true)}
         />
-      </ButtonLayout>
+      </ButtonRow>
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { Card, IconTile, Row, Text, useIsLargeText } from "../../design-system";
+import { Button, Card, IconTile, Row, Text, useIsLargeText } from "../../design-system";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { QueuedWrite } from "../../offline/queuedWrite";
 import { UnsentWriteActions } from "./UnsentWriteActions";
@@ -26,16 +26,22 @@ const summarySchema = z.object({
   changes: z.object({ note: z.string().nullish() }).optional(),
   description: z.string().optional(),
   body: z.string().optional(),
+  requestId: z.string().optional(),
 });
 
-export function UnsentWriteCard({ write }: { write: QueuedWrite }): ReactElement {
+interface UnsentWriteCardProps {
+  write: QueuedWrite;
+  onOpenRequest: (requestId: string) => void;
+}
+
+export function UnsentWriteCard({ write, onOpenRequest }: UnsentWriteCardProps): ReactElement {
   const { t } = useTranslation();
   const { pickText } = useFormatters();
   const isLargeText = useIsLargeText();
   const category =
     WRITE_CATEGORIES.find(({ typePrefix }) => write.type.startsWith(typePrefix)) ??
     FALLBACK_CATEGORY;
-  const { opportunity, changes, description, body } =
+  const { opportunity, changes, description, body, requestId } =
     summarySchema.safeParse(write.payload).data ?? {};
   const typedText = changes?.note ?? description ?? body;
   return (
@@ -53,6 +59,13 @@ export function UnsentWriteCard({ write }: { write: QueuedWrite }): ReactElement
         </Text>
       ) : null}
       <UnsentWriteActions write={write} />
+      {requestId !== undefined && (
+        <Button
+          variant="text"
+          label={t("sync.openRequest")}
+          onPress={() => onOpenRequest(requestId)}
+        />
+      )}
     </Card>
   );
 }

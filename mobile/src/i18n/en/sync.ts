@@ -8,6 +8,7 @@ export const sync = {
   discardQuestion: "Discard this change? You cannot get it back.",
   discardConfirm: "Yes, discard",
   keep: "Keep it",
+  openRequest: "Open the request",
   categories: {
     user: "Your settings",
     profile: "Your profile",

@@ -10,6 +10,7 @@ export const sync: typeof english = {
   discardQuestion: "Effacer cet envoi ? Vous ne pourrez pas le récupérer.",
   discardConfirm: "Oui, effacer",
   keep: "Le garder",
+  openRequest: "Ouvrir la demande",
   categories: {
     user: "Vos paramètres",
     profile: "Votre profil",
