@@ -5,7 +5,7 @@ import { PagedList } from "../../components/PagedList";
 import { QueryPlaceholder } from "../../components/QueryPlaceholder";
 import { SearchField } from "../../components/SearchField";
 import { StatusNotices } from "../../components/StatusNotices";
-import { Button, Chip, ChipScroller, Screen, StateMessage, TabHeader } from "../../design-system";
+import { Button, ChipFilter, Screen, StateMessage, TabHeader } from "../../design-system";
 import { usePrefetchCatalog } from "../../hooks/catalog/useCatalog";
 import { useOfferList } from "../../hooks/offers/useOffers";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
@@ -28,6 +28,10 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
   usePrefetchCatalog();
   // An empty or error state has its own primary button.
   const hasStateMessage = query.isLoadingError || query.data?.pages[0]?.items.length === 0;
+  const statusOptions = [
+    { value: undefined, label: t("common.all") },
+    ...STATUS_FILTERS.map((value) => ({ value, label: t(`offers.filter.${value}`) })),
+  ];
   const openNewOffer = (): void => navigation.navigate("OfferForm");
 
   function clearFilters(): void {
@@ -63,21 +67,12 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
         value={searchText}
         onChangeText={setSearchText}
       />
-      <ChipScroller label={t("offers.statusFilter")}>
-        <Chip
-          label={t("common.all")}
-          isSelected={status === undefined}
-          onPress={() => setStatus(undefined)}
-        />
-        {STATUS_FILTERS.map((option) => (
-          <Chip
-            key={option}
-            label={t(`offers.filter.${option}`)}
-            isSelected={status === option}
-            onPress={() => setStatus(option)}
-          />
-        ))}
-      </ChipScroller>
+      <ChipFilter
+        label={t("offers.statusFilter")}
+        options={statusOptions}
+        value={status}
+        onChange={setStatus}
+      />
     </>
   );
 

@@ -23,7 +23,11 @@ export function OfferContactFields({ recordFieldOffset }: FieldScroll<FieldGroup
           onChange={phone.onChange}
           error={
             phone.error &&
-            t(isForeignPhoneNumber(phone.value) ? "auth.invalidForeignPhone" : "auth.invalidPhone")
+            t(
+              isForeignPhoneNumber(phone.value)
+                ? "auth.invalidForeignPhone"
+                : "offers.form.invalidPhone",
+            )
           }
         />
       </View>

@@ -4,7 +4,7 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { getErrorCode } from "../../../api/errors";
-import { Button, Column, FieldError, Notice, Row, useIsLargeText } from "../../../design-system";
+import { Button, ButtonRow, FieldError, Notice } from "../../../design-system";
 import { EditConflictError } from "../../../hooks/offers/useSaveOffer";
 import { listInvalidGroups } from "../fieldGroups";
 import type { OfferFormState } from "../useOfferForm";
@@ -28,8 +28,6 @@ function ErrorSummary({ error }: { error: Error }): ReactElement {
 export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isLargeText = useIsLargeText();
-  const ButtonLayout = isLargeText ? Column : Row;
   // On a small screen, a message above the keyboard would cover the focused field.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { status, saveOffer } = offerForm;
@@ -65,9 +63,8 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
   return (
     <>
       {error && !isKeyboardVisible && <ErrorSummary error={error} />}
-      <ButtonLayout gap="sm" align="stretch">
+      <ButtonRow>
         <Button
-          fill={!isLargeText}
           variant={status === "open" ? "primary" : "secondary"}
           label={t(status === "draft" ? "offers.form.saveDraft" : "common.save")}
           isDisabled={isPending}
@@ -76,14 +73,13 @@ export function OfferFormFooter({ offerForm }: { offerForm: OfferFormState }): R
         />
         {status !== "open" && (
           <Button
-            fill={!isLargeText}
             label={t(status === "closed" ? "offers.form.republish" : "offers.form.publish")}
             isDisabled={isPending}
             isLoading={isPending && isPublishRequested}
             onPress={() => saveOffer(true)}
           />
         )}
-      </ButtonLayout>
+      </ButtonRow>
     </>
   );
 }
