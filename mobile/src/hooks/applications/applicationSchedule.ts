@@ -7,6 +7,7 @@ import type { TrackedApplication } from "./trackedApplication";
 const FOLLOW_UP_DAY_COUNT = 14;
 /** In the phone's time zone. */
 const REMINDER_HOUR = 18;
+const STATUS_SORT_RANKS = { applied: 1, interview: 1, accepted: 2, rejected: 3, withdrawn: 3 };
 
 export function getStatusChangedAt({ history, createdAt }: TrackedApplication): string {
   return history.at(-1)?.at ?? createdAt;
@@ -38,8 +39,7 @@ export function getReminderTime(interviewAt: Date | string | null): number | nul
 }
 
 function getSortRank(application: TrackedApplication): number {
-  if (getUpcomingInterviewAt(application)) return 0;
-  return ["applied", "interview"].includes(application.status) ? 1 : 2;
+  return getUpcomingInterviewAt(application) ? 0 : STATUS_SORT_RANKS[application.status];
 }
 
 function getSortTime(application: TrackedApplication): number {
@@ -47,7 +47,7 @@ function getSortTime(application: TrackedApplication): number {
   return interviewAt ? Date.parse(interviewAt) : -Date.parse(getStatusChangedAt(application));
 }
 
-/** Upcoming interviews, soonest first; then undecided and then decided applications, latest change first. */
+/** Upcoming interviews, soonest first; then undecided, accepted and ended applications, latest change first. */
 export function sortApplications(applications: TrackedApplication[]): TrackedApplication[] {
   return [...applications].sort(
     (first, second) =>
