@@ -5,6 +5,8 @@ import { deferRefusal, refuseRoute } from "../support/network.ts";
 import { createBeneficiary } from "../support/requestScenario.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
+const PHONE_ACCOUNT = { authId: "+237671234567" };
+
 test("profile setup", async ({ page, server, t, openApp, captureScreen }) => {
   await createOpportunity(server.context, { skills: ["welding", "driving"] });
   await createOpportunity(server.context, { skills: ["welding"] });
@@ -66,10 +68,11 @@ test("Profile tab with a change that is pending, then refused", async ({
   openApp,
   captureScreen,
 }) => {
-  const user = await createBeneficiary(server, {
-    skills: ["welding", "driving"],
-    preferredTypes: ["job"],
-  });
+  const user = await createBeneficiary(
+    server,
+    { skills: ["welding", "driving"], preferredTypes: ["job"] },
+    PHONE_ACCOUNT,
+  );
   await openApp(user);
   await openTab(page, t("common.tabs.Profile"));
   await captureScreen("profile-tab");
@@ -99,7 +102,7 @@ test("Profile tab while loading, after an error and without a profile", async ({
   captureScreen,
 }) => {
   await refuseRoute(page, "**/me/profile", 503, "service_unavailable");
-  await openApp(await createUser(server.context));
+  await openApp(await createUser(server.context, PHONE_ACCOUNT));
   await openTab(page, t("common.tabs.Profile"));
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await captureScreen("profile-tab-error");
@@ -124,7 +127,7 @@ test("Profile tab offline with nothing cached", async ({
   captureScreen,
 }) => {
   await page.route("**/me/profile", (route) => route.abort());
-  await openApp(await createUser(server.context));
+  await openApp(await createUser(server.context, PHONE_ACCOUNT));
   await openTab(page, t("common.tabs.Profile"));
   await context.setOffline(true);
   await expect(page.getByText(t("common.offline.title")).last()).toBeVisible();

@@ -6,7 +6,8 @@ import { dropResponses, getRequests, refuseRoute, setOnline } from "../support/a
 import { pressControl, renderApp } from "../support/renderApp";
 import { openSettings } from "./openSettings";
 
-const READ_ONLY_NOTICE = /You can read, but not change anything/;
+// Jest reports a font scale of 2, which selects the short notice.
+const READ_ONLY_NOTICE = /Account being deleted/;
 
 describe("deletion request", () => {
   async function openConfirmation() {
@@ -57,7 +58,7 @@ describe("deletion request", () => {
 
   it("opens from the read-only notice", async () => {
     await renderApp({ user: addUser({ deletionRequestedAt: "2027-01-05T09:00:00.000Z" }) });
-    await pressControl(/Changed your mind/);
+    await pressControl(/View or cancel/);
     expect(await screen.findByRole("button", { name: "Keep my account" })).toBeOnTheScreen();
   });
 

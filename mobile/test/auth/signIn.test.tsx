@@ -74,6 +74,14 @@ describe("sign-in form", () => {
     expect(await screen.findByRole("tab", { name: "Home" })).toBeOnTheScreen();
   });
 
+  it("reopens the code screen after going back, without requesting another code", async () => {
+    await openCodeScreen();
+    await pressControl("Back");
+    await pressControl("I received a code");
+    expect(await screen.findByText("Enter your code")).toBeOnTheScreen();
+    expect(getRequests("POST /auth/request-code")).toHaveLength(1);
+  });
+
   it("prefixes the calling code of the chosen country", async () => {
     await openSignIn();
     await pressControl("Country code, +237");
@@ -122,6 +130,16 @@ describe("code screen", () => {
     await typeText("Six-digit code", VALID_CODE);
     expect(await screen.findByText(/cannot reach Sanaga/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue(VALID_CODE);
+  });
+
+  it("asks for a new code when a verification without a response consumed the typed one", async () => {
+    dropResponses("POST /auth/verify");
+    await openCodeScreen();
+    await typeText("Six-digit code", VALID_CODE);
+    await screen.findByText(/cannot reach Sanaga/);
+    refuseRoute("POST /auth/verify", 401, "invalid_code");
+    await pressControl("Sign in");
+    expect(await screen.findByText(/this code no longer works/)).toBeOnTheScreen();
   });
 
   it("reopens after the app is killed", async () => {

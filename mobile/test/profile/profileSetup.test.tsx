@@ -73,6 +73,15 @@ describe("start-up", () => {
     expect(await findHomeTab()).toBeOnTheScreen();
   });
 
+  it("loads the catalog when the network returns after an offline start", async () => {
+    setOnline(false);
+    await renderApp({ user: addUser() });
+    await findHomeTab();
+    await waitForIdleQueries();
+    setOnline(true);
+    await waitFor(() => expect(getRequests("GET /catalog")).toHaveLength(1));
+  });
+
   it("opens the setup from the cache while the server does not answer", async () => {
     const { adapters } = await openSetup();
     await pressControl("Back");

@@ -2,7 +2,7 @@ import type { UseMutationResult } from "@tanstack/react-query";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../api/constants";
-import { getErrorCode } from "../../api/errors";
+import { getErrorCode, isConnectionError } from "../../api/errors";
 import {
   Button,
   Column,
@@ -11,9 +11,9 @@ import {
   ScrollScreen,
   showToast,
   Text,
+  useIsShortWindow,
 } from "../../design-system";
 import { formatIdentifier, isEmailIdentifier } from "../../domain/phoneNumber";
-import { useIsShortWindow } from "../../hooks/auth/useIsShortWindow";
 import { CodeField } from "./CodeField";
 import { ResendCodeButton } from "./ResendCodeButton";
 
@@ -41,16 +41,27 @@ export function CodeForm({
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
   const [code, setCode] = useState("");
+  // The server may have consumed a code whose verification got no response.
+  const [unconfirmedCode, setUnconfirmedCode] = useState<string | null>(null);
   const isEmail = isEmailIdentifier(identifier);
-  const error = codeRequest.error ?? verification.error;
+
+  function getErrorMessage(): string | undefined {
+    const error = codeRequest.error ?? verification.error;
+    if (!error) return undefined;
+    const errorCode = getErrorCode(error);
+    return errorCode === "invalid_code" && verification.variables === unconfirmedCode
+      ? t("auth.code.interrupted")
+      : t(`errors.${errorCode}`);
+  }
 
   function submitCode(completeCode: string): void {
     // The field stays editable during a verification, and a code works only once.
     if (verification.isPending) return;
     codeRequest.reset();
     verification.mutate(completeCode, {
-      onError(verificationError) {
-        if (getErrorCode(verificationError) === "invalid_code") setCode("");
+      onError(error) {
+        if (isConnectionError(error)) setUnconfirmedCode(completeCode);
+        if (getErrorCode(error) === "invalid_code") setCode("");
       },
     });
   }
@@ -93,7 +104,7 @@ export function CodeForm({
         value={code}
         onChange={setCode}
         onComplete={submitCode}
-        error={error ? t(`errors.${getErrorCode(error)}`) : undefined}
+        error={getErrorMessage()}
       />
       {isEmail && (
         <Text tone="secondary" align="center">

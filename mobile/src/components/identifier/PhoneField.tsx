@@ -91,7 +91,7 @@ export function PhoneField({
           value={input.text}
           onChangeText={(text) => updateInput({ text })}
           onSubmitEditing={onSubmit}
-          placeholder={input.callingCode === CAMEROON_CALLING_CODE ? "6 71 23 45 67" : undefined}
+          placeholder={input.callingCode === CAMEROON_CALLING_CODE ? "6XX XX XX XX" : undefined}
           keyboardType="phone-pad"
           autoComplete="tel"
           leading={isLargeText || hasTypedCallingCode ? null : countryButton}

@@ -1,4 +1,4 @@
-import { usePrefetchQuery, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { getCatalog } from "../../api/catalog";
 import type { Schemas } from "../../api/types";
 import { createCachedQuery } from "../../offline/cachedQuery";
@@ -12,5 +12,6 @@ export function useCatalog(): UseQueryResult<Schemas["Catalog"]> {
 
 /** Loads a catalog that is not cached yet, so that the pickers work if the network drops later. */
 export function usePrefetchCatalog(): void {
-  usePrefetchQuery(catalogQuery);
+  // Unlike `usePrefetchQuery`, an observer repeats a failed request when the network returns.
+  useQuery({ ...catalogQuery, enabled: ({ state }) => state.data === undefined });
 }

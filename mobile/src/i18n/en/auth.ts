@@ -54,6 +54,7 @@ export const auth = {
     submit: "Sign in",
     resend: "Send a new code",
     resendIn: "You can ask for a new code in {{seconds}} s",
+    interrupted: "The network dropped and this code no longer works. Ask for a new one.",
     resent: "A new code is on its way.",
     warning: "The code works for 10 minutes. Keep it to yourself: our team will never ask for it.",
   },

@@ -2,7 +2,8 @@ export const privacy = {
   title: "Privacy notice",
   introduction:
     "Your data is protected by Cameroon’s Law No. 2024/017 of 23 December 2024. Here is what we do with it.",
-  controller: "{{agency}} is responsible for your data. For any question, write to {{contact}}.",
+  controller:
+    "{{agency}} is responsible for your data. If you have a question, write to {{contact}}.",
   controllerUnavailable:
     "Go online to see the name and address of the agency responsible for your data.",
   purposes: {

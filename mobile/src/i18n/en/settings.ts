@@ -58,7 +58,7 @@ export const settings = {
       accessLog: "Who has seen your file",
     },
     warning:
-      "Anyone who gets this file can read it, so send it somewhere private. Sanaga deletes its own copy afterwards, at the latest when you sign out.",
+      "Anyone who gets this file can read it, so send it somewhere private. Sanaga then removes the file from the app, at the latest when you sign out.",
     action: "Create my file",
     failed: "The file could not be created. Free some space on your phone and try again.",
   },

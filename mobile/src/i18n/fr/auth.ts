@@ -58,6 +58,7 @@ export const auth: typeof english = {
     submit: "Me connecter",
     resend: "Recevoir un nouveau code",
     resendIn: "Nouveau code possible dans {{seconds}} s",
+    interrupted: "Le réseau a coupé et ce code ne marche plus. Demandez-en un nouveau.",
     resent: "Un nouveau code est en route.",
     warning:
       "Ce code est valable 10 minutes. Gardez-le pour vous : notre équipe ne vous le demandera jamais.",

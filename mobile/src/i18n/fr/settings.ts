@@ -61,7 +61,7 @@ export const settings: typeof english = {
       accessLog: "Qui a vu votre dossier",
     },
     warning:
-      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga efface ensuite sa propre copie, au plus tard à la déconnexion.",
+      "Toute personne qui reçoit ce fichier peut le lire : envoyez-le dans un endroit privé. Sanaga le retire ensuite de l’application, au plus tard à la déconnexion.",
     action: "Créer mon fichier",
     failed: "Le fichier n’a pas pu être créé. Libérez de la place sur le téléphone et réessayez.",
   },

@@ -17,8 +17,8 @@ import {
   ScrollScreen,
   StackHeader,
   Text,
+  useIsShortWindow,
 } from "../../design-system";
-import { useIsShortWindow } from "../../hooks/auth/useIsShortWindow";
 import { useRequestCode } from "../../hooks/auth/useSignInCode";
 import { useFieldScroll } from "../../hooks/useFieldScroll";
 import type { ScreenProps } from "../../navigation/types";
@@ -67,7 +67,9 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
     )();
   }
 
-  /** The server may have sent a code although its response was lost, and a new request would replace it. */
+  // A code can arrive after a lost response or a return to this form; a new request would replace it.
+  const canReceiveCode = codeRequest.isSuccess || isConnectionError(codeRequest.error);
+
   function enterReceivedCode(): void {
     const { variables: identifier, submittedAt: codeSentAt } = codeRequest;
     if (identifier) navigation.navigate("Code", { identifier, codeSentAt });
@@ -85,7 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElemen
             isLoading={codeRequest.isPending}
             onPress={submitForm}
           />
-          {isConnectionError(codeRequest.error) && (
+          {canReceiveCode && (
             <Button variant="text" label={t("auth.signIn.enterCode")} onPress={enterReceivedCode} />
           )}
         </>

@@ -1,9 +1,18 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { colors, Column, Icon, Logo, radii, Row, Text, Touchable } from "../../../design-system";
+import {
+  colors,
+  Column,
+  Icon,
+  Logo,
+  radii,
+  Row,
+  Text,
+  Touchable,
+  useIsShortWindow,
+} from "../../../design-system";
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
-import { useIsShortWindow } from "../../../hooks/auth/useIsShortWindow";
 import { PIN_LENGTH } from "../../../store/pinStorage";
 
 const DIGIT_ROWS = [

@@ -11,7 +11,7 @@ import {
   Row,
   ScrollScreen,
   Text,
-  useIsLargeText,
+  useIsShortWindow,
 } from "../../../design-system";
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
 import { STEP_NAMES } from "../../../domain/profileSteps";
@@ -28,7 +28,7 @@ interface StepLayoutProps {
   subtitle?: string;
   saveLabel: string;
   onSaved: () => void;
-  /** In the footer, or after the fields under large text. */
+  /** In the footer, or after the fields in a short window. */
   secondaryAction?: ReactNode;
 }
 
@@ -41,7 +41,7 @@ export function StepLayout({
   secondaryAction,
 }: StepLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const isReadOnly = useIsReadOnly();
   const { step, form, refusalCode, saveStep } = stepForm;
   const { scrollRef, ...fieldScroll } = stepForm.fieldScroll;
@@ -73,7 +73,7 @@ export function StepLayout({
                 isLoading={form.formState.isSubmitting}
                 onPress={submitForm}
               />
-              {!isLargeText && secondaryAction}
+              {!isShortWindow && secondaryAction}
             </>
           )
         }
@@ -98,7 +98,7 @@ export function StepLayout({
           {step === 1 && <IdentityFields {...fieldScroll} />}
           {step === 2 && <BackgroundFields />}
           {step === 3 && <SkillFields {...fieldScroll} />}
-          {isLargeText && !isReadOnly && secondaryAction}
+          {isShortWindow && !isReadOnly && secondaryAction}
         </Column>
       </ScrollScreen>
     </FormProvider>

@@ -5,8 +5,8 @@ import {
   Card,
   Column,
   Divider,
-  Icon,
   InitialsAvatar,
+  LineIcon,
   Row,
   Text,
   type IconName,
@@ -40,7 +40,7 @@ export function AccessLogCard({ group }: { group: AccessLogGroup }): ReactElemen
       <Divider />
       {group.entries.map(({ id, resource, theme, readCount, lastReadAt }) => (
         <Row key={id} gap="md" align="flex-start" accessible>
-          <Icon name={RESOURCE_ICONS[resource]} tone="info" />
+          <LineIcon name={RESOURCE_ICONS[resource]} tone="info" />
           <Column fill>
             <Text variant="bodyMedium">
               {theme
