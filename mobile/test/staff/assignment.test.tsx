@@ -78,6 +78,13 @@ it("opens a request from its sheet", async () => {
   expect(await screen.findByLabelText("Note for staff")).toBeOnTheScreen();
 });
 
+it("marks an advisor who has never signed in", async () => {
+  addAssignableRequest("Moussa Hamadou");
+  addStaffMember({ hasSignedIn: false });
+  await openAssignment();
+  expect(await screen.findByRole("radio", { name: /Never signed in/ })).toBeOnTheScreen();
+});
+
 it("shows the fourth advisor on demand", async () => {
   addAssignableRequest("Moussa Hamadou");
   for (const fullName of ["Alain", "Brenda", "Clarisse", "Denise"]) addStaffMember({ fullName });

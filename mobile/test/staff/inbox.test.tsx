@@ -11,7 +11,7 @@ import {
 } from "../support/api/server";
 import { staffState } from "../support/api/staff";
 import { waitForIdleQueries } from "../support/conditions";
-import { emitRequestsChanged, getConnectedSockets } from "../support/fakeSocket";
+import { emitRequestsChanged, getConnectedSockets, socketState } from "../support/fakeSocket";
 import { pressControl, renderApp } from "../support/renderApp";
 
 const MINUTE_MS = 60_000;
@@ -85,6 +85,21 @@ describe("a request's card", () => {
     await openInbox();
     expect(await screen.findByText("Deleted account")).toBeOnTheScreen();
   });
+
+  it("does not open a copy cached before the erasure", async () => {
+    const request = addInboxRequest("Grace Fon");
+    await openInbox();
+    await pressControl(/^Grace Fon/);
+    await screen.findByLabelText("Message");
+    await pressControl("Back");
+    Object.assign(request, { beneficiary: null, description: "" });
+    emitRequestsChanged(request.id);
+    await screen.findByText("Deleted account");
+    setOnline(false);
+    await pressControl(/^Deleted account/);
+    await screen.findByRole("button", { name: "Back" });
+    expect(screen.queryByText("Grace Fon")).not.toBeOnTheScreen();
+  });
 });
 
 describe("filters", () => {
@@ -155,6 +170,19 @@ describe("the list", () => {
     await openInbox();
     await screen.findByText("No open requests");
     emitRequestsChanged(addInboxRequest("Blaise Tchoupo").id);
+    expect(await screen.findByText("Blaise Tchoupo")).toBeOnTheScreen();
+  });
+
+  it("polls when the network blocks the socket", async () => {
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+    });
+    socketState.isReachable = false;
+    await renderApp({ user: addUser({ role: "advisor" }) });
+    await screen.findByText("No open requests");
+    addInboxRequest("Blaise Tchoupo");
+    await jest.advanceTimersByTimeAsync(30_000);
     expect(await screen.findByText("Blaise Tchoupo")).toBeOnTheScreen();
   });
 

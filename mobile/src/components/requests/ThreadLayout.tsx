@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type FlatList } from "react-nati
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Screen, spacing } from "../../design-system";
 import { isRequestActive } from "../../domain/requestState";
-import { useRequestUpdates } from "../../hooks/realtime/useRequestUpdates";
+import { useRequestRoom } from "../../hooks/realtime/useRequestRoom";
 import { useMarkThreadRead } from "../../hooks/requests/useMarkThreadRead";
 import type { RequestDetail } from "../../hooks/requests/useRequestDetail";
 import { useThread, type ThreadMessage } from "../../hooks/requests/useThread";
@@ -39,7 +39,7 @@ export function ThreadLayout({
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const [isNoteSelected, setIsNoteSelected] = useState(false);
   const thread = useThread(request);
-  useRequestUpdates(request.id, !request.creationWrite && isRequestActive(request));
+  useRequestRoom(request.id, !request.creationWrite && isRequestActive(request));
   useMarkThreadRead(request, thread);
 
   const canReply = request.allowedActions.includes("reply");

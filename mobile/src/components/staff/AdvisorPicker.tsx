@@ -43,6 +43,11 @@ export function AdvisorPicker({
     showToast({ kind: "success", message: t("staff.picker.assigned", { name: fullName }) });
   });
 
+  function getHint(advisor: Schemas["StaffMember"]): string {
+    const workload = describeAdvisor(t, advisor);
+    return advisor.hasSignedIn ? workload : `${workload}\n${t("staff.team.notSignedIn")}`;
+  }
+
   if (query.isLoadingError && !query.isFetching) {
     return <RetryNotice error={query.error} onRetry={query.refetch} />;
   }
@@ -85,7 +90,7 @@ export function AdvisorPicker({
             key={advisor.id}
             hasIndicator
             label={advisor.fullName}
-            hint={describeAdvisor(t, advisor)}
+            hint={getHint(advisor)}
             leading={!isLargeText && <InitialsAvatar name={advisor.fullName} size={36} />}
             isSelected={advisor === selectedAdvisor}
             onPress={() => setSelectedId(advisor.id)}

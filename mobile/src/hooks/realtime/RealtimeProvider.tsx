@@ -8,6 +8,8 @@ import { useIsOnline } from "../useIsOnline";
 import { useSession } from "../useSession";
 import { useIsAppActive } from "./useIsAppActive";
 
+const POLLING_INTERVAL_MS = 30_000;
+
 /** Null while no socket is connected. */
 export const ConnectedSocketContext = createContext<RealtimeSocket | null>(null);
 
@@ -32,7 +34,7 @@ function registerCacheListeners(socket: RealtimeSocket, queryClient: QueryClient
   );
 }
 
-/** Owns the session's only socket and applies its events to the query cache. */
+/** Owns the session's only socket and applies its events to the query cache. Polls while it is disconnected. */
 export function RealtimeProvider({ children }: { children: ReactNode }): ReactElement {
   const { tokenProvider, queryClient } = useSession();
   const isSocketNeeded = useIsSocketNeeded();
@@ -46,6 +48,16 @@ export function RealtimeProvider({ children }: { children: ReactNode }): ReactEl
     registerCacheListeners(socket, queryClient);
     return closeSocket;
   }, [isSocketNeeded, queryClient, tokenProvider]);
+
+  // Some networks block WebSockets.
+  useEffect(() => {
+    if (!isSocketNeeded || connectedSocket) return;
+    const timer = setInterval(
+      () => void invalidateRequestQueries(queryClient, null),
+      POLLING_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [connectedSocket, isSocketNeeded, queryClient]);
 
   return <ConnectedSocketContext value={connectedSocket}>{children}</ConnectedSocketContext>;
 }

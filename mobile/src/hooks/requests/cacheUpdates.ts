@@ -58,6 +58,10 @@ export function cacheStateChange(
   });
 }
 
+export function removeCachedRequest(queryClient: QueryClient, requestId: string): void {
+  queryClient.removeQueries({ queryKey: [...SINGLE_REQUEST_QUERY_KEY, requestId] });
+}
+
 /**
  * Refetches every list and count, and the request with `requestId` (all requests when it is null).
  * Other requests are skipped because each staff read adds to the beneficiary's access log.

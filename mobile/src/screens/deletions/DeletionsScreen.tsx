@@ -30,7 +30,7 @@ export function DeletionsScreen(): ReactElement {
   const emptyState = (
     <StateMessage
       shape="bin"
-      icon="trash"
+      icon="checkmark"
       title={t("deletions.list.emptyTitle")}
       message={t("deletions.list.emptyMessage", { dayCount: LIMITS.deletionDeadlineDays })}
       action={{ label: t("deletions.list.refresh"), onPress: () => void query.refetch() }}

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { Schemas } from "../../../api/types";
 import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { RequestCard } from "../../../components/requests/RequestCard";
 import { InitialsAvatar } from "../../../design-system";
+import { removeCachedRequest } from "../../../hooks/requests/cacheUpdates";
 import { applyReadMarkers } from "../../../hooks/requests/queuedRequest";
 import { useRequestWrites } from "../../../hooks/requests/useRequestWrites";
 import { markReadWrite } from "../../../hooks/requests/writes";
@@ -24,12 +26,20 @@ export const InboxCard = memo(function InboxCard({
 }: InboxCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const [oldestWrite] = useRequestWrites(request.id);
   const markerWrites = useQueuedWrites(
     markReadWrite,
     ({ payload }) => payload.requestId === request.id,
   );
   const { advisorName, waitingSince } = request;
+
+  function openRequest(): void {
+    // A copy cached before the erasure would show the name and messages until a refetch succeeds.
+    if (!request.beneficiary) removeCachedRequest(queryClient, request.id);
+    navigation.navigate("RequestDetail", { requestId: request.id });
+  }
+
   return (
     <RequestCard
       hasThemeBadge
@@ -42,7 +52,7 @@ export const InboxCard = memo(function InboxCard({
       footnote={
         isAdvisorShown && advisorName ? t("staff.inbox.advisor", { name: advisorName }) : undefined
       }
-      onPress={() => navigation.navigate("RequestDetail", { requestId: request.id })}
+      onPress={openRequest}
     />
   );
 });
