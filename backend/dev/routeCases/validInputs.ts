@@ -37,7 +37,7 @@ async function createApplicationInput({
   owner,
   opportunity,
 }: Scenario): Promise<RouteInput> {
-  const now = new Date();
+  const now = context.clock.now();
   await context.database.insert(applications).values({
     id: randomUUID(),
     userId: owner.id,
@@ -146,7 +146,7 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
     body: { themes: ["wellbeing"] },
   }),
   "POST /coordinator/deletions/{userId}/confirm": async ({ context }) => ({
-    params: { userId: (await createUser(context, { deletionRequestedAt: new Date() })).id },
+    params: { userId: (await createUser(context, { deletionRequestedAt: context.clock.now() })).id },
   }),
 };
 

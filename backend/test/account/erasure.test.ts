@@ -3,6 +3,7 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { HOUR_MS } from "../../src/domain/calendar.ts";
 import { jobs } from "../../src/jobs/index.ts";
+import { setStoredFilesAge } from "../photos/support.ts";
 import { signIn } from "../support/signIn.ts";
 import { connectSocket, waitForEvent } from "../support/socketClient.ts";
 import { createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
@@ -88,7 +89,8 @@ describe("erasure", () => {
       .mockRejectedValue(new Error("EIO"));
     await eraseAccount(account);
     deleteFile.mockRestore();
-    server.clock.advanceTime(HOUR_MS);
+    server.clock.advanceTime(2 * HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
 
     for (const job of jobs) await job.run(server.context);
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createOpportunity } from "../../dev/factories.ts";
-import { DAY_MS, getToday } from "../../src/domain/calendar.ts";
+import { addMilliseconds, DAY_MS, getToday } from "../../src/domain/calendar.ts";
 import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 
@@ -25,7 +25,7 @@ async function listApplications(client) {
 }
 
 function getTimestamp(dayOffset) {
-  return new Date(Date.now() + dayOffset * DAY_MS).toISOString();
+  return addMilliseconds(server.clock.now(), dayOffset * DAY_MS).toISOString();
 }
 
 describe("POST /me/applications", () => {

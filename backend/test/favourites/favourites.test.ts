@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createOpportunity } from "../../dev/factories.ts";
-import { DAY_MS, getToday } from "../../src/domain/calendar.ts";
+import { addMilliseconds, DAY_MS, getToday } from "../../src/domain/calendar.ts";
 import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 
@@ -46,7 +46,7 @@ describe("GET /me/favourites", () => {
     await client.put(await createFavouritePath({ titleEn: "Today" }));
     await client
       .put(await createFavouritePath({ titleEn: "Yesterday" }))
-      .send({ occurredAt: new Date(Date.now() - DAY_MS) });
+      .send({ occurredAt: addMilliseconds(server.clock.now(), -DAY_MS) });
     expect((await listFavourites(client)).map(({ opportunity }) => opportunity.titleEn)).toEqual([
       "Today",
       "Yesterday",

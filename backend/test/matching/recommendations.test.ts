@@ -131,7 +131,7 @@ describe("GET /me/recommendations", () => {
 
   it("fits 20 realistic cards in 4 KB of gzip", async () => {
     const { client } = await createWelder(server);
-    for (const row of buildSeedOpportunities(new Date()))
+    for (const row of buildSeedOpportunities(server.clock.now()))
       await createOpportunity(server.context, row);
 
     const response = await client.get(PATH).expect("Content-Encoding", "gzip");

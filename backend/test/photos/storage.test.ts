@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { readdir, rename, rm, utimes, writeFile } from "node:fs/promises";
+import { readdir, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { beforeAll, describe, expect, it, onTestFinished, vi } from "vitest";
 import { createUser } from "../../dev/factories.ts";
-import { HOUR_MS } from "../../src/domain/calendar.ts";
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from "../../src/domain/calendar.ts";
 import { deleteOrphanPhotoFiles } from "../../src/modules/photos/jobs.ts";
 import { SAMPLE_JPEG } from "../support/requests.ts";
 import { getStatusAndCode } from "../support/responses.ts";
 import { setUpTestServer } from "../support/testServer.ts";
-import { createRequestOwner, expectFilesToMatchRows } from "./support.ts";
+import { createRequestOwner, expectFilesToMatchRows, setStoredFilesAge } from "./support.ts";
 
 const server = setUpTestServer();
 
@@ -89,7 +89,7 @@ describe("deleteOrphanPhotoFiles on a new database", () => {
 
   it("keeps every file while there is no user", async () => {
     const path = await writeUnreferencedFile();
-    emptyServer.clock.advanceTime(HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
     await deleteOrphanPhotoFiles({
       ...emptyServer.context,
       photoStorage: server.context.photoStorage,
@@ -99,12 +99,11 @@ describe("deleteOrphanPhotoFiles on a new database", () => {
 });
 
 describe("deleteOrphanPhotoFiles", () => {
-  beforeAll(() => createUser(server.context, { createdAt: new Date(Date.now() - HOUR_MS) }));
+  beforeAll(() => createUser(server.context, { createdAt: addMilliseconds(server.clock.now(), -DAY_MS) }));
 
   it("keeps a file that is older than every user", async () => {
     const path = await writeUnreferencedFile();
-    const modifiedAt = new Date(Date.now() - 2 * HOUR_MS);
-    await utimes(path, modifiedAt, modifiedAt);
+    await setStoredFilesAge(server, 2 * DAY_MS);
     await deleteOrphanPhotoFiles(server.context);
     expect(existsSync(path)).toBe(true);
   });
@@ -112,7 +111,7 @@ describe("deleteOrphanPhotoFiles", () => {
   it("deletes more than one batch of old orphans and keeps the files that have a row", async () => {
     await (await createRequestOwner(server)).uploadPhoto();
     await Promise.all(Array.from({ length: 510 }, () => writeUnreferencedFile()));
-    server.clock.advanceTime(HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
     await deleteOrphanPhotoFiles(server.context);
     await expectFilesToMatchRows(server);
   });
@@ -121,14 +120,14 @@ describe("deleteOrphanPhotoFiles", () => {
     const { client, uploadPhoto, getPhotoPath } = await createRequestOwner(server);
     const { body: photo } = await uploadPhoto();
     await runWithoutStorage(() => client.delete(getPhotoPath(photo.id)).expect(204));
-    server.clock.advanceTime(HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
     await deleteOrphanPhotoFiles(server.context);
     await expectFilesToMatchRows(server);
   });
 
   it("succeeds when two processes run it at once", async () => {
     const path = await writeUnreferencedFile();
-    server.clock.advanceTime(HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
     await Promise.all([
       deleteOrphanPhotoFiles(server.context),
       deleteOrphanPhotoFiles(server.context),
@@ -138,13 +137,14 @@ describe("deleteOrphanPhotoFiles", () => {
 
   it("keeps the file of an upload that has not committed yet", async () => {
     const path = await writeUnreferencedFile();
+    await setStoredFilesAge(server, 10 * MINUTE_MS);
     await deleteOrphanPhotoFiles(server.context);
     expect(existsSync(path)).toBe(true);
   });
 
   it("keeps a file that the server did not write", async () => {
     const path = await writeUnreferencedFile("backup.log");
-    server.clock.advanceTime(HOUR_MS);
+    await setStoredFilesAge(server, HOUR_MS);
     await deleteOrphanPhotoFiles(server.context);
     expect(existsSync(path)).toBe(true);
   });

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { readdir } from "node:fs/promises";
+import { readdir, utimes } from "node:fs/promises";
+import { join } from "node:path";
 import { expect } from "vitest";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { photos } from "../../src/db/tables/photos.ts";
+import { addMilliseconds } from "../../src/domain/calendar.ts";
 import { getBody, uploadPhoto } from "../support/requests.ts";
 import { createActor } from "../support/testServer.ts";
 
@@ -18,6 +20,13 @@ export async function createRequestOwner(server, requestOverrides = {}) {
     uploadPhoto: (content?, photoId?) => uploadPhoto(owner, path, content, photoId),
     listPhotos: async () => (await getBody(owner, path)).photos,
   };
+}
+
+/** The file system dates a file with the system's clock, but the orphan job reads `server.clock`. */
+export async function setStoredFilesAge({ storageDirectory, clock }, ageMs) {
+  const modifiedAt = addMilliseconds(clock.now(), -ageMs);
+  for (const fileName of await readdir(storageDirectory))
+    await utimes(join(storageDirectory, fileName), modifiedAt, modifiedAt);
 }
 
 export async function expectFilesToMatchRows(server) {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { DAY_MS } from "../../src/domain/calendar.ts";
+import { addMilliseconds, DAY_MS } from "../../src/domain/calendar.ts";
 import { getSortedStatuses, getStatusAndCode } from "../support/responses.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 
@@ -22,7 +22,7 @@ async function listResults(client) {
 }
 
 function getPastTimestamp(ageDays) {
-  return new Date(Date.now() - ageDays * DAY_MS).toISOString();
+  return addMilliseconds(server.clock.now(), -ageDays * DAY_MS).toISOString();
 }
 
 describe("submitting answers", () => {

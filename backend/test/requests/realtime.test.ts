@@ -1,6 +1,5 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createUser } from "../../dev/factories.ts";
-import { MINUTE_MS } from "../../src/domain/calendar.ts";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 import { updateUser } from "../../src/modules/users/repository.ts";
 import { disconnectRevokedStaff } from "../../src/realtime/jobs.ts";
@@ -29,8 +28,10 @@ describe("the connection", () => {
   });
 
   it("ends when the token expires", async () => {
+    // The clock is stopped, so the token is still valid however long the handshake takes.
+    const getTime = vi.spyOn(server.clock, "now").mockReturnValue(new Date("2027-01-04T11:00:00Z"));
     const token = await signAccessToken(server.context, await createUser(server.context));
-    server.clock.advanceTime(15 * MINUTE_MS - 3000);
+    getTime.mockReturnValue(new Date("2027-01-04T11:14:59.500Z"));
     expect(await waitForEvent(openSocket(server, token), "disconnect")).toBe(
       "io server disconnect",
     );

@@ -6,6 +6,9 @@ import { createUser } from "../../dev/factories.ts";
 import { startTemporaryServer, type TemporaryServer } from "../../dev/temporaryServer.ts";
 import { signAccessToken } from "../../src/modules/auth/tokens.ts";
 
+/** Noon in Douala, so that the date changes only when a test moves the clock. */
+const START_TIME = "2027-01-04T12:00:00+01:00";
+
 /** This worker's migrated, empty databases. Migrating a new one takes longer than most test files. */
 const idleDatabaseUrls: string[] = [];
 
@@ -15,12 +18,16 @@ function acquireDatabaseUrl() {
   );
 }
 
-/** Gives the calling file or `describe` block its own server and an empty database. The fields are set in `beforeAll`. */
+/**
+ * Gives the calling file or `describe` block its own server and an empty database.
+ * The fields are set in `beforeAll`. Each test starts with `clock` at `START_TIME`.
+ */
 export function setUpTestServer(options = {}) {
   const server = {} as TemporaryServer;
   beforeAll(async () => {
     const databaseUrl = acquireDatabaseUrl();
     Object.assign(server, await startTemporaryServer({ ...options, databaseUrl }));
+    server.clock.setTime(START_TIME);
     return async function stopServer() {
       await server.stop();
       await deleteAllRows(databaseUrl);
@@ -28,7 +35,7 @@ export function setUpTestServer(options = {}) {
     };
   });
   afterEach(() => {
-    server.clock.setTime(new Date());
+    server.clock.setTime(START_TIME);
     vi.restoreAllMocks();
   });
   return server;
