@@ -1,10 +1,11 @@
 import type { AppContext } from "../../context.ts";
+import { runTransaction, type Executor } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { ApiError } from "../../http/errors.ts";
 import { createPage, decodeCursor, type Page, type PageQuery } from "../../http/pagination.ts";
 import { uuidSchema } from "../../http/schemas.ts";
 import { recordStaffReads } from "../accessLog/recordingService.ts";
-import { getReadableRequest } from "./access.ts";
+import { getReadableRequest, lockReadableRequest } from "./access.ts";
 import { advanceReadMarker, findMessages, findMessageSequence } from "./messageRepository.ts";
 import type { RequestMessage } from "./schemas.ts";
 
@@ -13,12 +14,12 @@ export function createMessageNotFoundError(): ApiError {
 }
 
 async function getMessageSequence(
-  { database }: AppContext,
+  executor: Executor,
   reader: UserRow,
   requestId: string,
   messageId: string,
 ): Promise<number> {
-  const sequence = await findMessageSequence(database, { requestId, reader }, messageId);
+  const sequence = await findMessageSequence(executor, { requestId, reader }, messageId);
   if (sequence === undefined) throw createMessageNotFoundError();
   return sequence;
 }
@@ -33,7 +34,7 @@ export async function listMessages(
   const request = await getReadableRequest(context.database, reader, requestId);
   const cursorMessageId = decodeCursor(cursor, uuidSchema);
   const beforeSequence = cursorMessageId
-    ? await getMessageSequence(context, reader, requestId, cursorMessageId)
+    ? await getMessageSequence(context.database, reader, requestId, cursorMessageId)
     : undefined;
   const messages = await findMessages(
     context.database,
@@ -44,15 +45,18 @@ export async function listMessages(
   return createPage(messages, limit, (message) => message.id);
 }
 
-export async function markThreadRead(
-  context: AppContext,
+export function markThreadRead(
+  { database }: AppContext,
   reader: UserRow,
   requestId: string,
   messageId: string | undefined,
 ): Promise<void> {
-  await getReadableRequest(context.database, reader, requestId);
-  const lastReadSequence = messageId
-    ? await getMessageSequence(context, reader, requestId, messageId)
-    : 0;
-  await advanceReadMarker(context.database, { requestId, userId: reader.id, lastReadSequence });
+  return runTransaction(database, async (transaction) => {
+    // Alone, the insert's foreign keys lock the request before its owner, and deadlock with a message.
+    await lockReadableRequest(transaction, reader, requestId);
+    const lastReadSequence = messageId
+      ? await getMessageSequence(transaction, reader, requestId, messageId)
+      : 0;
+    await advanceReadMarker(transaction, { requestId, userId: reader.id, lastReadSequence });
+  });
 }
