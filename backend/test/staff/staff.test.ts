@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from "vitest";
-import { createProfile, createUser } from "../../dev/factories.ts";
+import { createOpportunity, createProfile, createUser } from "../../dev/factories.ts";
 import { createQuestionnaireResult } from "../../dev/questionnaireFactories.ts";
 import { createRequest } from "../../dev/requestFactories.ts";
 import { users } from "../../src/db/tables/users.ts";
+import { DAY_MS } from "../../src/domain/calendar.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
 import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
@@ -38,6 +39,10 @@ async function createAdvisor(staffName, staffThemes, requestStates = []) {
   return advisor;
 }
 
+function refreshSession({ refreshToken }) {
+  return createAnonymousClient(server).post("/auth/refresh").send({ refreshToken });
+}
+
 describe("adding staff", () => {
   it("creates an account with a normalised identifier", async () => {
     const { body } = await addMember({ identifier: " Clarisse@Sanaga.example " }).expect(201);
@@ -55,6 +60,28 @@ describe("adding staff", () => {
     await addMember({ identifier: user.authId }).expect(201);
     expect((await client.get("/me")).body).toMatchObject({ id: user.id, role: "advisor" });
   });
+
+  it("converts an account that has a favourite and an application but no profile", async () => {
+    const { user, client } = await createActor(server);
+    const { id: opportunityId } = await createOpportunity(server.context);
+    await client.put(`/me/favourites/${opportunityId}`).expect(201);
+    await client.post("/me/applications").send({ opportunityId }).expect(201);
+    expect((await addMember({ identifier: user.authId })).status).toBe(201);
+  });
+
+  it.each([
+    [6, 200],
+    [7, 401],
+  ])(
+    "answers the refresh of a converted account after %i idle days with %i",
+    async (idleDayCount, expectedStatus) => {
+      const user = await createUser(server.context);
+      const session = await createSession(server.context, user);
+      await addMember({ identifier: user.authId }).expect(201);
+      server.clock.advanceTime(idleDayCount * DAY_MS);
+      expect((await refreshSession(session)).status).toBe(expectedStatus);
+    },
+  );
 
   it.each([
     ["a profile", createProfile],
@@ -97,13 +124,10 @@ describe("editing staff", () => {
 
   it("does not restore old refresh tokens on reactivation", async () => {
     const advisor = await createAdvisor("Paul", []);
-    const { refreshToken } = await createSession(server.context, advisor);
+    const session = await createSession(server.context, advisor);
     await updateMember(advisor, { isActive: false });
     await updateMember(advisor, { isActive: true });
-    const response = await createAnonymousClient(server)
-      .post("/auth/refresh")
-      .send({ refreshToken });
-    expect(response.status).toBe(401);
+    expect((await refreshSession(session)).status).toBe(401);
   });
 
   it.each([{ isActive: false }, { role: "advisor" }])(

@@ -56,6 +56,18 @@ export async function extendSession(
   return result.affectedRows === 1;
 }
 
+/** Shortens each session of the user that would expire after `maxExpiresAt`. */
+export async function capUserSessions(
+  executor: Executor,
+  userId: string,
+  maxExpiresAt: Date,
+): Promise<void> {
+  await executor
+    .update(sessions)
+    .set({ expiresAt: maxExpiresAt })
+    .where(and(eq(sessions.userId, userId), gt(sessions.expiresAt, maxExpiresAt)));
+}
+
 export async function deleteSession(executor: Executor, sessionId: string): Promise<void> {
   await executor.delete(sessions).where(eq(sessions.id, sessionId));
 }

@@ -20,7 +20,7 @@ const PRIVACY_NOTICE_VERSION = "1";
 const BENEFICIARY_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const STAFF_IDLE_TIMEOUT_MS = 7 * DAY_MS;
 
-function computeSessionExpiry(user: UserRow, now: Date): Date {
+export function computeSessionExpiry(user: Pick<UserRow, "role">, now: Date): Date {
   return addMilliseconds(
     now,
     user.role === "beneficiary" ? BENEFICIARY_IDLE_TIMEOUT_MS : STAFF_IDLE_TIMEOUT_MS,

@@ -1,13 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { and, asc, count, desc, eq, inArray } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
+import { profiles } from "../../db/tables/profiles.ts";
+import { questionnaireResults } from "../../db/tables/questionnaires.ts";
 import { supportRequests } from "../../db/tables/requests.ts";
 import { users, type UserRow } from "../../db/tables/users.ts";
 import { OPEN_STATES } from "../requests/stateMachine.ts";
 import { findUserByIdentifier } from "../users/repository.ts";
 import { STAFF_ROLES } from "./schemas.ts";
 
-const isActiveCoordinator = and(eq(users.role, "coordinator"), eq(users.isActive, true));
+const IS_ACTIVE_COORDINATOR = and(eq(users.role, "coordinator"), eq(users.isActive, true));
 
 /** Active members first, then by name. */
 export function findStaff(executor: Executor): Promise<UserRow[]> {
@@ -19,14 +21,14 @@ export function findStaff(executor: Executor): Promise<UserRow[]> {
 }
 
 export function findActiveCoordinators(executor: Executor): Promise<UserRow[]> {
-  return executor.select().from(users).where(isActiveCoordinator);
+  return executor.select().from(users).where(IS_ACTIVE_COORDINATOR);
 }
 
 export function lockActiveCoordinators(transaction: Transaction): Promise<UserRow[]> {
   return transaction
     .select()
     .from(users)
-    .where(isActiveCoordinator)
+    .where(IS_ACTIVE_COORDINATOR)
     .orderBy(asc(users.id))
     .for("update");
 }
@@ -51,6 +53,16 @@ export async function lockOrCreateAccount(
   const user = await findUserByIdentifier(transaction, identifier);
   if (!user) throw new Error("The users row is missing after its upsert.");
   return user;
+}
+
+export async function hasProfileOrSupportRecords(
+  executor: Executor,
+  userId: string,
+): Promise<boolean> {
+  for (const table of [profiles, questionnaireResults, supportRequests]) {
+    if ((await executor.$count(table, eq(table.userId, userId))) > 0) return true;
+  }
+  return false;
 }
 
 export async function countOpenRequestsByAdvisor(

@@ -5,14 +5,14 @@ import type { Theme } from "../../domain/enums.ts";
 import { ApiError } from "../../http/errors.ts";
 import { publishWorkloadChange } from "../../realtime/publish.ts";
 import { disconnectUserSockets } from "../../realtime/rooms.ts";
-import { deleteUserSessions } from "../auth/repository.ts";
-import { listRequestsOfUser, listResultsOfUser } from "../dataExport/repository.ts";
-import { findProfile } from "../profiles/repository.ts";
+import { capUserSessions, deleteUserSessions } from "../auth/repository.ts";
+import { computeSessionExpiry } from "../auth/sessionService.ts";
 import { findUserById, lockUser, updateUser } from "../users/repository.ts";
 import { rankAdvisors } from "./rankAdvisors.ts";
 import {
   countOpenRequestsByAdvisor,
   findStaff,
+  hasProfileOrSupportRecords,
   lockActiveCoordinators,
   lockOrCreateAccount,
 } from "./repository.ts";
@@ -41,25 +41,21 @@ async function loadStaffMember(executor: Executor, user: UserRow): Promise<Staff
   return presentStaffMember(user, openCounts.get(user.id) ?? 0);
 }
 
-/** A staff account could no longer read, export or erase these records. */
-async function hasBeneficiaryRecords(executor: Executor, userId: string): Promise<boolean> {
-  const profile = await findProfile(executor, userId);
-  const requests = await listRequestsOfUser(executor, userId);
-  const results = await listResultsOfUser(executor, userId);
-  return profile !== undefined || requests.length > 0 || results.length > 0;
-}
-
-/** Creates the account, or converts an empty beneficiary account. Throws `identifier_in_use`. */
+/**
+ * Creates the account, or converts a beneficiary account that has no profile. A request, a result
+ * or a pending deletion also throws `identifier_in_use`: staff cannot read, export or erase those.
+ */
 export function addStaffMember(
   { database, clock }: Pick<AppContext, "database" | "clock">,
   body: AddStaffBody,
 ): Promise<StaffMember> {
   return runTransaction(database, async (transaction) => {
-    const user = await lockOrCreateAccount(transaction, body.identifier, clock.now());
+    const now = clock.now();
+    const user = await lockOrCreateAccount(transaction, body.identifier, now);
     if (
       user.role !== "beneficiary" ||
       user.deletionRequestedAt ||
-      (await hasBeneficiaryRecords(transaction, user.id))
+      (await hasProfileOrSupportRecords(transaction, user.id))
     ) {
       throw new ApiError(
         "identifier_in_use",
@@ -68,6 +64,7 @@ export function addStaffMember(
     }
     const changes = { role: body.role, staffName: body.fullName, staffThemes: body.themes };
     await updateUser(transaction, user.id, changes);
+    await capUserSessions(transaction, user.id, computeSessionExpiry(changes, now));
     return presentStaffMember({ ...user, ...changes }, 0);
   });
 }
