@@ -11,7 +11,9 @@ export function isEmailIdentifier(identifier: string): boolean {
 }
 
 function normaliseEmailAddress(text: string): string | null {
-  return EMAIL_PATTERN.test(text) ? text.toLowerCase() : null;
+  // Pasted text can hold invisible format characters, such as direction marks.
+  const address = text.replace(/\p{Cf}/gu, "").toLowerCase();
+  return EMAIL_PATTERN.test(address) ? address : null;
 }
 
 function normalisePhoneNumber(text: string): string | null {
@@ -19,8 +21,9 @@ function normalisePhoneNumber(text: string): string | null {
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
+/** Text with a letter is an e-mail address, so one typed without its @ never yields the digits in it. */
 function normaliseIdentifier(text: string): string | null {
-  return isEmailIdentifier(text) ? normaliseEmailAddress(text) : normalisePhoneNumber(text);
+  return /[\p{L}@]/u.test(text) ? normaliseEmailAddress(text) : normalisePhoneNumber(text);
 }
 
 function createNormalisingSchema(
