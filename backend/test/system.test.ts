@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from "vitest";
 import { parseProxyTrust } from "../src/http/tls.ts";
+import { getConfig } from "../src/modules/system/service.ts";
 import { getStatusAndCode } from "./support/responses.ts";
 import { createActor, createAnonymousClient, setUpTestServer } from "./support/testServer.ts";
 
@@ -17,6 +18,10 @@ describe("HTTP layer", () => {
       signInChannels: ["phone", "email"],
       emergencyNumbers: { police: "117" },
     });
+  });
+
+  it("offers e-mail only without an SMS gateway", () => {
+    expect(getConfig({ ...server.context, smsSender: null }).signInChannels).toEqual(["email"]);
   });
 
   it.each([

@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, it } from "vitest";
 import { createOpportunity, createProfile } from "../../dev/factories.ts";
+import { getToday } from "../../src/domain/calendar.ts";
+import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
@@ -39,7 +41,7 @@ describe("create", () => {
       client.post(BASE_PATH).send(body),
       client.post(BASE_PATH).send(body),
     ]);
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 201]);
+    expect(getSortedStatuses(responses)).toEqual([200, 201]);
   });
 
   it("normalises skills and contact details", async () => {
@@ -56,6 +58,7 @@ describe("create", () => {
   });
 
   it.each([
+    ["type", { type: undefined }],
     ["titleFr", { titleFr: " " }],
     ["lat", { lat: 48.85, lng: 2.35 }],
     ["contactUrl", { contactUrl: "ftp://wouri.example" }],
@@ -147,6 +150,20 @@ describe("publish", () => {
     expect((await client.post(`${BASE_PATH}/${draft.id}/publish`)).body.fields).toHaveProperty(
       "deadline",
     );
+  });
+
+  it.each([
+    ["texts in English only", { titleFr: "", descriptionFr: "", howToApplyFr: "" }],
+    ["texts in French only", { titleEn: "", descriptionEn: "", howToApplyEn: "" }],
+  ])("accepts %s", async (_description, fields) => {
+    const draft = await createOpportunity(server.context, { status: "draft", ...fields });
+    expect((await client.post(`${BASE_PATH}/${draft.id}/publish`)).body.status).toBe("open");
+  });
+
+  it("accepts a deadline of today", async () => {
+    const deadline = getToday(server.clock);
+    const draft = await createOpportunity(server.context, { status: "draft", deadline });
+    expect((await client.post(`${BASE_PATH}/${draft.id}/publish`)).body.status).toBe("open");
   });
 
   it("reopens a closed opportunity", async () => {
