@@ -31,3 +31,8 @@ export function normaliseSearchText(text: string): string {
     .replace(/[\p{P}\s`ʼ]+/gu, " ")
     .trim();
 }
+
+/** Returns the normalised runs of letters and of digits. Any other character, emoji included, separates them. */
+export function splitWords(text: string): string[] {
+  return normaliseSearchText(text).match(/\p{L}+|\p{N}+/gu) ?? [];
+}

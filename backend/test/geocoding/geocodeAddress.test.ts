@@ -16,6 +16,8 @@ it.each([
   ["mvogmbi yde", "Mvog-Mbi, Yaoundé, centre"],
   ["BP 4077 DOUALA", "Douala, littoral"],
   ["à Douala 5e", "Douala, littoral"],
+  ["Yaoundé1er", "Yaoundé, centre"],
+  ["📍Akwa | Douala", "Akwa, Douala, littoral"],
   ["Garoua", "Garoua, north"],
   ["Garoua Boulai", "Garoua-Boulaï, east"],
   ["Marché Mokolo, Yaoundé", "Mokolo, Yaoundé, centre"],

@@ -13,6 +13,8 @@ async function listOpportunities(query) {
 it.each([
   ["Agent d'entretien", "d’entretien"],
   ["Aide-pâtissier", "AIDE PATISSIER"],
+  ["Sous-traitant", "soustraitant"],
+  ["Conducteur de mototaxi", "moto-taxi"],
   ["Manœuvre de chantier", "manoeuvre"],
 ])("finds %s from %s", async (titleFr, query) => {
   await createOpportunity(server.context, { titleFr, status: "draft" });

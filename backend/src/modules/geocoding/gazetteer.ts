@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { normaliseSearchText } from "../../domain/text.ts";
+import { splitWords } from "../../domain/text.ts";
 import gazetteerJson from "./data/gazetteer.json" with { type: "json" };
 import { localitySchema, type Locality } from "./schemas.ts";
 
@@ -12,10 +12,6 @@ export interface LocalityName {
 }
 
 const rows = z.array(localitySchema.extend({ aliases: z.array(z.string()) })).parse(gazetteerJson);
-
-export function splitWords(text: string): string[] {
-  return normaliseSearchText(text).split(" ");
-}
 
 export const LOCALITY_NAMES: LocalityName[] = rows.flatMap(({ aliases, ...locality }) =>
   [locality.neighbourhood ?? locality.town, ...aliases]

@@ -1,4 +1,5 @@
-import { LOCALITY_NAMES, splitWords, type LocalityName } from "./gazetteer.ts";
+import { splitWords } from "../../domain/text.ts";
+import { LOCALITY_NAMES, type LocalityName } from "./gazetteer.ts";
 import { containsMatch, findNameMatches, type NameMatch } from "./nameMatches.ts";
 import type { GeocodeResult } from "./schemas.ts";
 

@@ -1,5 +1,6 @@
 import { distance as computeEditDistance } from "fastest-levenshtein";
-import { LOCALITY_NAMES, splitWords, type LocalityName } from "./gazetteer.ts";
+import { splitWords } from "../../domain/text.ts";
+import { LOCALITY_NAMES, type LocalityName } from "./gazetteer.ts";
 import type { Locality } from "./schemas.ts";
 
 const MAX_NAME_WORD_COUNT = Math.max(...LOCALITY_NAMES.map((name) => name.wordCount));

@@ -1,4 +1,4 @@
-import { normaliseSearchText } from "../../domain/text.ts";
+import { splitWords } from "../../domain/text.ts";
 import { CATALOG } from "../catalog/catalog.ts";
 
 const WORD_JOINER_PATTERN = /[\p{Pd}'’ʼ]/gu;
@@ -13,7 +13,7 @@ export function extractSearchWords(texts: string[]): string[] {
 }
 
 function splitDistinctWords(text: string): string[] {
-  return [...new Set(normaliseSearchText(text).split(" "))].filter((word) => word !== "");
+  return [...new Set(splitWords(text))];
 }
 
 const searchWordsBySkillId = new Map(
@@ -40,12 +40,18 @@ function findPrefixMatches<Item>(
 }
 
 /** An item matches when each word of `query` is the prefix of one of its words. */
-export function findQueryMatches<Item>(
-  itemsByWord: ReadonlyMap<string, Item[]>,
-  query: string,
-): Item[] {
+function findWordMatches<Item>(itemsByWord: ReadonlyMap<string, Item[]>, query: string): Item[] {
   const [firstMatches = [], ...otherMatches] = splitDistinctWords(query).map((prefix) =>
     findPrefixMatches(itemsByWord, prefix),
   );
   return [...firstMatches].filter((item) => otherMatches.every((matches) => matches.has(item)));
+}
+
+/** A compound in `query` is tried both split and joined, so `moto-taxi` finds `mototaxi`. */
+export function findQueryMatches<Item>(
+  itemsByWord: ReadonlyMap<string, Item[]>,
+  query: string,
+): Item[] {
+  const spellings = new Set([query, query.replace(WORD_JOINER_PATTERN, "")]);
+  return [...new Set([...spellings].flatMap((spelling) => findWordMatches(itemsByWord, spelling)))];
 }

@@ -8,14 +8,14 @@ import type { ManagedOpportunitySummary, SortKey } from "./schemas.ts";
 
 interface SummaryFilter {
   status: OpportunityStatus | undefined;
-  /** From `normaliseSearchText`, so they contain no LIKE wildcard. */
+  /** From `splitWords`, so they contain no LIKE wildcard. */
   searchWords: string[];
   after: SortKey | undefined;
   today: string;
 }
 
-/** The collation ignores case and accents, but LIKE does not expand the œ ligature. */
-const searchableText = sql`replace(lower(concat_ws(' ', ${opportunities.titleFr}, ${opportunities.titleEn}, ${opportunities.organiser}, ${opportunities.town})), 'œ', 'oe')`;
+/** The collation ignores case and accents, but LIKE neither expands the œ ligature nor skips a hyphen. */
+const searchableText = sql`replace(replace(lower(concat_ws(' ', ${opportunities.titleFr}, ${opportunities.titleEn}, ${opportunities.organiser}, ${opportunities.town})), 'œ', 'oe'), '-', '')`;
 
 function buildStatusCondition(status: OpportunityStatus, today: string): SQL | undefined {
   if (status === "open") return buildOpenCondition(today);

@@ -6,7 +6,7 @@ import type { OpportunityRow } from "../../db/tables/opportunities.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { getToday } from "../../domain/calendar.ts";
 import type { OpportunityStatus } from "../../domain/enums.ts";
-import { normaliseSearchText } from "../../domain/text.ts";
+import { splitWords } from "../../domain/text.ts";
 import { ApiError, createValidationError } from "../../http/errors.ts";
 import { createPage, decodeCursor, type Page } from "../../http/pagination.ts";
 import { findOpportunity, incrementOpportunitySetVersion } from "../opportunities/repository.ts";
@@ -48,7 +48,7 @@ export async function listManagedOpportunities(
   { status, query, cursor, limit }: ListQuery,
 ): Promise<Page<ManagedOpportunitySummary>> {
   const today = getToday(clock);
-  const searchWords = normaliseSearchText(query).split(" ").filter(Boolean);
+  const searchWords = splitWords(query);
   const rows = await listOpportunitySummaries(
     database,
     { status, searchWords, after: decodeCursor(cursor, sortKeySchema), today },
