@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createProfile } from "../../dev/factories.ts";
-import { photos } from "../../src/db/tables/photos.ts";
+import { createPhoto } from "../../dev/photoFactories.ts";
 import { getStatusAndCode } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 
@@ -30,16 +30,7 @@ describe("GET /me/profile", () => {
 
   it("holds the id of the profile photo", async () => {
     const { client, user } = await createActorWithProfile();
-    const photoId = randomUUID();
-    await server.context.database.insert(photos).values({
-      id: photoId,
-      ownerId: user.id,
-      storageKey: randomUUID(),
-      width: 1,
-      height: 1,
-      byteCount: 1,
-      createdAt: new Date(),
-    });
+    const { id: photoId } = await createPhoto(server.context, user, null);
     const response = await client.get("/me/profile");
     expect(response.body.photoId).toBe(photoId);
   });

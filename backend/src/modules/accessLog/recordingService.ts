@@ -3,8 +3,7 @@ import type { ACCESSED_RESOURCES } from "../../db/tables/accessLog.ts";
 import type { SupportRequestRow } from "../../db/tables/requests.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { getStartOfToday } from "../../domain/calendar.ts";
-import { findLoggedRequestIds } from "./recordingRepository.ts";
-import { insertAccessLogEntries } from "./repository.ts";
+import { findLoggedRequestIds, insertAccessLogEntries } from "./repository.ts";
 
 export type AccessedResource = (typeof ACCESSED_RESOURCES)[number];
 type AccessedRequest = Pick<SupportRequestRow, "id" | "userId">;

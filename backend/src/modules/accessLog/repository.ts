@@ -1,4 +1,4 @@
-import { and, count, desc, eq, lt, sql } from "drizzle-orm";
+import { and, count, desc, eq, gte, inArray, lt, sql } from "drizzle-orm";
 import type { Executor } from "../../db/connection.ts";
 import { accessLog } from "../../db/tables/accessLog.ts";
 import { supportRequests } from "../../db/tables/requests.ts";
@@ -11,6 +11,27 @@ export async function insertAccessLogEntries(
   entries: Omit<typeof accessLog.$inferSelect, "id">[],
 ): Promise<void> {
   await executor.insert(accessLog).ignore().values(entries);
+}
+
+/** Returns those of `requestIds` that have a logged read by the staff member at or after `since`. */
+export async function findLoggedRequestIds(
+  executor: Executor,
+  staffId: string,
+  requestIds: string[],
+  since: Date,
+): Promise<(string | null)[]> {
+  const rows = await executor
+    .selectDistinct({ requestId: accessLog.requestId })
+    .from(accessLog)
+    .where(
+      and(
+        inArray(accessLog.requestId, requestIds),
+        eq(accessLog.staffId, staffId),
+        gte(accessLog.at, since),
+        eq(accessLog.resource, "request"),
+      ),
+    );
+  return rows.map(({ requestId }) => requestId);
 }
 
 /** Merges the reads of one resource by one staff member on one day in Africa/Douala. Newest first. */

@@ -3,11 +3,12 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../db/connection.ts";
 import type { ApplicationHistoryRow, ApplicationRow } from "../../db/tables/applications.ts";
 import type { UserRow } from "../../db/tables/users.ts";
+import { groupByKeys } from "../../domain/groupByKeys.ts";
 import { ApiError } from "../../http/errors.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { createCardPresenter, type OpportunityCard } from "../opportunities/cards.ts";
-import { getPublishedOpportunity } from "./publishedOpportunity.ts";
+import { getPublishedOpportunity } from "../opportunities/publishedOpportunity.ts";
 import {
   deleteApplication,
   findApplication,
@@ -32,12 +33,8 @@ function presentApplication(
 export async function listApplications(context: AppContext, user: UserRow): Promise<Application[]> {
   const presentCard = await createCardPresenter(context, user);
   const rows = await listApplicationRows(context.database, user.id);
-  const historyByApplicationId = new Map<string, ApplicationHistoryRow[]>(
-    rows.map(({ application }) => [application.id, []]),
-  );
-  for (const entry of await listHistoryOfUser(context.database, user.id)) {
-    historyByApplicationId.get(entry.applicationId)?.push(entry);
-  }
+  const history = await listHistoryOfUser(context.database, user.id);
+  const historyByApplicationId = groupByKeys(history, ({ applicationId }) => [applicationId]);
   return rows.map(({ application, opportunity }) =>
     presentApplication(
       application,

@@ -13,7 +13,7 @@ import { closeOpenRequests } from "../requests/transitions.ts";
 import { lockUser, updateUser } from "../users/repository.ts";
 import { presentUser, type User } from "../users/schemas.ts";
 import { computeDeadline } from "./deadline.ts";
-import { lockExistingUser } from "./lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import {
   countPendingDeletions,
   deleteUser,

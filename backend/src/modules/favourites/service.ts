@@ -2,8 +2,8 @@ import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
-import { getPublishedOpportunity } from "../applications/publishedOpportunity.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { getPublishedOpportunity } from "../opportunities/publishedOpportunity.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { createCardPresenter } from "../opportunities/cards.ts";
 import {
   deleteFavourite,

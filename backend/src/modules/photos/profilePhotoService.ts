@@ -1,7 +1,7 @@
 import type { AppContext } from "../../context.ts";
 import { runTransaction } from "../../db/connection.ts";
 import type { UserRow } from "../../db/tables/users.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { deletePhotoFiles } from "./photoFiles.ts";
 import { deleteProfilePhoto, findProfilePhotoId } from "./repository.ts";
 import type { Photo } from "./schemas.ts";

@@ -4,7 +4,7 @@ import { runTransaction, type Executor, type Transaction } from "../../db/connec
 import type { PhotoRow } from "../../db/tables/photos.ts";
 import { ApiError } from "../../http/errors.ts";
 import { consumeRateLimit, type RateLimit } from "../../http/rateLimit.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { createPhotoNotFoundError } from "./errors.ts";
 import { processImage } from "./imageProcessing.ts";
 import { deletePhotoFiles, writePhotoFiles } from "./photoFiles.ts";

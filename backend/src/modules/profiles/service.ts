@@ -3,7 +3,7 @@ import { runTransaction } from "../../db/connection.ts";
 import type { ProfileRow } from "../../db/tables/profiles.ts";
 import { ApiError } from "../../http/errors.ts";
 import { parseInput } from "../../http/validation.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { findProfilePhotoId } from "../photos/repository.ts";
 import { assertAgeRules } from "./ageRules.ts";
 import { findProfile, upsertProfile } from "./repository.ts";

@@ -4,7 +4,7 @@ import { getDoualaDate } from "../../domain/calendar.ts";
 import { THEMES, type Theme } from "../../domain/enums.ts";
 import { ApiError } from "../../http/errors.ts";
 import { resolveWriteTime } from "../../http/schemas.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { findUserResult, insertResultIfAbsent, listResultsOfKind } from "./repository.ts";
 import { getNextRetakeDate, scoreQuestionnaire } from "./rules.ts";
 import {

@@ -6,7 +6,7 @@ import { presentPhoto } from "../photos/schemas.ts";
 import { findProfile } from "../profiles/repository.ts";
 import { listRecentResults } from "../questionnaires/service.ts";
 import { getReadableRequest } from "./access.ts";
-import { findEvents } from "./repository.ts";
+import { findEvents } from "./eventRepository.ts";
 import type { RequestBeneficiary, RequestDetail, RequestSummary } from "./schemas.ts";
 import { summariseRequests } from "./summaries.ts";
 

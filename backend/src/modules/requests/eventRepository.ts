@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { asc, eq } from "drizzle-orm";
 import type { Executor } from "../../db/connection.ts";
 import { requestEvents, type RequestEventRow } from "../../db/tables/requests.ts";
 
@@ -8,4 +8,20 @@ export async function findEvent(
 ): Promise<RequestEventRow | undefined> {
   const [event] = await executor.select().from(requestEvents).where(eq(requestEvents.id, eventId));
   return event;
+}
+
+export async function insertEvent(executor: Executor, event: RequestEventRow): Promise<void> {
+  await executor.insert(requestEvents).values(event);
+}
+
+export async function findEvents(
+  executor: Executor,
+  requestId: string,
+): Promise<RequestEventRow[]> {
+  const rows = await executor
+    .select()
+    .from(requestEvents)
+    .where(eq(requestEvents.requestId, requestId))
+    .orderBy(asc(requestEvents.sequence));
+  return rows.map(({ sequence, ...event }) => event);
 }

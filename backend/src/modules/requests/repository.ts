@@ -1,11 +1,6 @@
-import { and, asc, eq, inArray, lte } from "drizzle-orm";
+import { and, eq, inArray, lte } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
-import {
-  requestEvents,
-  supportRequests,
-  type RequestEventRow,
-  type SupportRequestRow,
-} from "../../db/tables/requests.ts";
+import { supportRequests, type SupportRequestRow } from "../../db/tables/requests.ts";
 import { lockUser } from "../users/repository.ts";
 import { OPEN_STATES } from "./stateMachine.ts";
 
@@ -71,20 +66,4 @@ export async function findRequestIdsResolvedBy(
     .from(supportRequests)
     .where(and(eq(supportRequests.state, "resolved"), lte(supportRequests.resolvedAt, cutoff)));
   return rows.map((row) => row.id);
-}
-
-export async function insertEvent(executor: Executor, event: RequestEventRow): Promise<void> {
-  await executor.insert(requestEvents).values(event);
-}
-
-export async function findEvents(
-  executor: Executor,
-  requestId: string,
-): Promise<RequestEventRow[]> {
-  const rows = await executor
-    .select()
-    .from(requestEvents)
-    .where(eq(requestEvents.requestId, requestId))
-    .orderBy(asc(requestEvents.sequence));
-  return rows.map(({ sequence, ...event }) => event);
 }

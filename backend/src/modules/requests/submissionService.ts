@@ -6,11 +6,12 @@ import type { UserRow } from "../../db/tables/users.ts";
 import { isEmailIdentifier } from "../../domain/identifier.ts";
 import { createValidationError } from "../../http/errors.ts";
 import { publishRequestChange } from "../../realtime/publish.ts";
-import { lockExistingUser } from "../deletions/lockExistingUser.ts";
+import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { notifyCoordinators } from "../notifications/service.ts";
 import { createRequestNotFoundError } from "./access.ts";
 import { getRequestDetail } from "./detailService.ts";
-import { findRequest, insertEvent, insertRequest } from "./repository.ts";
+import { insertEvent } from "./eventRepository.ts";
+import { findRequest, insertRequest } from "./repository.ts";
 import type { CreateRequestBody, RequestDetail } from "./schemas.ts";
 import { assertBelowOpenRequestLimit } from "./transitions.ts";
 

@@ -4,7 +4,8 @@ import type { RequestEventRow, SupportRequestRow } from "../../db/tables/request
 import type { RequestState } from "../../domain/enums.ts";
 import { LIMITS } from "../../domain/limits.ts";
 import { ApiError } from "../../http/errors.ts";
-import { findOpenRequests, insertEvent, updateRequest } from "./repository.ts";
+import { insertEvent } from "./eventRepository.ts";
+import { findOpenRequests, updateRequest } from "./repository.ts";
 import { getNextRequestState, isOpenState, type RequestTrigger } from "./stateMachine.ts";
 
 /** Pass it to `publishRequestChange` after the transaction commits. */

@@ -1,7 +1,7 @@
 import type { AppContext } from "../../context.ts";
 import type { OpportunityRow } from "../../db/tables/opportunities.ts";
 import { ApiError } from "../../http/errors.ts";
-import { findOpportunity } from "../opportunities/repository.ts";
+import { findOpportunity } from "./repository.ts";
 
 /** Returns an open or closed opportunity. Throws `not_found` for a draft, as for an unknown id. */
 export async function getPublishedOpportunity(
