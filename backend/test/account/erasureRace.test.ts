@@ -2,7 +2,7 @@ import { expect, it, vi } from "vitest";
 import { createOpportunity } from "../../dev/factories.ts";
 import { runTransaction } from "../../src/db/connection.ts";
 import { deleteUser } from "../../src/modules/deletions/repository.ts";
-import { submitRequest } from "../support/requests.ts";
+import { createRequestScenario, submitRequest } from "../support/requests.ts";
 import { getStatusAndCode } from "../support/responses.ts";
 import { createActor, setUpTestServer } from "../support/testServer.ts";
 
@@ -26,7 +26,7 @@ it.each([
   ["a support request", (actor) => submitRequest(actor)],
   ["a profile", ({ client }) => client.patch("/me/profile").send({ town: "Kribi" })],
 ])(
-  "answers account_erased when an erasure overtakes the write of %s",
+  "answers account_erased when an erasure commits before the write of %s",
   async (_record, sendWrite) => {
     const actor = await createActor(server);
     const opportunity = await createOpportunity(server.context);
@@ -37,3 +37,9 @@ it.each([
     ]);
   },
 );
+
+it("answers a staff read when an erasure commits before its access log entry", async () => {
+  const { owner, advisor, path } = await createRequestScenario(server);
+  deleteUserBeforeNextTransaction(owner.user);
+  expect((await advisor.client.get(path)).status).toBe(200);
+});

@@ -1,8 +1,10 @@
 import type { AppContext } from "../../context.ts";
+import { runTransaction } from "../../db/connection.ts";
 import type { ACCESSED_RESOURCES } from "../../db/tables/accessLog.ts";
 import type { SupportRequestRow } from "../../db/tables/requests.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { getStartOfToday } from "../../domain/calendar.ts";
+import { lockUsers } from "../users/repository.ts";
 import { findLoggedRequestIds, insertAccessLogEntries } from "./repository.ts";
 
 export type AccessedResource = (typeof ACCESSED_RESOURCES)[number];
@@ -15,15 +17,22 @@ export async function recordStaffReads(
   requests: AccessedRequest[],
   resources: AccessedResource[],
 ): Promise<void> {
-  if (reader.role === "beneficiary") return;
+  if (reader.role === "beneficiary" || requests.length === 0) return;
   const at = clock.now();
-  const entries = [];
-  for (const { id: requestId, userId: beneficiaryId } of requests) {
-    if (!beneficiaryId) continue;
-    for (const resource of resources)
-      entries.push({ beneficiaryId, staffId: reader.id, resource, requestId, at });
-  }
-  if (entries.length > 0) await insertAccessLogEntries(database, entries);
+  await runTransaction(database, async (transaction) => {
+    // Every writer locks owners before staff. The insert's foreign keys would alternate between them.
+    const ownerIds = await lockUsers(
+      transaction,
+      requests.flatMap(({ userId }) => userId ?? []),
+    );
+    const entries = [];
+    for (const { id: requestId, userId: beneficiaryId } of requests) {
+      if (!beneficiaryId || !ownerIds.includes(beneficiaryId)) continue;
+      for (const resource of resources)
+        entries.push({ beneficiaryId, staffId: reader.id, resource, requestId, at });
+    }
+    if (entries.length > 0) await insertAccessLogEntries(transaction, entries);
+  });
 }
 
 /**

@@ -5,12 +5,11 @@ import { supportRequests } from "../../db/tables/requests.ts";
 import { users } from "../../db/tables/users.ts";
 import type { AccessLogEntry } from "./schemas.ts";
 
-/** Skips the entries of a beneficiary who was erased during the read. */
 export async function insertAccessLogEntries(
   executor: Executor,
   entries: Omit<typeof accessLog.$inferSelect, "id">[],
 ): Promise<void> {
-  await executor.insert(accessLog).ignore().values(entries);
+  await executor.insert(accessLog).values(entries);
 }
 
 /** Returns those of `requestIds` that have a logged read by the staff member at or after `since`. */

@@ -29,6 +29,15 @@ export async function lockUser(
   return user;
 }
 
+/** Locks in ascending id order, so that two callers cannot deadlock. Returns the ids that exist. */
+export async function lockUsers(transaction: Transaction, userIds: string[]): Promise<string[]> {
+  const lockedIds: string[] = [];
+  for (const userId of [...new Set(userIds)].sort()) {
+    if (await lockUser(transaction, userId)) lockedIds.push(userId);
+  }
+  return lockedIds;
+}
+
 export async function updateUser(
   executor: Executor,
   userId: string,
