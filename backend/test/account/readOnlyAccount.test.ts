@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
+import { createRequest } from "../../dev/requestFactories.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
 import { routes } from "../../src/routes.ts";
 import { getStatusAndCode } from "../support/responses.ts";
@@ -7,14 +8,13 @@ import { createActor, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
 
-/** Signing in and out, changing the language, reading a thread, and withdrawing the deletion request. */
+/** Signing in and out, changing the language, and withdrawing the deletion request. */
 const ALLOWED_WRITES = [
   "post /auth/request-code",
   "post /auth/verify",
   "post /auth/refresh",
   "post /auth/sign-out",
   "patch /me",
-  "put /requests/:id/read-marker",
   "delete /me/deletion",
 ];
 
@@ -45,6 +45,12 @@ it("allows a change of language", async () => {
   const { client } = await createReadOnlyActor();
   const { body } = await client.patch("/me").send({ language: "en" }).expect(200);
   expect(body.language).toBe("en");
+});
+
+it("allows reading a thread", async () => {
+  const { user, client } = await createReadOnlyActor();
+  const request = await createRequest(server.context, user);
+  expect((await client.get(`/requests/${request.id}/messages`)).status).toBe(200);
 });
 
 it("allows the export", async () => {

@@ -62,8 +62,6 @@ export const messageRoutes: Route[] = [
     operationId: "markRequestRead",
     summary: "Mark the thread as read up to a message",
     roles: ROLES,
-    // Part of reading: without it, a read-only account could never clear its unread count.
-    allowsReadOnlyAccount: true,
     params: idParamsSchema,
     body: readMarkerBodySchema.optional(),
     statuses: [204],
