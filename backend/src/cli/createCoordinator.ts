@@ -4,7 +4,7 @@ import { connectDatabase } from "../db/connection.ts";
 import { systemClock } from "../domain/calendar.ts";
 import { databaseEnvironmentSchema, loadEnvironment } from "../environment.ts";
 import { addStaffBodySchema } from "../modules/staff/schemas.ts";
-import { addStaffMember } from "../modules/staff/service.ts";
+import { createStaffAccount } from "../modules/staff/service.ts";
 import { exitWithError } from "./exitWithError.ts";
 
 const USAGE =
@@ -27,7 +27,7 @@ const options = optionsSchema.safeParse(values);
 if (!options.success) exitWithError(`${z.prettifyError(options.error)}\n${USAGE}`);
 
 const database = connectDatabase(loadEnvironment(databaseEnvironmentSchema).DATABASE_URL);
-const coordinator = await addStaffMember(
+const coordinator = await createStaffAccount(
   { database, clock: systemClock },
   {
     identifier: options.data.identifier,

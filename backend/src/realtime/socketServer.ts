@@ -14,7 +14,7 @@ import {
 } from "./schemas.ts";
 
 interface SocketData {
-  /** As read at the handshake; a deactivation or a staff role change disconnects the socket. */
+  /** As read at the handshake; a deactivation or a role change disconnects the socket. */
   user: UserRow;
   expiresAt: Date;
 }
@@ -79,7 +79,7 @@ function handleConnection(context: AppContext, socket: ClientSocket): void {
   const expiryTimer = setTimeout(() => socket.disconnect(true), remainingMs);
   socket.on("disconnect", () => clearTimeout(expiryTimer));
 
-  // Sequential, so a leave cannot overtake its join and a socket uses one pool connection at a time.
+  // Sequential, so a leave never runs before its join and a socket uses one pool connection at a time.
   let lastOperation = Promise.resolve();
   socket.on("request:join", (payload, acknowledge) => {
     lastOperation = lastOperation.then(async () => {

@@ -37,6 +37,16 @@ describe("the connection", () => {
     );
   });
 
+  it("ends when the account becomes staff", async () => {
+    const user = await createUser(server.context);
+    const coordinator = await createActor(server, { role: "coordinator" });
+    const disconnection = waitForEvent(await connectSocket(server, user), "disconnect");
+    await coordinator.client
+      .post("/coordinator/staff")
+      .send({ identifier: user.authId, fullName: "Clarisse Mballa", role: "advisor" });
+    expect(await disconnection).toBe("io server disconnect");
+  });
+
   it("ends when the advisor is deactivated", async () => {
     const { advisor, coordinator, request } = await createRequestScenario(server);
     const disconnection = waitForEvent(

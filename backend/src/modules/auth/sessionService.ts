@@ -3,7 +3,7 @@ import type { AppContext } from "../../context.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { addMilliseconds, DAY_MS } from "../../domain/calendar.ts";
 import { ApiError } from "../../http/errors.ts";
-import { findUserById, upsertSignedInUser } from "../users/repository.ts";
+import { findUserById, upsertUser } from "../users/repository.ts";
 import { presentUser } from "../users/schemas.ts";
 import { consumeCode } from "./codeService.ts";
 import { deleteSession, extendSession, insertSession } from "./repository.ts";
@@ -51,9 +51,10 @@ export async function createSession(context: AppContext, user: UserRow): Promise
 export async function signInWithCode(context: AppContext, body: VerifyCodeBody): Promise<Session> {
   if (!body.privacyConsent) throw new ApiError("consent_required", "privacyConsent must be true.");
   await consumeCode(context, body.identifier, body.code);
-  const user = await upsertSignedInUser(context.database, body.identifier, {
+  const now = context.clock.now();
+  const user = await upsertUser(context.database, body.identifier, now, {
     language: body.language,
-    consentAt: context.clock.now(),
+    consentAt: now,
     consentVersion: PRIVACY_NOTICE_VERSION,
   });
   if (!user.isActive) throw new ApiError("forbidden", "The account is deactivated.");

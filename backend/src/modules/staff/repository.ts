@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { and, asc, count, desc, eq, inArray } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
 import { profiles } from "../../db/tables/profiles.ts";
@@ -6,7 +5,6 @@ import { questionnaireResults } from "../../db/tables/questionnaires.ts";
 import { supportRequests } from "../../db/tables/requests.ts";
 import { users, type UserRow } from "../../db/tables/users.ts";
 import { OPEN_STATES } from "../requests/stateMachine.ts";
-import { findUserByIdentifier } from "../users/repository.ts";
 import { STAFF_ROLES } from "./schemas.ts";
 
 const IS_ACTIVE_COORDINATOR = and(eq(users.role, "coordinator"), eq(users.isActive, true));
@@ -31,28 +29,6 @@ export function lockActiveCoordinators(transaction: Transaction): Promise<UserRo
     .where(IS_ACTIVE_COORDINATOR)
     .orderBy(asc(users.id))
     .for("update");
-}
-
-/** Returns the locked account of `identifier`; a missing one is created as an empty beneficiary. */
-export async function lockOrCreateAccount(
-  transaction: Transaction,
-  identifier: string,
-  now: Date,
-): Promise<UserRow> {
-  await transaction
-    .insert(users)
-    .values({
-      id: randomUUID(),
-      authId: identifier,
-      role: "beneficiary",
-      language: "fr",
-      staffThemes: [],
-      createdAt: now,
-    })
-    .onDuplicateKeyUpdate({ set: { authId: identifier } });
-  const user = await findUserByIdentifier(transaction, identifier);
-  if (!user) throw new Error("The users row is missing after its upsert.");
-  return user;
 }
 
 export async function hasProfileOrSupportRecords(

@@ -7,14 +7,13 @@ import { publishWorkloadChange } from "../../realtime/publish.ts";
 import { disconnectUserSockets } from "../../realtime/rooms.ts";
 import { capUserSessions, deleteUserSessions } from "../auth/repository.ts";
 import { computeSessionExpiry } from "../auth/sessionService.ts";
-import { findUserById, lockUser, updateUser } from "../users/repository.ts";
+import { findUserById, lockUser, updateUser, upsertUser } from "../users/repository.ts";
 import { rankAdvisors } from "./rankAdvisors.ts";
 import {
   countOpenRequestsByAdvisor,
   findStaff,
   hasProfileOrSupportRecords,
   lockActiveCoordinators,
-  lockOrCreateAccount,
 } from "./repository.ts";
 import {
   presentStaffMember,
@@ -45,13 +44,13 @@ async function loadStaffMember(executor: Executor, user: UserRow): Promise<Staff
  * Creates the account, or converts a beneficiary account that has no profile. A request, a result
  * or a pending deletion also throws `identifier_in_use`: staff cannot read, export or erase those.
  */
-export function addStaffMember(
+export function createStaffAccount(
   { database, clock }: Pick<AppContext, "database" | "clock">,
   body: AddStaffBody,
 ): Promise<StaffMember> {
   return runTransaction(database, async (transaction) => {
     const now = clock.now();
-    const user = await lockOrCreateAccount(transaction, body.identifier, now);
+    const user = await upsertUser(transaction, body.identifier, now);
     if (
       user.role !== "beneficiary" ||
       user.deletionRequestedAt ||
@@ -67,6 +66,16 @@ export function addStaffMember(
     await capUserSessions(transaction, user.id, computeSessionExpiry(changes, now));
     return presentStaffMember({ ...user, ...changes }, 0);
   });
+}
+
+export async function addStaffMember(
+  context: AppContext,
+  body: AddStaffBody,
+): Promise<StaffMember> {
+  const member = await createStaffAccount(context, body);
+  // The socket of a converted account would keep the beneficiary role of its handshake.
+  disconnectUserSockets(context, member.id);
+  return member;
 }
 
 function isActiveCoordinator(user: Pick<UserRow, "role" | "isActive">): boolean {

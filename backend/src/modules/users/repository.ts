@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
 import { users, type UserRow } from "../../db/tables/users.ts";
-import type { Language } from "../../domain/enums.ts";
 
 export async function findUserById(
   executor: Executor,
@@ -46,29 +45,28 @@ export async function updateUser(
   await executor.update(users).set(changes).where(eq(users.id, userId));
 }
 
-interface SignInFields {
-  language: Language;
-  consentAt: Date;
-  consentVersion: string;
-}
-
-/** Creates a beneficiary for a new `identifier`; otherwise updates the existing account with `fields`. */
-export async function upsertSignedInUser(
+/**
+ * Applies `changes` to the account of `identifier`; a missing one is created as a beneficiary.
+ * In a transaction, the row stays locked.
+ */
+export async function upsertUser(
   executor: Executor,
   identifier: string,
-  fields: SignInFields,
+  now: Date,
+  changes: Partial<Pick<UserRow, "language" | "consentAt" | "consentVersion">> = {},
 ): Promise<UserRow> {
   await executor
     .insert(users)
     .values({
-      ...fields,
       id: randomUUID(),
       authId: identifier,
       role: "beneficiary",
+      language: "fr",
       staffThemes: [],
-      createdAt: fields.consentAt,
+      createdAt: now,
+      ...changes,
     })
-    .onDuplicateKeyUpdate({ set: fields });
+    .onDuplicateKeyUpdate({ set: { authId: identifier, ...changes } });
   const user = await findUserByIdentifier(executor, identifier);
   if (!user) throw new Error("The users row is missing after its upsert.");
   return user;
