@@ -120,23 +120,26 @@ describe("erasure", () => {
     expect(findValues(await readAllTables(), otherValues)).toEqual(otherValues);
   });
 
-  it("closes an open request and shows it to the advisor without the user", async () => {
+  it("shows the advisor the request's theme without the user", async () => {
     const account = await createPopulatedAccount(server);
     await eraseAccount(account);
     const { body } = await account.advisor.client.get(`/requests/${account.requestId}`).expect(200);
     expect(body).toMatchObject({
       theme: "wellbeing",
-      state: "closed",
       beneficiary: null,
       description: "",
       contactPhone: null,
       photos: [],
     });
-    expect(body.events.at(-1)).toMatchObject({
-      fromState: "in_progress",
-      toState: "closed",
-      actorId: null,
-    });
+  });
+
+  it("closes an open request, with no actor", async () => {
+    const account = await createEmptyAccount(server);
+    const request = await createRequest(server.context, account.user, { state: "in_progress" });
+    await eraseAccount(account);
+    const { body } = await account.coordinator.client.get(`/requests/${request.id}`).expect(200);
+    expect(body.state).toBe("closed");
+    expect(body.events.at(-1)).toMatchObject({ toState: "closed", actorId: null });
   });
 
   it.each(["resolved", "cancelled"])("keeps the state and dates of a %s request", async (state) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createOpportunity } from "../../dev/factories.ts";
-import { addMilliseconds, DAY_MS, getToday } from "../../src/domain/calendar.ts";
+import { addMilliseconds, DAY_MS, getDoualaDate, getToday } from "../../src/domain/calendar.ts";
 import { getSortedStatuses } from "../support/responses.ts";
 import { createActor, createClient, setUpTestServer } from "../support/testServer.ts";
 
@@ -86,6 +86,11 @@ describe("POST /me/applications", () => {
     expect(await listApplications(client)).toMatchObject([
       { createdAt: occurredAt, history: [{ at: occurredAt }] },
     ]);
+  });
+
+  it("replaces the occurredAt of a phone whose clock was reset with the server's time", async () => {
+    const { response } = await applyAsNewUser({ occurredAt: "2010-01-01T00:00:00Z" });
+    expect(getDoualaDate(new Date(response.body.createdAt))).toBe(getToday(server.clock));
   });
 
   it("replaces a future occurredAt with the server's time", async () => {

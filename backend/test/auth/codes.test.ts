@@ -78,7 +78,7 @@ describe("identifiers", () => {
 });
 
 describe("POST /auth/request-code", () => {
-  it("rejects an address that outgrows its column when it is lower-cased", async () => {
+  it("rejects an address whose lower-case form exceeds the column length", async () => {
     const response = await requestCode(server, `${"İ".repeat(200)}@sanaga.example`);
     expect(getStatusAndCode(response)).toEqual([422, "validation_failed"]);
   });
@@ -141,11 +141,22 @@ describe("POST /auth/request-code", () => {
 });
 
 describe("POST /auth/verify", () => {
-  it("creates a beneficiary from a code that starts with 0", async () => {
-    const response = await verifyCode(server, await createIdentifierWithCode(), "012345", {
-      role: "coordinator",
-    });
-    expect([response.status, response.body.user.role]).toEqual([200, "beneficiary"]);
+  it("accepts a code that starts with 0", async () => {
+    const identifier = createIdentifier();
+    await storeCode(server.context, identifier, "000123");
+    expect((await verifyCode(server, identifier, "000123")).status).toBe(200);
+  });
+
+  it("creates a beneficiary, whatever role the body names", async () => {
+    const identifier = await createIdentifierWithCode();
+    const response = await verifyCode(server, identifier, CODE, { role: "coordinator" });
+    expect(response.body.user.role).toBe("beneficiary");
+  });
+
+  it("keeps the role of a staff member", async () => {
+    const identifier = await createIdentifierWithCode();
+    await createUser(server.context, { authId: identifier, role: "advisor" });
+    expect((await verifyCode(server, identifier, CODE)).body.user.role).toBe("advisor");
   });
 
   it("stores the consent with its time and the notice's version", async () => {
@@ -183,6 +194,12 @@ describe("POST /auth/verify", () => {
     const settings = { ...server.context.settings, jwtSecret: "another-secret" };
     await storeCode({ ...server.context, settings }, identifier, CODE);
     expect((await verifyCode(server, identifier, CODE)).body.code).toBe("invalid_code");
+  });
+
+  it("accepts a code after eight minutes", async () => {
+    const identifier = await createIdentifierWithCode();
+    server.clock.advanceTime(8 * MINUTE_MS);
+    expect((await verifyCode(server, identifier, CODE)).status).toBe(200);
   });
 
   it("rejects a code after ten minutes", async () => {

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { decodeJwt } from "jose";
 import { expect, it } from "vitest";
 import { createUser } from "../../dev/factories.ts";
 import { sessions, signInCodes } from "../../src/db/tables/auth.ts";
@@ -8,6 +9,7 @@ import { storeCode } from "../../src/modules/auth/codeService.ts";
 import { authJobs } from "../../src/modules/auth/jobs.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
 import { updateUser } from "../../src/modules/users/repository.ts";
+import { refreshSession } from "../support/signIn.ts";
 import { createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
@@ -20,9 +22,10 @@ function getCurrentUser(token) {
   return createAnonymousClient(server).get("/me").auth(token, { type: "bearer" });
 }
 
-function refreshSession({ refreshToken }) {
-  return createAnonymousClient(server).post("/auth/refresh").send({ refreshToken });
-}
+it("puts the role and a 15-minute expiry in the access token", async () => {
+  const { role, iat, exp } = decodeJwt((await startSession("advisor")).accessToken);
+  expect({ role, lifetimeSeconds: exp - iat }).toEqual({ role: "advisor", lifetimeSeconds: 900 });
+});
 
 it("rejects an access token after 15 minutes", async () => {
   const session = await startSession();
@@ -38,7 +41,7 @@ it("rejects a refresh token used as an access token", async () => {
 it("issues a working access token from a refresh token", async () => {
   const session = await startSession();
   server.clock.advanceTime(DAY_MS);
-  const { body } = await refreshSession(session);
+  const { body } = await refreshSession(server, session);
   expect((await getCurrentUser(body.accessToken)).body.id).toBe(session.user.id);
 });
 
@@ -52,16 +55,16 @@ it.each([
   async (role, idleDayCount, expectedStatus) => {
     const session = await startSession(role);
     server.clock.advanceTime(idleDayCount * DAY_MS);
-    expect((await refreshSession(session)).status).toBe(expectedStatus);
+    expect((await refreshSession(server, session)).status).toBe(expectedStatus);
   },
 );
 
 it("restarts the idle period at each refresh", async () => {
   const session = await startSession("advisor");
   server.clock.advanceTime(6 * DAY_MS);
-  await refreshSession(session);
+  await refreshSession(server, session);
   server.clock.advanceTime(6 * DAY_MS);
-  expect((await refreshSession(session)).status).toBe(200);
+  expect((await refreshSession(server, session)).status).toBe(200);
 });
 
 it("revokes the refresh token at sign-out", async () => {
@@ -69,7 +72,7 @@ it("revokes the refresh token at sign-out", async () => {
   await createAnonymousClient(server)
     .post("/auth/sign-out")
     .send({ refreshToken: session.refreshToken });
-  expect((await refreshSession(session)).status).toBe(401);
+  expect((await refreshSession(server, session)).status).toBe(401);
 });
 
 it("reads the role from the database", async () => {
@@ -81,7 +84,15 @@ it("reads the role from the database", async () => {
 it("answers account_erased to the refresh token of a deleted user", async () => {
   const session = await startSession();
   await server.context.database.delete(users).where(eq(users.id, session.user.id));
-  expect((await refreshSession(session)).body.code).toBe("account_erased");
+  expect((await refreshSession(server, session)).body.code).toBe("account_erased");
+});
+
+it("does not answer account_erased to a token signed with another secret", async () => {
+  const settings = { ...server.context.settings, jwtSecret: "another-secret" };
+  const user = await createUser(server.context);
+  const session = await createSession({ ...server.context, settings }, user);
+  await server.context.database.delete(users).where(eq(users.id, user.id));
+  expect((await refreshSession(server, session)).body.code).toBe("unauthenticated");
 });
 
 it("purges expired codes and sessions", async () => {

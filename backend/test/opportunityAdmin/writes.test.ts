@@ -44,17 +44,12 @@ describe("create", () => {
     expect(getSortedStatuses(responses)).toEqual([200, 201]);
   });
 
-  it("normalises skills and contact details", async () => {
-    const response = await createDraft({
-      skills: ["Soudure"],
-      contactPhone: "6 71 23 45 67",
-      contactEmail: " RH@Wouri.example",
-    });
-    expect(response.body).toMatchObject({
-      skills: ["welding"],
-      contactPhone: "+237671234567",
-      contactEmail: "rh@wouri.example",
-    });
+  it.each([
+    ["skills", ["Soudure"], ["welding"]],
+    ["contactPhone", "6 71 23 45 67", "+237671234567"],
+    ["contactEmail", " RH@Wouri.example", "rh@wouri.example"],
+  ])("normalises %s", async (fieldName, value, expectedValue) => {
+    expect((await createDraft({ [fieldName]: value })).body[fieldName]).toEqual(expectedValue);
   });
 
   it.each([

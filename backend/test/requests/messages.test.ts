@@ -36,9 +36,23 @@ describe("a message", () => {
     expect((await getBody(actor, path)).state).toBe(expectedState);
   });
 
-  it.each(["closed", "cancelled"])("is rejected in state %s", async (state) => {
-    const { owner, path } = await createRequestScenario(server, { state });
-    expect((await sendMessage(owner, path)).body.code).toBe("invalid_transition");
+  it.each([
+    ["owner", "closed"],
+    ["owner", "cancelled"],
+    ["advisor", "closed"],
+    ["advisor", "cancelled"],
+  ])("from the %s is rejected in state %s", async (actorName, state) => {
+    const { path, [actorName]: actor } = await createRequestScenario(server, { state });
+    expect((await sendMessage(actor, path)).body.code).toBe("invalid_transition");
+  });
+
+  it.each([
+    ["spaces only", "  ", 422],
+    ["2,000 emoji", "🙂".repeat(2000), 201],
+    ["2,001 characters", "a".repeat(2001), 422],
+  ])("of %s is checked against the length limits", async (_description, body, expectedStatus) => {
+    const { owner, path } = await createRequestScenario(server);
+    expect((await sendMessage(owner, path, { body })).status).toBe(expectedStatus);
   });
 
   it.each([false, true])(
@@ -177,6 +191,12 @@ describe("an internal note", () => {
     expect((await getBody(advisor, `${path}/messages`)).items).toMatchObject([
       { body: "Urgent", internal: true },
     ]);
+  });
+
+  it.each(["closed", "cancelled"])("is rejected in state %s", async (state) => {
+    const { advisor, path } = await createRequestScenario(server, { state });
+    const response = await sendMessage(advisor, path, { internal: true });
+    expect(response.body.code).toBe("invalid_transition");
   });
 
   it("is forbidden to the beneficiary", async () => {

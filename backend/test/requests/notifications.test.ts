@@ -16,7 +16,7 @@ function getNotifications(recipient) {
   return server.sentMessages.filter(({ to }) => to === recipient);
 }
 
-function expectOneNotification(recipient) {
+function waitForOneNotification(recipient) {
   return expect.poll(() => getNotifications(recipient), DELIVERY_TIMEOUT).toHaveLength(1);
 }
 
@@ -24,31 +24,31 @@ function expectOneNotification(recipient) {
 async function waitForEarlierNotifications() {
   const { owner, advisor, path } = await createRequestScenario(server);
   await sendMessage(owner, path);
-  await expectOneNotification(advisor.user.authId);
+  await waitForOneNotification(advisor.user.authId);
 }
 
-it("tells coordinators of a new request", async () => {
+it("notifies coordinators of a new request", async () => {
   const coordinator = await createActor(server, { role: "coordinator" });
   await submitRequest(await createActor(server));
-  await expectOneNotification(coordinator.user.authId);
+  await waitForOneNotification(coordinator.user.authId);
 });
 
-it("tells an advisor of an assignment", async () => {
+it("notifies an advisor of an assignment", async () => {
   const { coordinator, advisor, path } = await createRequestScenario(server, { advisorId: null });
   await assignAdvisor(coordinator, path, advisor);
-  await expectOneNotification(advisor.user.authId);
+  await waitForOneNotification(advisor.user.authId);
 });
 
-it("tells an advisor of a message", async () => {
+it("notifies an advisor of a message", async () => {
   const { owner, advisor, path } = await createRequestScenario(server);
   await sendMessage(owner, path);
-  await expectOneNotification(advisor.user.authId);
+  await waitForOneNotification(advisor.user.authId);
 });
 
 it("sends a neutral e-mail to a beneficiary who asked to be told of a reply", async () => {
   const { owner, advisor, path } = await createRequestScenario(server, { notifyOnReply: true });
   await sendMessage(advisor, path);
-  await expectOneNotification(owner.user.authId);
+  await waitForOneNotification(owner.user.authId);
   expect(getNotifications(owner.user.authId)[0]).toMatchObject({
     subject: "Du nouveau dans Sanaga",
     text: "Il y a du nouveau dans Sanaga.\n\nOuvrez l’application pour le voir.",
@@ -63,7 +63,7 @@ it("sends a neutral SMS in the beneficiary's language to the number of the SMS c
     { language: "en" },
   );
   await sendMessage(advisor, path);
-  await expectOneNotification(contactPhone);
+  await waitForOneNotification(contactPhone);
   expect(getNotifications(contactPhone)[0].text).toBe(
     "There is something new in Sanaga. Open the app.",
   );
@@ -98,6 +98,7 @@ it("does not notify a deactivated advisor", async () => {
 it("sends one notification for several simultaneous replies", async () => {
   const { owner, advisor, path } = await createRequestScenario(server, { notifyOnReply: true });
   await Promise.all(Array.from({ length: 5 }, () => sendMessage(advisor, path)));
+  await waitForOneNotification(owner.user.authId);
   await waitForEarlierNotifications();
   expect(getNotifications(owner.user.authId)).toHaveLength(1);
 });
@@ -122,7 +123,7 @@ it("notifies again after an hour", async () => {
     { lastNotifiedAt },
   );
   await sendMessage(advisor, path);
-  await expectOneNotification(owner.user.authId);
+  await waitForOneNotification(owner.user.authId);
 });
 
 it("accepts the message and logs the failure when the sender rejects", async () => {

@@ -83,6 +83,13 @@ describe("an assignment", () => {
     expect(body.events.at(-1)).toMatchObject({ toState: "assigned", actorId: coordinator.user.id });
   });
 
+  it("lets the new advisor reply", async () => {
+    const { coordinator, path } = await createRequestScenario(server, { state: "in_progress" });
+    const newAdvisor = await createActor(server, { role: "advisor" });
+    await assignAdvisor(coordinator, path, newAdvisor);
+    expect((await sendMessage(newAdvisor, path)).status).toBe(201);
+  });
+
   it("keeps the state and the events on reassignment", async () => {
     const { coordinator, path } = await createRequestScenario(server, { state: "in_progress" });
     const { events } = await getBody(coordinator, path);

@@ -31,6 +31,13 @@ describe("a new request", () => {
     expect(body.fields).toHaveProperty("description");
   });
 
+  it("accepts a description of 20 characters", async () => {
+    const response = await submitRequest(await createActor(server), {
+      description: "a".repeat(20),
+    });
+    expect(response.status).toBe(201);
+  });
+
   it("stores a description of 1,000 emoji unchanged", async () => {
     const description = "🙂".repeat(1000);
     const { body } = await submitRequest(await createActor(server), { description });

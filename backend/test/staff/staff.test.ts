@@ -6,7 +6,8 @@ import { users } from "../../src/db/tables/users.ts";
 import { DAY_MS } from "../../src/domain/calendar.ts";
 import { createSession } from "../../src/modules/auth/sessionService.ts";
 import { getSortedStatuses } from "../support/responses.ts";
-import { createActor, createAnonymousClient, setUpTestServer } from "../support/testServer.ts";
+import { refreshSession } from "../support/signIn.ts";
+import { createActor, setUpTestServer } from "../support/testServer.ts";
 
 const server = setUpTestServer();
 let coordinator;
@@ -37,10 +38,6 @@ async function createAdvisor(staffName, staffThemes, requestStates = []) {
   for (const state of requestStates)
     await createRequest(server.context, owner, { advisorId: advisor.id, state });
   return advisor;
-}
-
-function refreshSession({ refreshToken }) {
-  return createAnonymousClient(server).post("/auth/refresh").send({ refreshToken });
 }
 
 describe("adding staff", () => {
@@ -79,7 +76,7 @@ describe("adding staff", () => {
       const session = await createSession(server.context, user);
       await addMember({ identifier: user.authId }).expect(201);
       server.clock.advanceTime(idleDayCount * DAY_MS);
-      expect((await refreshSession(session)).status).toBe(expectedStatus);
+      expect((await refreshSession(server, session)).status).toBe(expectedStatus);
     },
   );
 
@@ -127,7 +124,7 @@ describe("editing staff", () => {
     const session = await createSession(server.context, advisor);
     await updateMember(advisor, { isActive: false });
     await updateMember(advisor, { isActive: true });
-    expect((await refreshSession(session)).status).toBe(401);
+    expect((await refreshSession(server, session)).status).toBe(401);
   });
 
   it.each([{ isActive: false }, { role: "advisor" }])(

@@ -20,3 +20,7 @@ export async function signIn(server, identifier) {
   await requestCode(server, identifier, "en").expect(202);
   return (await verifyCode(server, identifier, getLastCode(server)).expect(200)).body;
 }
+
+export function refreshSession(server, { refreshToken }) {
+  return createAnonymousClient(server).post("/auth/refresh").send({ refreshToken });
+}
