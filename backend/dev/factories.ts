@@ -7,7 +7,7 @@ import { incrementOpportunitySetVersion } from "../src/modules/opportunities/rep
 
 // Row factories for the seed, the tests and the benchmarks. `build…` returns a row; `create…` also inserts it.
 
-type FactoryContext = Pick<AppContext, "database" | "clock">;
+export type FactoryContext = Pick<AppContext, "database" | "clock">;
 
 export function buildUser(now: Date, overrides: Partial<UserRow> = {}): UserRow {
   const id = randomUUID();

@@ -1,15 +1,15 @@
 import { randomUUID } from "node:crypto";
-import type { AppContext } from "../src/context.ts";
 import {
   questionnaireResults,
   type QuestionnaireResultRow,
 } from "../src/db/tables/questionnaires.ts";
 import type { UserRow } from "../src/db/tables/users.ts";
 import { LIMITS } from "../src/domain/limits.ts";
+import type { FactoryContext } from "./factories.ts";
 
 /** Inserts a low well-being result, whatever the retake interval. */
 export async function createQuestionnaireResult(
-  { database, clock }: Pick<AppContext, "database" | "clock">,
+  { database, clock }: FactoryContext,
   user: Pick<UserRow, "id">,
   overrides: Partial<QuestionnaireResultRow> = {},
 ): Promise<void> {

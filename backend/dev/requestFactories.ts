@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import type { AppContext } from "../src/context.ts";
 import {
   requestEvents,
   requestMessages,
@@ -11,10 +10,9 @@ import {
 import type { UserRow } from "../src/db/tables/users.ts";
 import { addMilliseconds } from "../src/domain/calendar.ts";
 import type { RequestState } from "../src/domain/enums.ts";
+import type { FactoryContext } from "./factories.ts";
 
 // As in factories.ts, `build…` returns a row and `create…` also inserts it.
-
-type FactoryContext = Pick<AppContext, "database" | "clock">;
 
 const STATE_HISTORY: Record<RequestState, RequestState[]> = {
   submitted: ["submitted"],

@@ -80,7 +80,6 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
   "GET /opportunities/details": ({ opportunity }) => ({ query: { ids: opportunity.id } }),
   "GET /opportunities/{id}": createOpportunityInput,
   "GET /geocode": () => ({ query: { query: "Douala" } }),
-  "GET /geocode/towns": () => ({ query: { query: "Dou" } }),
   "GET /geocode/regions": () => ({ query: { lat: 4, lng: 10 } }),
   "PUT /me/favourites/{opportunityId}": createFavouriteInput,
   "DELETE /me/favourites/{opportunityId}": async (scenario) => {
@@ -146,7 +145,9 @@ const INPUT_FACTORIES: Record<string, InputFactory> = {
     body: { themes: ["wellbeing"] },
   }),
   "POST /coordinator/deletions/{userId}/confirm": async ({ context }) => ({
-    params: { userId: (await createUser(context, { deletionRequestedAt: context.clock.now() })).id },
+    params: {
+      userId: (await createUser(context, { deletionRequestedAt: context.clock.now() })).id,
+    },
   }),
 };
 

@@ -17,8 +17,8 @@ async function sendUntilAcknowledged(sendWrite) {
 }
 
 /** Keeps submitting a request, a message and a photo, each time as a new beneficiary. */
-async function runWriter(server, stream) {
-  while (stream.isRunning) {
+async function runWriter(server, workload) {
+  while (workload.isRunning) {
     const owner = await createActor(server);
     const [requestId, messageId, photoId] = [randomUUID(), randomUUID(), randomUUID()];
     const path = `/requests/${requestId}`;
@@ -28,8 +28,8 @@ async function runWriter(server, stream) {
       () => uploadPhoto(owner, path, SAMPLE_JPEG, photoId),
     ];
     for (const sendWrite of writes)
-      stream.acknowledgedIds.push(await sendUntilAcknowledged(sendWrite));
-    stream.photoReaders.push(
+      workload.acknowledgedIds.push(await sendUntilAcknowledged(sendWrite));
+    workload.photoReaders.push(
       () => owner.client.get(`/photos/${photoId}`),
       () => owner.client.get(`/photos/${photoId}?size=thumbnail`),
     );
@@ -40,22 +40,22 @@ it("keeps each acknowledged write exactly once, with its files, through 20 kills
   const deployment = await createDeployment();
   const { database } = deployment.context;
   const server = await deployment.startServer();
-  const stream = { isRunning: true, acknowledgedIds: [], photoReaders: [] };
+  const workload = { isRunning: true, acknowledgedIds: [], photoReaders: [] };
   const writers = Promise.all(
-    Array.from({ length: WRITER_COUNT }, () => runWriter(server, stream)),
+    Array.from({ length: WRITER_COUNT }, () => runWriter(server, workload)),
   );
 
   for (let killIndex = 0; killIndex < KILL_COUNT; killIndex += 1) {
     // The count varies, so that the kills interrupt different steps.
-    const expectedCount = stream.acknowledgedIds.length + 1 + killIndex;
-    await vi.waitUntil(() => stream.acknowledgedIds.length >= expectedCount, {
+    const expectedCount = workload.acknowledgedIds.length + 1 + killIndex;
+    await vi.waitUntil(() => workload.acknowledgedIds.length >= expectedCount, {
       timeout: 60_000,
       interval: 2,
     });
     await server.stop("SIGKILL");
     await server.start();
   }
-  stream.isRunning = false;
+  workload.isRunning = false;
   await writers;
 
   const rows = await Promise.all(
@@ -68,7 +68,7 @@ it("keeps each acknowledged write exactly once, with its files, through 20 kills
       .flat()
       .map(({ id }) => id)
       .sort(),
-  ).toEqual(stream.acknowledgedIds.sort());
+  ).toEqual(workload.acknowledgedIds.sort());
   expect(await database.$count(requestEvents)).toBe(await database.$count(supportRequests));
-  for (const readPhoto of stream.photoReaders) expect((await readPhoto()).status).toBe(200);
+  for (const readPhoto of workload.photoReaders) expect((await readPhoto()).status).toBe(200);
 });

@@ -99,7 +99,9 @@ describe("deleteOrphanPhotoFiles on a new database", () => {
 });
 
 describe("deleteOrphanPhotoFiles", () => {
-  beforeAll(() => createUser(server.context, { createdAt: addMilliseconds(server.clock.now(), -DAY_MS) }));
+  beforeAll(() =>
+    createUser(server.context, { createdAt: addMilliseconds(server.clock.now(), -DAY_MS) }),
+  );
 
   it("keeps a file that is older than every user", async () => {
     const path = await writeUnreferencedFile();

@@ -143,7 +143,7 @@ describe("the assignment list", () => {
   });
 
   it.each([{ isActive: false }, { role: "coordinator" }])(
-    "takes back an open request, in its state, after its advisor gets %j",
+    "holds an open request, in the same state, after its advisor gets %j",
     async (changes) => {
       const { coordinator, advisor, request } = await createRequestScenario(server, {
         state: "in_progress",

@@ -137,10 +137,10 @@ describe("editing staff", () => {
   );
 
   it("keeps one coordinator when two deactivate each other simultaneously", async () => {
-    const colleague = await createActor(server, { role: "coordinator" });
+    const otherCoordinator = await createActor(server, { role: "coordinator" });
     const responses = await Promise.all([
-      updateMember(colleague.user, { isActive: false }),
-      updateMember(coordinator.user, { isActive: false }, colleague),
+      updateMember(otherCoordinator.user, { isActive: false }),
+      updateMember(coordinator.user, { isActive: false }, otherCoordinator),
     ]);
     expect(getSortedStatuses(responses)).toEqual([200, expect.toBeOneOf([401, 409])]);
   });

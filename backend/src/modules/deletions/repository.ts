@@ -8,7 +8,7 @@ import type { PendingDeletion, SortKey } from "./schemas.ts";
 
 const IS_PENDING = isNotNull(users.deletionRequestedAt);
 
-function matchRowsAfter({ requestedAt, userId }: SortKey): SQL | undefined {
+function buildKeysetCondition({ requestedAt, userId }: SortKey): SQL | undefined {
   return or(
     gt(users.deletionRequestedAt, requestedAt),
     and(eq(users.deletionRequestedAt, requestedAt), gt(users.id, userId)),
@@ -34,7 +34,7 @@ export function findPendingDeletions(
     })
     .from(users)
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .where(and(IS_PENDING, after && matchRowsAfter(after)))
+    .where(and(IS_PENDING, after && buildKeysetCondition(after)))
     .orderBy(users.deletionRequestedAt, users.id)
     .limit(limit);
 }

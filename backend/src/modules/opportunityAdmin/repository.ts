@@ -62,7 +62,7 @@ export function listOpportunitySummaries(
 }
 
 /** Returns false when `opportunity.id` already exists. */
-export async function insertOpportunityIfMissing(
+export async function insertOpportunityIfAbsent(
   executor: Executor,
   opportunity: typeof opportunities.$inferInsert,
 ): Promise<boolean> {

@@ -13,7 +13,7 @@ import { findOpportunity, incrementOpportunitySetVersion } from "../opportunitie
 import { getEffectiveStatus } from "../opportunities/status.ts";
 import {
   deleteOpportunity,
-  insertOpportunityIfMissing,
+  insertOpportunityIfAbsent,
   listOpportunitySummaries,
   lockOpportunity,
   updateOpportunity,
@@ -73,7 +73,7 @@ export async function createDraft(
   const { database, clock } = context;
   assertValidFields(fields, "draft", getToday(clock));
   const now = clock.now();
-  const isCreated = await insertOpportunityIfMissing(database, {
+  const isCreated = await insertOpportunityIfAbsent(database, {
     ...fields,
     id,
     status: "draft",

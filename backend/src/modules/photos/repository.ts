@@ -8,7 +8,7 @@ function selectPhotos(executor: Executor, condition: SQL | undefined): Promise<P
   return executor.select().from(photos).where(condition).orderBy(photos.createdAt, photos.id);
 }
 
-function matchProfilePhoto(ownerId: string): SQL | undefined {
+function buildProfilePhotoCondition(ownerId: string): SQL | undefined {
   return and(eq(photos.ownerId, ownerId), isNull(photos.requestId));
 }
 
@@ -24,7 +24,7 @@ export async function findProfilePhotoId(
   executor: Executor,
   ownerId: string,
 ): Promise<string | null> {
-  const [photo] = await selectPhotos(executor, matchProfilePhoto(ownerId));
+  const [photo] = await selectPhotos(executor, buildProfilePhotoCondition(ownerId));
   return photo?.id ?? null;
 }
 
@@ -58,7 +58,7 @@ export async function findRequestIdForPhoto(
 }
 
 /** Returns false when `photo.id` already exists. */
-export async function insertPhoto(executor: Executor, photo: PhotoRow): Promise<boolean> {
+export async function insertPhotoIfAbsent(executor: Executor, photo: PhotoRow): Promise<boolean> {
   const [result] = await executor.insert(photos).ignore().values(photo);
   return result.affectedRows === 1;
 }
@@ -80,7 +80,7 @@ export function deleteOwnerPhotos(transaction: Transaction, ownerId: string): Pr
 }
 
 export function deleteProfilePhoto(transaction: Transaction, ownerId: string): Promise<string[]> {
-  return deletePhotos(transaction, matchProfilePhoto(ownerId));
+  return deletePhotos(transaction, buildProfilePhotoCondition(ownerId));
 }
 
 export function deletePhotoById(transaction: Transaction, photoId: string): Promise<string[]> {

@@ -8,7 +8,7 @@ import { lockExistingUser } from "../users/lockExistingUser.ts";
 import { createPhotoNotFoundError } from "./errors.ts";
 import { processImage } from "./imageProcessing.ts";
 import { deletePhotoFiles, writePhotoFiles } from "./photoFiles.ts";
-import { findPhotoById, insertPhoto } from "./repository.ts";
+import { findPhotoById, insertPhotoIfAbsent } from "./repository.ts";
 import { presentPhoto, type Photo } from "./schemas.ts";
 
 const UPLOAD_RATE_LIMIT: RateLimit = { name: "photo-upload", maxCount: 120, windowSeconds: 3600 };
@@ -59,7 +59,7 @@ async function insertPhotoOnce(
     return { storedPhoto: replayedPhoto, unusedStorageKeys: [newPhoto.storageKey] };
   }
   const unusedStorageKeys = await destination.reserveSlot(transaction);
-  if (!(await insertPhoto(transaction, newPhoto))) throw createPhotoNotFoundError();
+  if (!(await insertPhotoIfAbsent(transaction, newPhoto))) throw createPhotoNotFoundError();
   return { storedPhoto: newPhoto, unusedStorageKeys };
 }
 

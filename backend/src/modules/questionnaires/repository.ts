@@ -33,13 +33,11 @@ export function listResultsOfKind(
     .limit(limit);
 }
 
-/** Changes nothing when a row with `result.id` exists. */
+/** Returns false when `result.id` already exists. */
 export async function insertResultIfAbsent(
   executor: Executor,
   result: QuestionnaireResultRow,
-): Promise<void> {
-  await executor
-    .insert(questionnaireResults)
-    .values(result)
-    .onDuplicateKeyUpdate({ set: { id: result.id } });
+): Promise<boolean> {
+  const [{ affectedRows }] = await executor.insert(questionnaireResults).ignore().values(result);
+  return affectedRows === 1;
 }

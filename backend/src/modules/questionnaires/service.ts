@@ -60,12 +60,9 @@ export async function submitQuestionnaire(
 
     const takenAt = resolveWriteTime(clock, occurredAt);
     await assertRetakeAllowed(transaction, userId, kind, takenAt);
-    const { score, band } = scoreQuestionnaire(answers);
-    await insertResultIfAbsent(transaction, { id, userId, kind, answers, score, band, takenAt });
-
-    // The insert has no effect when another user's result has this id.
-    const result = await findUserResult(transaction, userId, id);
-    if (!result) throw new ApiError("not_found", `No questionnaire result has id ${id}.`);
+    const result = { id, userId, kind, answers, takenAt, ...scoreQuestionnaire(answers) };
+    if (!(await insertResultIfAbsent(transaction, result)))
+      throw new ApiError("not_found", "No result with this id is available to the caller.");
     return { result: presentResult(result), isCreated: true };
   });
 }

@@ -18,7 +18,7 @@ export function isActionAllowedOnRequest(
   action: RequestAction,
   { state, userId }: SupportRequestRow,
 ): boolean {
-  // A resolved request outlives its owner's erasure, and new text could identify them again.
+  // A resolved request stays active after its owner's erasure, and new text could identify them again.
   if (userId === null) return false;
   switch (action) {
     case "reply":

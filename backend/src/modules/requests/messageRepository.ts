@@ -1,10 +1,6 @@
-import { and, count, desc, eq, gt, inArray, lt, max, ne, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, max, type SQL } from "drizzle-orm";
 import type { Executor } from "../../db/connection.ts";
-import {
-  requestMessages,
-  requestReadMarkers,
-  type RequestMessageRow,
-} from "../../db/tables/requests.ts";
+import { requestMessages, type RequestMessageRow } from "../../db/tables/requests.ts";
 import { users, type UserRow } from "../../db/tables/users.ts";
 import type { RequestMessage } from "./schemas.ts";
 
@@ -31,7 +27,7 @@ function selectMessages(
     .limit(rowCount);
 }
 
-function buildVisibilityCondition(reader: UserRow): SQL | undefined {
+export function buildVisibilityCondition(reader: UserRow): SQL | undefined {
   return reader.role === "beneficiary" ? eq(requestMessages.internal, false) : undefined;
 }
 
@@ -90,69 +86,10 @@ export async function findLastMessages(
 }
 
 /** Returns false when `message.id` already exists. */
-export async function insertMessage(
+export async function insertMessageIfAbsent(
   executor: Executor,
   message: RequestMessageRow,
 ): Promise<boolean> {
   const [result] = await executor.insert(requestMessages).ignore().values(message);
   return result.affectedRows === 1;
-}
-
-/** A coordinator is not a party to the conversation, so only internal notes count for that role. */
-export async function countUnreadMessages(
-  executor: Executor,
-  reader: UserRow,
-  requestIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await executor
-    .select({ requestId: requestMessages.requestId, unreadCount: count() })
-    .from(requestMessages)
-    .leftJoin(
-      requestReadMarkers,
-      and(
-        eq(requestReadMarkers.requestId, requestMessages.requestId),
-        eq(requestReadMarkers.userId, reader.id),
-      ),
-    )
-    .where(
-      and(
-        inArray(requestMessages.requestId, requestIds),
-        ne(requestMessages.authorId, reader.id),
-        gt(requestMessages.sequence, sql`coalesce(${requestReadMarkers.lastReadSequence}, 0)`),
-        buildVisibilityCondition(reader),
-        reader.role === "coordinator" ? eq(requestMessages.internal, true) : undefined,
-      ),
-    )
-    .groupBy(requestMessages.requestId);
-  return new Map(rows.map((row) => [row.requestId, row.unreadCount]));
-}
-
-/** Returns those of `requestIds` in which the user has a read marker. */
-export async function findReadRequestIds(
-  executor: Executor,
-  userId: string,
-  requestIds: string[],
-): Promise<string[]> {
-  const rows = await executor
-    .select({ requestId: requestReadMarkers.requestId })
-    .from(requestReadMarkers)
-    .where(
-      and(eq(requestReadMarkers.userId, userId), inArray(requestReadMarkers.requestId, requestIds)),
-    );
-  return rows.map((row) => row.requestId);
-}
-
-/** Never moves a marker backwards, so calls may arrive in any order. */
-export async function advanceReadMarker(
-  executor: Executor,
-  marker: typeof requestReadMarkers.$inferInsert,
-): Promise<void> {
-  await executor
-    .insert(requestReadMarkers)
-    .values(marker)
-    .onDuplicateKeyUpdate({
-      set: {
-        lastReadSequence: sql`greatest(${requestReadMarkers.lastReadSequence}, ${marker.lastReadSequence})`,
-      },
-    });
 }

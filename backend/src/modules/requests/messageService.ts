@@ -10,7 +10,7 @@ import { notifyAdvisor, notifyBeneficiary } from "../notifications/service.ts";
 import { findUserById } from "../users/repository.ts";
 import { getReadableRequest, lockReadableRequest } from "./access.ts";
 import { isActionAllowedForRole, isActionAllowedOnRequest } from "./allowedActions.ts";
-import { findMessage, insertMessage } from "./messageRepository.ts";
+import { findMessage, insertMessageIfAbsent } from "./messageRepository.ts";
 import type { CreateMessageBody, RequestMessage } from "./schemas.ts";
 import { createMessageNotFoundError } from "./threadService.ts";
 import { applyTrigger, type RequestChange } from "./transitions.ts";
@@ -55,7 +55,7 @@ async function storeMessage(
   request: SupportRequestRow,
   message: RequestMessage,
 ): Promise<RequestChange> {
-  if (!(await insertMessage(transaction, message))) throw createMessageNotFoundError();
+  if (!(await insertMessageIfAbsent(transaction, message))) throw createMessageNotFoundError();
   // An internal note leaves the request's row untouched, so the beneficiary cannot detect it.
   if (message.internal) return { request, event: null };
   const trigger = author.role === "advisor" ? "advisor_reply" : "beneficiary_message";

@@ -34,7 +34,7 @@ export async function lockRequest(
 }
 
 /** Returns false when `request.id` already exists. */
-export async function insertRequest(
+export async function insertRequestIfAbsent(
   executor: Executor,
   request: SupportRequestRow,
 ): Promise<boolean> {

@@ -11,7 +11,7 @@ import { notifyCoordinators } from "../notifications/service.ts";
 import { createRequestNotFoundError } from "./access.ts";
 import { getRequestDetail } from "./detailService.ts";
 import { insertEvent } from "./eventRepository.ts";
-import { findRequest, insertRequest } from "./repository.ts";
+import { findRequest, insertRequestIfAbsent } from "./repository.ts";
 import type { CreateRequestBody, RequestDetail } from "./schemas.ts";
 import { assertBelowOpenRequestLimit } from "./transitions.ts";
 
@@ -50,7 +50,7 @@ export async function submitRequest(
       resolvedAt: null,
     };
     await assertBelowOpenRequestLimit(transaction, user.id);
-    if (!(await insertRequest(transaction, request))) throw createRequestNotFoundError();
+    if (!(await insertRequestIfAbsent(transaction, request))) throw createRequestNotFoundError();
 
     const event: RequestEventRow = {
       id: randomUUID(),

@@ -2,8 +2,9 @@ import type { Executor } from "../../db/connection.ts";
 import type { SupportRequestRow } from "../../db/tables/requests.ts";
 import type { UserRow } from "../../db/tables/users.ts";
 import { getAllowedActions } from "./allowedActions.ts";
-import { countUnreadMessages, findLastMessages, findReadRequestIds } from "./messageRepository.ts";
+import { findLastMessages } from "./messageRepository.ts";
 import { findBeneficiarySummaries, findStaffNames } from "./participantRepository.ts";
+import { countUnreadMessages, findReadRequestIds } from "./readMarkerRepository.ts";
 import type { RequestSummary } from "./schemas.ts";
 import { isOpenState } from "./stateMachine.ts";
 

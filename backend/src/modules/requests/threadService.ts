@@ -6,7 +6,8 @@ import { createPage, decodeCursor, type Page, type PageQuery } from "../../http/
 import { uuidSchema } from "../../http/schemas.ts";
 import { recordStaffReads } from "../accessLog/recordingService.ts";
 import { getReadableRequest, lockReadableRequest } from "./access.ts";
-import { advanceReadMarker, findMessages, findMessageSequence } from "./messageRepository.ts";
+import { findMessages, findMessageSequence } from "./messageRepository.ts";
+import { advanceReadMarker } from "./readMarkerRepository.ts";
 import type { RequestMessage } from "./schemas.ts";
 
 export function createMessageNotFoundError(): ApiError {
