@@ -12,6 +12,13 @@ const { fr } = require("../../mobile/src/i18n/fr");
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL("../../screenshots", import.meta.url));
 
+/** Runs in the page. A list is transparent until it has measured its rows. */
+function countTransparentTexts() {
+  return [...document.querySelectorAll("[dir=auto]:not(input, textarea)")]
+    .filter((element) => element.checkVisibility({ visibilityProperty: true }))
+    .filter((element) => !element.checkVisibility({ opacityProperty: true })).length;
+}
+
 export const test = appTest.extend({
   /** Translates a key of the app into the project's language. */
   async t({ locale }, provideFixture) {
@@ -28,6 +35,7 @@ export const test = appTest.extend({
   /** `captureScreen(name)` saves a screenshot, and fails the test on a layout fault or a serious or critical axe finding. */
   async captureScreen({ page }, provideFixture, testInfo) {
     await provideFixture(async (name) => {
+      await expect.poll(() => page.evaluate(countTransparentTexts)).toBe(0);
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
         animations: "disabled",
