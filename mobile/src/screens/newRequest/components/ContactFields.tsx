@@ -3,7 +3,7 @@ import { Controller, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ENUM_VALUES } from "../../../api/constants";
 import { PhoneField } from "../../../components/identifier/PhoneField";
-import { Field, SegmentedControl } from "../../../design-system";
+import { Field, SegmentedControl, Text } from "../../../design-system";
 import { isForeignPhoneNumber } from "../../../domain/phoneNumber";
 import type { RequestFormControl } from "../requestFormSchema";
 
@@ -20,10 +20,7 @@ export function ContactFields({ control }: { control: RequestFormControl }): Rea
 
   return (
     <>
-      <Field
-        label={t("newRequest.contact.label")}
-        hint={t(channel === "sms" ? "newRequest.contact.smsHint" : "newRequest.contact.notifyHint")}
-      >
+      <Field label={t("newRequest.contact.label")}>
         <SegmentedControl
           label={t("newRequest.contact.label")}
           options={ENUM_VALUES.ContactChannel.map((value) => ({
@@ -48,6 +45,9 @@ export function ContactFields({ control }: { control: RequestFormControl }): Rea
           )}
         />
       )}
+      <Text variant="caption" tone="tertiary">
+        {t(channel === "sms" ? "newRequest.contact.smsHint" : "newRequest.contact.notifyHint")}
+      </Text>
     </>
   );
 }

@@ -104,7 +104,7 @@ export function RequestForm({
         <SubjectFields control={control} />
       </Column>
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
-      <Column gap="lg" onLayout={(event) => recordFieldOffset("contact", event)}>
+      <Column gap="md" onLayout={(event) => recordFieldOffset("contact", event)}>
         <ContactFields control={control} />
         {isLargeText && <NotifyCheckbox control={control} />}
       </Column>

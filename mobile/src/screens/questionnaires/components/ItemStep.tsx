@@ -20,7 +20,7 @@ import { useAnnouncement } from "../../../design-system/useAnnouncement";
 import type { QuestionnaireDraft } from "../../../hooks/questionnaires/useQuestionnaireDraft";
 import { AnswerOptions } from "./AnswerOptions";
 
-/** In a shorter window the statement takes less space, so that all five answers stay visible. */
+/** In a shorter window (height divided by font scale) the statement takes less space, so that all five answers stay visible. */
 const MIN_REGULAR_HEIGHT = 680;
 
 interface ItemStepProps {
@@ -42,7 +42,8 @@ export function ItemStep({
 }: ItemStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
   const { answers, itemIndex } = draft;

@@ -18,6 +18,8 @@ import { useFormatters } from "../../../i18n/useFormatters";
 /** The number of date labels that fit on a 320 px screen. */
 const MAX_POINT_COUNT = 5;
 const MAX_LARGE_TEXT_POINT_COUNT = 3;
+/** SVG text ignores the system's font scale. */
+const LARGE_SCORE_FONT_SIZE = 17;
 const CHART_HEIGHT = 104;
 /** The y coordinate of a score of 100; the space above it holds the score's label. */
 const PLOT_TOP = 26;
@@ -32,7 +34,8 @@ export function ScoreTrend({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [width, setWidth] = useState(0);
-  const maxPointCount = useIsLargeText() ? MAX_LARGE_TEXT_POINT_COUNT : MAX_POINT_COUNT;
+  const isLargeText = useIsLargeText();
+  const maxPointCount = isLargeText ? MAX_LARGE_TEXT_POINT_COUNT : MAX_POINT_COUNT;
   const plottedResults = results.slice(0, maxPointCount).reverse();
   const points = plottedResults.map((result, index) => ({
     ...result,
@@ -64,7 +67,7 @@ export function ScoreTrend({
                 textAnchor="middle"
                 fill={colors.primary}
                 fontFamily={typography.small.fontFamily}
-                fontSize={typography.small.fontSize}
+                fontSize={isLargeText ? LARGE_SCORE_FONT_SIZE : typography.small.fontSize}
               >
                 {score}
               </SvgText>
