@@ -27,7 +27,7 @@ export function usePhotoEditor(): PhotoEditor {
 
   async function discardRecordWrites(recordKey: string): Promise<QueuedWrite[]> {
     const writes = queue.getWrites().filter((write) => write.recordKey === recordKey);
-    await Promise.all(writes.map(({ id }) => queue.discardWrite(id)));
+    await queue.discardWrites(writes.map(({ id }) => id));
     return writes;
   }
 

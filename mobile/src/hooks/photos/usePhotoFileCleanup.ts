@@ -6,6 +6,7 @@ import { useDevice } from "../useDevice";
 import { useSession } from "../useSession";
 import { getDraftPhotos } from "./draftPhotos";
 import { IMPORT_MUTATION_KEY } from "./usePhotoImport";
+import { PICK_MUTATION_KEY } from "./usePhotoPicking";
 import { updateProfilePhotoWrite, uploadPhotoWrite } from "./writes";
 
 function getReferencedPhotoIds({ queue, draftStore }: AccountSession): string[] {
@@ -51,8 +52,11 @@ export function usePhotoFileCleanup(): () => Promise<void> {
 
   return async () => {
     const storedIds = await fileStore.listPhotoIds(session.userId);
-    // An import in progress owns files that nothing refers to yet.
-    if (session.queryClient.isMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0) return;
+    // A pick or an import owns files that nothing refers to yet. Android can remount the app during either.
+    const hasActiveMutation = [PICK_MUTATION_KEY, IMPORT_MUTATION_KEY].some(
+      (mutationKey) => session.queryClient.isMutating({ mutationKey }) > 0,
+    );
+    if (hasActiveMutation) return;
     await deleteUnreferencedPhotos(fileStore, session, storedIds);
     await fileStore.deleteAllTemporaryFiles();
   };

@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../design-system";
 import type { CameraPermission, PhotoSource } from "../../device/photos";
@@ -8,6 +9,8 @@ import { pickOptionsSchema, type PickOptions } from "./photoTarget";
 
 /** Holds the `PickOptions` while the camera or gallery is open, when Android may kill the app. */
 const ACTIVE_PICK_ENTRY_NAME = "activePhotoPick";
+
+export const PICK_MUTATION_KEY = ["photoPick"];
 
 interface PhotoPicking {
   requestCameraPermission: () => Promise<CameraPermission>;
@@ -22,16 +25,22 @@ export function usePhotoPicking(): PhotoPicking {
   const { t } = useTranslation();
   const { photos: adapter } = useDevice();
   const { storage } = useSession();
+  const { mutateAsync: runPick } = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
+    async mutationFn({ source, options }: { source: PhotoSource; options: PickOptions }) {
+      await storage.writeEntry(ACTIVE_PICK_ENTRY_NAME, options);
+      const uris = await runSystemActivity(() => adapter.pickImages(source, options.maxCount));
+      await storage.removeEntry(ACTIVE_PICK_ENTRY_NAME);
+      return uris;
+    },
+  });
 
   return {
     requestCameraPermission: () => runSystemActivity(() => adapter.requestCameraPermission()),
     openSettings: () => adapter.openSettings(),
     async pickImages(source, options) {
       try {
-        await storage.writeEntry(ACTIVE_PICK_ENTRY_NAME, options);
-        const uris = await runSystemActivity(() => adapter.pickImages(source, options.maxCount));
-        await storage.removeEntry(ACTIVE_PICK_ENTRY_NAME);
-        return uris;
+        return await runPick({ source, options });
       } catch {
         showToast({ kind: "error", message: t(`photos.pickFailed.${source}`) });
         return [];
