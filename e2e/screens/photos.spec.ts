@@ -103,6 +103,21 @@ test("camera permission refused", async ({ page, server, t, openApp, captureScre
   await captureScreen("new-request-permission");
 });
 
+test("refused phone number", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp(await createBeneficiary(server));
+  await openSupport(page, t);
+  await getButton(page, t("support.newRequest")).click();
+  await fillForm(page, t);
+  await page.getByRole("radio", { name: t("enums.contactChannel.sms"), exact: true }).click();
+  await page.getByLabel(t("newRequest.contact.phone")).fill("6 00 00 00 00");
+  await getButton(page, t("newRequest.send")).click();
+  await getButton(page, t("support.queued.editRequest")).click();
+  await getButton(page, t("newRequest.send")).click();
+  await expect(page.getByText(t("newRequest.contact.refusedPhone"))).toBeInViewport();
+  await expect(page.getByText(t("errors.validation_failed"))).toHaveCount(0);
+  await captureScreen("new-request-refused-phone");
+});
+
 test("another draft", async ({ page, server, t, openApp, captureScreen }) => {
   await openApp(await createBeneficiary(server));
   await openSupport(page, t);

@@ -17,6 +17,7 @@ import {
 } from "./support";
 
 const NOTIFY_LABEL = "Tell me when there is a reply";
+const PHONE_LABEL = "Number to reach you on";
 
 async function sendAndGetBody() {
   await pressControl("Send request");
@@ -50,7 +51,7 @@ describe("sending", () => {
     await renderForm(addUser({ identifier: "aicha@example.com" }));
     await fillForm();
     await pressControl("SMS", "radio");
-    await typeText("Number to reach you on", "+33 6 12 34 56 78");
+    await typeText(PHONE_LABEL, "+33 6 12 34 56 78");
     expect(await sendAndGetBody()).toMatchObject({ contactPhone: "+33 6 12 34 56 78" });
   });
 
@@ -72,6 +73,11 @@ describe("at the default text size", () => {
       .mockReturnValue({ width: 360, height: 800, scale: 2, fontScale: 1 });
   });
   afterEach(() => Dimensions.get.mockRestore());
+
+  it("shows the count and total size of the photos", async () => {
+    await addPhotos(await renderForm(), "letter", "house");
+    expect(screen.getByText("2 of 3 · 24 KB")).toBeOnTheScreen();
+  });
 
   it("offers the reply notification beside Send", async () => {
     await renderForm();
@@ -128,7 +134,7 @@ describe("draft", () => {
     const adapters = await renderForm();
     await fillForm();
     await sendAndGetBody();
-    await screen.findByPlaceholderText("Write a message");
+    await screen.findByLabelText("Message");
     await restartApp(adapters);
     await openForm();
     expect(await screen.findByLabelText(DESCRIPTION_LABEL)).toHaveDisplayValue("");
@@ -174,6 +180,30 @@ describe("at three open requests", () => {
     await pressControl("Close");
     await pressControl(/Continue my draft/);
     expect(await screen.findByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
+  });
+});
+
+describe("a phone number that the server refused", () => {
+  beforeEach(async () => {
+    refuseRoute("POST /requests", 422, "validation_failed", 1);
+    await renderForm(addUser({ identifier: "aicha@example.com" }));
+    await fillForm();
+    await pressControl("SMS", "radio");
+    await typeText(PHONE_LABEL, "600000000");
+    await pressControl("Send request");
+    await pressControl(/Edit the draft/);
+  });
+
+  it("is marked as invalid in the reopened form", async () => {
+    await pressControl("Send request");
+    expect(await screen.findByText(/This number was not accepted/)).toBeOnTheScreen();
+  });
+
+  it("can be corrected and sent", async () => {
+    await typeText(PHONE_LABEL, "670000001");
+    await pressControl("Send request");
+    await waitFor(() => expect(getRequests("POST /requests")).toHaveLength(2));
+    expect(getRequests("POST /requests")[1].body.contactPhone).toBe("670000001");
   });
 });
 

@@ -21,12 +21,13 @@ export const newRequest = {
   },
   photos: {
     label: "Photos (optional)",
-    counter: "{{photoCount}} of {{maxCount}} · {{size}}",
+    counter: "{{photoCount}} of {{maxCount}}",
     hint: "Only your advisor and the coordinators will see them. Their location is removed.",
   },
   contact: {
     label: "How should we reach you?",
     phone: "Number to reach you on",
+    refusedPhone: "This number was not accepted. Check each digit.",
     notify: "Tell me when there is a reply",
     notifyHint:
       "If you wish, a short SMS or e-mail tells you of a reply, without your name or the topic.",

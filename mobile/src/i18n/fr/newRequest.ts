@@ -23,12 +23,13 @@ export const newRequest: typeof english = {
   },
   photos: {
     label: "Photos (facultatif)",
-    counter: "{{photoCount}} sur {{maxCount}} · {{size}}",
+    counter: "{{photoCount}} sur {{maxCount}}",
     hint: "Seuls votre conseiller et les coordinateurs les verront. Leur position GPS est retirée.",
   },
   contact: {
     label: "Comment vous joindre ?",
     phone: "Numéro où vous joindre",
+    refusedPhone: "Ce numéro n’a pas été accepté. Vérifiez chaque chiffre.",
     notify: "Me prévenir quand il y a une réponse",
     notifyHint:
       "Si vous le voulez, un court SMS ou e-mail vous prévient d’une réponse, sans votre nom ni le sujet.",

@@ -21,6 +21,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<"NewRequest"
   const [isLimitUnacknowledged, setIsLimitUnacknowledged] = useState(
     isAtLimit && !hasDraft && !refusedWrite,
   );
+  // The form checks every other field fully, so `validation_failed` is about the phone number.
+  const [refusedPhone] = useState(
+    refusedWrite?.errorCode === "validation_failed" ? refusedWrite.payload.contactPhone : undefined,
+  );
   const showRequests = (): void => navigation.popTo("Tabs", { screen: "Support" });
 
   if (isAtLimit && isLimitUnacknowledged) {
@@ -43,6 +47,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<"NewRequest"
     <RequestForm
       initialTheme={route.params?.theme}
       isAtLimit={isAtLimit}
+      refusedPhone={refusedPhone}
       onSubmitted={(requestId) => navigation.replace("RequestDetail", { requestId })}
       onDiscarded={() => navigation.goBack()}
       onShowRequests={showRequests}

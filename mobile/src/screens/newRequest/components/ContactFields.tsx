@@ -7,7 +7,12 @@ import { Field, SegmentedControl, Text } from "../../../design-system";
 import { isForeignPhoneNumber } from "../../../domain/phoneNumber";
 import type { RequestFormControl } from "../requestFormSchema";
 
-export function ContactFields({ control }: { control: RequestFormControl }): ReactElement {
+interface ContactFieldsProps {
+  control: RequestFormControl;
+  refusedPhone: string | undefined;
+}
+
+export function ContactFields({ control, refusedPhone }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { value: channel, onChange: setChannel } = useController({
     control,
@@ -15,6 +20,7 @@ export function ContactFields({ control }: { control: RequestFormControl }): Rea
   }).field;
 
   function getPhoneError(phoneNumber: string): string {
+    if (phoneNumber === refusedPhone) return t("newRequest.contact.refusedPhone");
     return t(isForeignPhoneNumber(phoneNumber) ? "auth.invalidForeignPhone" : "auth.invalidPhone");
   }
 

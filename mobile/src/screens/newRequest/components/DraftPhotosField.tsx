@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../api/constants";
 import { formatByteCount } from "../../../components/photos/formatByteCount";
 import { PhotoGrid } from "../../../components/photos/PhotoGrid";
-import { Field } from "../../../design-system";
+import { Field, useIsLargeText } from "../../../design-system";
 import type { LocalPhoto } from "../../../store/localPhotos";
 
 interface DraftPhotosFieldProps {
@@ -13,11 +13,13 @@ interface DraftPhotosFieldProps {
 
 export function DraftPhotosField({ photos, isEditable }: DraftPhotosFieldProps): ReactElement {
   const { t } = useTranslation();
-  const counter = t("newRequest.photos.counter", {
+  const isLargeText = useIsLargeText();
+  const countLabel = t("newRequest.photos.counter", {
     photoCount: photos.length,
     maxCount: LIMITS.maxRequestPhotos,
-    size: formatByteCount(photos.reduce((total, { byteCount }) => total + byteCount, 0)),
   });
+  const sizeLabel = formatByteCount(photos.reduce((total, { byteCount }) => total + byteCount, 0));
+  const counter = isLargeText ? countLabel : `${countLabel} · ${sizeLabel}`;
   return (
     <Field
       label={t("newRequest.photos.label")}

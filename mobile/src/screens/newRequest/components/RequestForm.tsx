@@ -13,7 +13,7 @@ import { useFieldScroll } from "../../../hooks/useFieldScroll";
 import { useCurrentUser, useIsReadOnly } from "../../../hooks/user/useCurrentUser";
 import {
   createEmptyFields,
-  requestFormSchema,
+  createRequestFormSchema,
   type ValidRequestFields,
 } from "../requestFormSchema";
 import { ContactFields } from "./ContactFields";
@@ -26,6 +26,8 @@ import { SubjectFields } from "./SubjectFields";
 interface RequestFormProps {
   initialTheme: Schemas["Theme"] | undefined;
   isAtLimit: boolean;
+  /** A number that the server refused, which the form does not send again. */
+  refusedPhone: string | undefined;
   onSubmitted: (requestId: string) => void;
   onDiscarded: () => void;
   onShowRequests: () => void;
@@ -34,6 +36,7 @@ interface RequestFormProps {
 export function RequestForm({
   initialTheme,
   isAtLimit,
+  refusedPhone,
   onSubmitted,
   onDiscarded,
   onShowRequests,
@@ -51,7 +54,7 @@ export function RequestForm({
 
   const storedFields = fields ?? createEmptyFields(user);
   const { control, handleSubmit, subscribe, formState } = useForm({
-    resolver: zodResolver(requestFormSchema),
+    resolver: zodResolver(createRequestFormSchema(refusedPhone)),
     defaultValues: { ...storedFields, theme: initialTheme ?? storedFields.theme },
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -105,7 +108,7 @@ export function RequestForm({
       </Column>
       <DraftPhotosField photos={photos} isEditable={!isReadOnly} />
       <Column gap="md" onLayout={(event) => recordFieldOffset("contact", event)}>
-        <ContactFields control={control} />
+        <ContactFields control={control} refusedPhone={refusedPhone} />
         {isLargeText && <NotifyCheckbox control={control} />}
       </Column>
       <Notice icon="lock-closed-outline" message={t("newRequest.visibility")} />
