@@ -86,3 +86,11 @@ test("refused answers", async ({ page, server, t, openApp, captureScreen }) => {
   await expect(page.getByText(t("errors.retake_cooldown"))).toHaveCount(1);
   await captureScreen("questionnaire-result-refused");
 });
+
+test("read-only account", async ({ page, server, t, openApp, captureScreen }) => {
+  await openApp(await createBeneficiary(server, {}, { deletionRequestedAt: server.clock.now() }));
+  await openTab(page, t("common.tabs.Support"));
+  await pressButton(page, t("enums.theme.soft_skills"));
+  await expect(page.getByText(t("questionnaires.kinds.soft_skills.title"))).toBeVisible();
+  await captureScreen("questionnaire-read-only");
+});

@@ -66,3 +66,15 @@ test("acceptance 6: the server refuses a retake on the same day", async ({ reque
 
   expect(await response.json()).toMatchObject({ code: "retake_cooldown" });
 });
+
+test("Not now returns from a result to the Support tab", async ({ page, server, openApp }) => {
+  const beneficiary = await createBeneficiary(server);
+  await createQuestionnaireResult(server.context, beneficiary);
+  await openApp(beneficiary);
+  await openTab(page, "Support");
+  await pressButton(page, "Well-being, Today");
+
+  await pressButton(page, "Not now");
+
+  await expect(getButton(page, "New request")).toBeVisible();
+});

@@ -12,7 +12,7 @@ export const questionnaires = {
     duration: "Ten questions, about two minutes. You can stop and continue later.",
     readers: "Only you can see your result. If you ask for support, your advisor can see it too.",
     noDiagnosis: "There are no wrong answers. The result is not a diagnosis.",
-    consent: "I agree that the agency keeps my answers, which may be about my health.",
+    consent: "I agree to the agency keeping my answers, which may be about my health.",
     start: "Start",
   },
   item: { next: "Next", finish: "See my result" },
@@ -64,7 +64,7 @@ export const questionnaires = {
         "I had a plan that kept me going.",
         "I could talk to someone I trust.",
         "Someone asked how I was doing.",
-        "I felt welcome where I live.",
+        "I felt that I belonged where I live.",
       ],
       low: {
         title: "Things seem hard right now",

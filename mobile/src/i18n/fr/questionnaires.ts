@@ -6,13 +6,13 @@ export const questionnaires: typeof english = {
     subtitle: "Dix questions chacun, environ deux minutes.",
     notTaken: "Pas encore rempli",
     takenOn: "Rempli le {{day}}",
-    cooldown: "{{day}} · prochain le {{retakeDay}}",
+    cooldown: "{{day}}\nProchain le {{retakeDay}}",
     resume: "Reprendre à la question {{number}}",
   },
   introduction: {
     duration: "Dix questions, environ deux minutes. Vous pouvez faire une pause.",
     readers:
-      "Votre résultat reste privé. Si vous demandez un soutien, seul votre conseiller le verra aussi.",
+      "Votre résultat reste privé. Si vous demandez un soutien, votre conseiller le verra, et personne d’autre.",
     noDiagnosis: "Il n’y a pas de mauvaise réponse. Le résultat n’est pas un diagnostic.",
     consent: "J’accepte que l’agence garde mes réponses, qui peuvent concerner ma santé.",
     start: "Commencer",

@@ -16,7 +16,7 @@ export const support: typeof english = {
     unreadCount_other: "{{count}} messages non lus",
     unsentDraft: "Votre brouillon n’est pas encore envoyé.",
     openDraft: "Reprendre mon brouillon",
-    showEnded: "Voir les anciennes demandes ({{number}})",
+    showEnded: "Voir les anciennes demandes ({{number}})",
   },
   emergency: {
     question: "Vous êtes en danger ?",

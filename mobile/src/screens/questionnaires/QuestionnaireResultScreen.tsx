@@ -9,6 +9,7 @@ import {
   ScrollScreen,
   SectionTitle,
   StateMessage,
+  useIsShortWindow,
 } from "../../design-system";
 import { useQuestionnaireResults } from "../../hooks/questionnaires/useQuestionnaireResults";
 import { useIsReadOnly } from "../../hooks/user/useCurrentUser";
@@ -26,6 +27,7 @@ export function QuestionnaireResultScreen({
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const isReadOnly = useIsReadOnly();
+  const isShortWindow = useIsShortWindow();
   const { query, results, queuedSubmission, cooldownEndDate } = useQuestionnaireResults(kind);
   const [latestResult] = results;
   const openQuestionnaire = (): void => navigation.replace("Questionnaire", { kind });
@@ -86,13 +88,18 @@ export function QuestionnaireResultScreen({
         />
       }
       footer={
-        <Button
-          variant={latestResult && !queuedSubmission ? "primary" : "secondary"}
-          icon="chatbubbles"
-          label={t("questionnaires.result.requestSupport")}
-          isDisabled={isReadOnly}
-          onPress={() => navigation.replace("NewRequest", { theme: kind })}
-        />
+        <>
+          <Button
+            variant={latestResult && !queuedSubmission ? "primary" : "secondary"}
+            icon="chatbubbles"
+            label={t("questionnaires.result.requestSupport")}
+            isDisabled={isReadOnly}
+            onPress={() => navigation.replace("NewRequest", { theme: kind })}
+          />
+          {!isShortWindow && (
+            <Button variant="text" label={t("common.notNow")} onPress={() => navigation.goBack()} />
+          )}
+        </>
       }
     >
       {renderContent()}

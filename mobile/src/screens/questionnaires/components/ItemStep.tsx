@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { LIMITS } from "../../../api/constants";
 import type { Schemas } from "../../../api/types";
@@ -15,13 +15,11 @@ import {
   ScrollScreen,
   StepProgress,
   Text,
+  useIsShortWindow,
 } from "../../../design-system";
 import { useAnnouncement } from "../../../design-system/useAnnouncement";
 import type { QuestionnaireDraft } from "../../../hooks/questionnaires/useQuestionnaireDraft";
 import { AnswerOptions } from "./AnswerOptions";
-
-/** In a shorter window (height divided by font scale) the statement takes less space, so that all five answers stay visible. */
-const MIN_REGULAR_HEIGHT = 680;
 
 interface ItemStepProps {
   kind: Schemas["Theme"];
@@ -42,8 +40,8 @@ export function ItemStep({
 }: ItemStepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  // A compact statement keeps all five answers visible.
+  const isCompact = useIsShortWindow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
   const { answers, itemIndex } = draft;
