@@ -49,7 +49,7 @@ test("an advisor's inbox", async ({ page, context, server, t, openApp, captureSc
 async function seedCoordinator(server) {
   const formerAdvisor = await createUser(server.context, {
     role: "advisor",
-    identifier: "+237670000070",
+    authId: "+237670000070",
     staffName: LONG_NAME,
     isActive: false,
   });

@@ -53,6 +53,15 @@ describe("reading", () => {
     );
   });
 
+  it("sends no read marker for a read-only account", async () => {
+    const request = addAssignedRequest({ unreadCount: 1 });
+    addMessage(request);
+    await renderThread({ deletionRequestedAt: "2027-01-05T09:00:00.000Z" });
+    await waitForIdleQueries();
+    await waitForEmptyQueue();
+    expect(getRequests(`PUT /requests/${request.id}/read-marker`)).toEqual([]);
+  });
+
   it("says when the messages did not load", async () => {
     addMessage(addAssignedRequest());
     refuseRoute("GET /requests/:id/messages", 503, "service_unavailable");
@@ -215,6 +224,14 @@ describe("refused message", () => {
     await sendMessage("I need help again.");
     await screen.findByText("Not sent");
   }
+
+  it("refetches the request, whose state has changed", async () => {
+    refuseRoute("POST /requests/:id/messages", 409, "invalid_transition");
+    const request = await renderLiveThread();
+    Object.assign(request, { state: "closed", allowedActions: [] });
+    await sendMessage("I need help again.");
+    expect(await screen.findByText("This request is closed.")).toBeOnTheScreen();
+  });
 
   it("can be sent again", async () => {
     await sendRefusedMessage();

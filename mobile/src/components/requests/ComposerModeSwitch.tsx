@@ -7,10 +7,13 @@ import {
   radii,
   Row,
   sizes,
+  spacing,
   Text,
   Touchable,
   useIsLargeText,
 } from "../../design-system";
+
+const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
 const MODES = [
   { name: "reply", isNote: false, icon: "chatbubble", color: colors.accent },
@@ -26,7 +29,13 @@ export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
-    <Row wrap gap="sm" role="radiogroup" aria-label={t("support.composer.mode")}>
+    <Row
+      wrap
+      gap="sm"
+      role="radiogroup"
+      aria-label={t("support.composer.mode")}
+      style={styles.group}
+    >
       {MODES.map((mode) => {
         const label = t(`support.composer.${mode.name}.label`);
         const isSelected = mode.isNote === isNote;
@@ -37,7 +46,7 @@ export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps
             role="radio"
             label={label}
             aria-checked={isSelected}
-            hitSlop={(sizes.touchTarget - sizes.chip) / 2}
+            hitSlop={HIT_SLOP}
             onPress={() => onChange(mode.isNote)}
             style={[styles.mode, isSelected && { backgroundColor: mode.color }]}
           >
@@ -53,6 +62,8 @@ export function ComposerModeSwitch({ isNote, onChange }: ComposerModeSwitchProps
 }
 
 const styles = StyleSheet.create({
+  // A hit area does not extend past its parent's bounds.
+  group: { marginVertical: -HIT_SLOP, paddingVertical: HIT_SLOP },
   mode: {
     flexDirection: "row",
     alignItems: "center",
@@ -60,6 +71,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: sizes.chip,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.borderStrong,

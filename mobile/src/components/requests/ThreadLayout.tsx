@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View, type FlatList } from "react-native";
+import { StyleSheet, View, type FlatList } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Screen, spacing } from "../../design-system";
 import { isRequestActive } from "../../domain/requestState";
@@ -13,15 +13,14 @@ import { ComposerModeSwitch } from "./ComposerModeSwitch";
 import { MessageList } from "./MessageList";
 import { PendingActionNotice } from "./PendingActionNotice";
 
-/** In a shorter window (height divided by font scale), `summary` scrolls with the messages. */
-const MIN_HEIGHT_FOR_FIXED_SUMMARY = 700;
-
 interface ThreadLayoutProps {
   request: RequestDetail;
   fetchedAt: number;
   header: ReactNode;
   /** The card above the messages; hidden while the keyboard is open. */
   summary: ReactNode;
+  /** When false, `summary` scrolls with the messages. */
+  isSummaryFixed: boolean;
   /** Shown after the newest message: what the state means, and the action that it calls for. */
   status: ReactNode;
 }
@@ -32,9 +31,9 @@ export function ThreadLayout({
   fetchedAt,
   header,
   summary,
+  isSummaryFixed,
   status,
 }: ThreadLayoutProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const [isNoteSelected, setIsNoteSelected] = useState(false);
@@ -44,7 +43,6 @@ export function ThreadLayout({
 
   const canReply = request.allowedActions.includes("reply");
   const canAddNote = request.allowedActions.includes("add_note");
-  const isSummaryFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUMMARY;
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { isWriteOf } from "../../offline/writeDefinition";
 import { useIsAppActive } from "../realtime/useIsAppActive";
 import { useEnqueueWrite } from "../useEnqueueWrite";
+import { useIsReadOnly } from "../user/useCurrentUser";
 import { useSession } from "../useSession";
 import type { RequestDetail } from "./useRequestDetail";
 import type { ThreadState } from "./useThread";
@@ -15,9 +16,10 @@ export function useMarkThreadRead(
   const { queue } = useSession();
   const enqueueMarker = useEnqueueWrite(markReadWrite);
   const isAppActive = useIsAppActive();
+  const isReadOnly = useIsReadOnly();
   const messageId = messages.find((message) => !message.write)?.id;
   const isLoaded = isComplete || messageId !== undefined;
-  const needsMarker = isAppActive && isLoaded && unreadCount > 0;
+  const needsMarker = isAppActive && !isReadOnly && isLoaded && unreadCount > 0;
 
   useEffect(() => {
     if (!needsMarker) return;

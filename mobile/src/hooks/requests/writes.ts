@@ -1,3 +1,4 @@
+import type { QueryClient } from "@tanstack/react-query";
 import {
   changeRequestState,
   createMessage,
@@ -17,50 +18,60 @@ export function getRequestRecordKey(requestId: string): string {
   return `request:${requestId}`;
 }
 
+/** Runs `sendAndCache`, then refetches. A refusal also refetches, since it means that the cache is stale. */
+async function sendThenInvalidate(
+  queryClient: QueryClient,
+  requestId: string,
+  sendAndCache: () => Promise<void>,
+): Promise<void> {
+  try {
+    await sendAndCache();
+    void invalidateRequestQueries(queryClient, requestId);
+  } catch (error) {
+    if (classifyFailure(error) === "refusal") void invalidateRequestQueries(queryClient, requestId);
+    throw error;
+  }
+}
+
 export const createRequestWrite: WriteDefinition<Schemas["CreateRequestBody"]> = {
   type: "request.create",
   createsRecord: true,
   getRecordKey: ({ id }) => getRequestRecordKey(id),
-  async sendWrite({ payload }, { queryClient }) {
-    await cacheRequest(queryClient, await createRequest(payload));
-    void invalidateRequestQueries(queryClient, payload.id);
-  },
+  sendWrite: ({ payload }, { queryClient }) =>
+    sendThenInvalidate(queryClient, payload.id, async () =>
+      cacheRequest(queryClient, await createRequest(payload)),
+    ),
 };
 
 export const changeStateWrite: RequestWriteDefinition<Schemas["ChangeRequestStateBody"]> = {
   type: "request.changeState",
   getRecordKey: ({ requestId }) => getRequestRecordKey(requestId),
-  async sendWrite({ payload: { requestId, ...body } }, { queryClient }) {
-    try {
-      await cacheRequest(queryClient, await changeRequestState(requestId, body));
-    } finally {
-      // Also after a refusal, which means that the cached state is out of date.
-      void invalidateRequestQueries(queryClient, requestId);
-    }
-  },
+  sendWrite: ({ payload: { requestId, ...body } }, { queryClient }) =>
+    sendThenInvalidate(queryClient, requestId, async () =>
+      cacheRequest(queryClient, await changeRequestState(requestId, body)),
+    ),
 };
 
 export const sendMessageWrite: RequestWriteDefinition<Schemas["CreateMessageBody"]> = {
   type: "request.sendMessage",
   getRecordKey: ({ requestId }) => getRequestRecordKey(requestId),
-  async sendWrite({ payload: { requestId, ...body } }, { queryClient }) {
-    await cacheMessage(queryClient, await createMessage(requestId, body));
-    void invalidateRequestQueries(queryClient, requestId);
-  },
+  sendWrite: ({ payload: { requestId, ...body } }, { queryClient }) =>
+    sendThenInvalidate(queryClient, requestId, async () =>
+      cacheMessage(queryClient, await createMessage(requestId, body)),
+    ),
 };
 
 export const recordCallWrite: RequestWriteDefinition<Schemas["RecordCallBody"]> = {
   type: "request.recordCall",
   getRecordKey: ({ requestId }) => getRequestRecordKey(requestId),
-  async sendWrite({ payload: { requestId, ...body } }, { queryClient }) {
-    await cacheMessage(queryClient, await recordCall(requestId, body));
-    void invalidateRequestQueries(queryClient, requestId);
-  },
+  sendWrite: ({ payload: { requestId, ...body } }, { queryClient }) =>
+    sendThenInvalidate(queryClient, requestId, async () =>
+      cacheMessage(queryClient, await recordCall(requestId, body)),
+    ),
 };
 
 export const markReadWrite: RequestWriteDefinition<Schemas["ReadMarkerBody"]> = {
   type: "request.markRead",
-  allowsReadOnlyAccount: true,
   getRecordKey: ({ requestId }) => `readMarker:${requestId}`,
   async sendWrite({ payload: { requestId, ...body } }, { queryClient }) {
     try {

@@ -57,7 +57,7 @@ export const staff = {
     readRequest: "Read the request",
     previousAdvisor: "Was with {{name}}",
     language: { fr: "French", en: "English" },
-    channel: { phone: "prefers a call", sms: "prefers SMS" },
+    channel: { phone: "prefers\u00a0a\u00a0call", sms: "prefers\u00a0SMS" },
     emptyAction: "See the team",
     emptyTitle: "Everyone has an advisor",
     emptyMessage: "New requests appear here as soon as they arrive.",

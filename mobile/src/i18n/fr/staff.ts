@@ -59,7 +59,7 @@ export const staff: typeof english = {
     readRequest: "Lire la demande",
     previousAdvisor: "Avant : {{name}}",
     language: { fr: "français", en: "anglais" },
-    channel: { phone: "préfère un appel", sms: "préfère un SMS" },
+    channel: { phone: "préfère\u00a0un\u00a0appel", sms: "préfère\u00a0un\u00a0SMS" },
     emptyAction: "Voir l’équipe",
     emptyTitle: "Chacun a son conseiller",
     emptyMessage: "Les nouvelles demandes apparaissent ici dès leur arrivée.",

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { THEME_APPEARANCES } from "../../../components/appearances";
 import { RequestTimeline } from "../../../components/requests/RequestTimeline";
 import { ThreadLayout } from "../../../components/requests/ThreadLayout";
-import { IconTile, InitialsAvatar } from "../../../design-system";
+import { IconTile, InitialsAvatar, useIsShortWindow } from "../../../design-system";
 import type { RequestDetail } from "../../../hooks/requests/useRequestDetail";
 import { OwnRequestStatus } from "./OwnRequestStatus";
 import { RequestHeader } from "./RequestHeader";
@@ -17,6 +17,7 @@ export function OwnRequestDetail({
   fetchedAt: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const { menuItems, startAction, confirmation } = useRequestActions(request);
   const { advisorName, creationWrite } = request;
   const { icon, tone } = THEME_APPEARANCES[request.theme];
@@ -45,6 +46,7 @@ export function OwnRequestDetail({
         fetchedAt={fetchedAt}
         header={header}
         summary={!creationWrite && <RequestTimeline request={request} />}
+        isSummaryFixed={!isShortWindow}
         status={
           <OwnRequestStatus request={request} onConfirmResolved={() => startAction("close")} />
         }

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { Column, Row, StackHeader, Text } from "../../../design-system";
+import { Column, Row, StackHeader, Text, useIsNarrowWindow } from "../../../design-system";
 import { RequestMenu, type MenuItem } from "./RequestMenu";
 
-/** In a narrower window (width divided by font scale), the title needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR = 340;
+/** The header does not scroll, so under larger text it would leave little room for the messages. */
+const MAX_FONT_SCALE = 1.35;
 
 interface RequestHeaderProps {
   avatar: ReactNode;
@@ -21,18 +20,23 @@ export function RequestHeader({
   subtitle,
   menuItems,
 }: RequestHeaderProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <StackHeader trailing={menuItems.length > 0 && <RequestMenu items={menuItems} />}>
       <Row gap="sm">
-        {width / fontScale >= MIN_WIDTH_FOR_AVATAR && avatar}
+        {!isNarrowWindow && avatar}
         <Column fill>
-          <Text variant="heading" role="heading" numberOfLines={isKeyboardVisible ? 1 : 2}>
+          <Text
+            variant="heading"
+            role="heading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={isKeyboardVisible ? 1 : 2}
+          >
             {title}
           </Text>
           {!isKeyboardVisible && (
-            <Text variant="caption" tone="secondary">
+            <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {subtitle}
             </Text>
           )}

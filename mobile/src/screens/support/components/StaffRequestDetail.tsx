@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { BeneficiaryAvatar } from "../../../components/photos/BeneficiaryAvatar";
 import { getBeneficiaryName } from "../../../components/requests/getBeneficiaryName";
 import { openDialler } from "../../../components/requests/openDialler";
@@ -13,6 +14,9 @@ import type { MenuItem } from "./RequestMenu";
 import { StaffRequestStatus } from "./StaffRequestStatus";
 import { useRequestActions } from "./useRequestActions";
 
+/** In a shorter window (height divided by font scale), a fixed summary would be taller than the thread. */
+const MIN_HEIGHT_FOR_FIXED_SUMMARY = 780;
+
 export function StaffRequestDetail({
   request,
   fetchedAt,
@@ -21,6 +25,7 @@ export function StaffRequestDetail({
   fetchedAt: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const actions = useRequestActions(request);
   const [visibleSheet, setVisibleSheet] = useState<"profile" | "assignment" | null>(null);
   const { advisorId, beneficiary, contactPhone, state, theme } = request;
@@ -75,6 +80,7 @@ export function StaffRequestDetail({
             onAssign={() => setVisibleSheet("assignment")}
           />
         }
+        isSummaryFixed={height / fontScale >= MIN_HEIGHT_FOR_FIXED_SUMMARY}
         status={
           <StaffRequestStatus request={request} onResolve={() => actions.startAction("resolve")} />
         }
