@@ -1,4 +1,4 @@
-import { pressButton } from "../support/controls.ts";
+import { getButton, pressButton } from "../support/controls.ts";
 import { expect, test } from "../support/screenFixtures.ts";
 
 test("welcome, sign-in, privacy notice and code", async ({
@@ -35,6 +35,8 @@ test("welcome, sign-in, privacy notice and code", async ({
   await captureScreen("auth-code");
 
   server.clock.advanceTime(11 * 60_000);
+  await page.clock.setSystemTime(server.clock.now());
+  await expect(getButton(page, t("auth.code.resend"))).toBeVisible();
   await page.getByLabel(t("auth.code.label")).fill("120456");
   await expect(page.getByText(t("errors.expired_code"))).toBeInViewport();
   await captureScreen("auth-code-expired");
