@@ -59,6 +59,10 @@ test("map, card, list, near me and offline", async ({
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await captureScreen("map-region");
 
+  await pressButton(page, t("map.showList"));
+  await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
+  await captureScreen("map-list");
+
   await context.setOffline(true);
   await expect(page.getByText(t("map.unavailable.offline"))).toBeVisible();
   await captureScreen("map-offline");
@@ -93,6 +97,25 @@ test("the pin of a detail", async ({ page, t, openMap, captureScreen }) => {
   await expect(page.getByRole("button", { name: t("common.close"), exact: true })).toBeVisible();
   await expect(page.getByText(t("opportunities.detail.about.job"))).toBeHidden();
   await captureScreen("map-focused-pin");
+});
+
+test("a pin's card loading and failing", async ({ page, server, t, openMap, captureScreen }) => {
+  const sendRefusal = await deferRefusal(page, /\/opportunities\?ids=/);
+  await openMap([]);
+  await expect(page.getByText(t("map.empty.message"))).toBeVisible();
+  await captureScreen("map-empty");
+
+  // Home must not cache the card.
+  await openTab(page, t("common.tabs.Profile"));
+  await createOpportunity(server.context, YAOUNDE);
+  await openTab(page, t("common.tabs.Map"));
+  await pressButton(page, t("enums.region.centre"));
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+  await captureScreen("map-card-loading");
+
+  sendRefusal();
+  await expect(page.getByText(t("errors.service_unavailable"))).toBeVisible();
+  await captureScreen("map-card-error");
 });
 
 test("loading, error and empty states", async ({ page, t, openMap, captureScreen }) => {

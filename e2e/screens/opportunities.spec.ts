@@ -31,7 +31,7 @@ test("ranked Home and detail", async ({ page, context, server, t, openApp, captu
   await captureScreen("opportunity-score");
   await scrollToHeading(page, t("opportunities.detail.about.job"));
   await captureScreen("opportunity-description");
-  await scrollToHeading(page, t("opportunities.detail.howToApply"));
+  await getButton(page, t("opportunities.contact.email")).scrollIntoViewIfNeeded();
   await captureScreen("opportunity-contact");
 
   await getButton(page, t("common.back")).click();

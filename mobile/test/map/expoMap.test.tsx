@@ -148,6 +148,15 @@ describe("map view", () => {
     expect(onLoadError).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
   });
 
+  it("restarts the tile timeout when the user moves the map", () => {
+    jest.useFakeTimers();
+    const { onLoadError } = renderMap();
+    act(() => jest.advanceTimersByTime(20_000));
+    emitMapEvent("regionChangeComplete", REGION);
+    act(() => jest.advanceTimersByTime(20_000));
+    expect(onLoadError).not.toHaveBeenCalled();
+  });
+
   it("reports no timeout once the tiles have loaded", () => {
     jest.useFakeTimers();
     const { onLoadError } = renderMap();

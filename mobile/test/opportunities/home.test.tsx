@@ -137,6 +137,20 @@ describe("Home", () => {
     await expectCardTitles(["Sewing"]);
   });
 
+  it("announces no update for a type that is filtered from a current list offline", async () => {
+    addOpportunity({ titleEn: "Cook", match: buildMatch() });
+    addOpportunity({ titleEn: "Sewing", type: "training", match: buildMatch() });
+    await renderApp({ user: addUser() });
+    await findCard("Cook");
+    await screen.findByText("Hello, Aïcha");
+    setOnline(false);
+
+    await pressControl("Training", "radio");
+
+    await expectCardTitles(["Sewing"]);
+    expect(screen.queryByText(/^Your matches will update/)).toBeNull();
+  });
+
   it("returns to all types from a type without results", async () => {
     addOpportunity({ titleEn: "Cook" });
     await renderApp({ user: addUser() });

@@ -109,6 +109,7 @@ export const OpportunityCard = memo(function OpportunityCard({
 
 const styles = StyleSheet.create({
   bottomLine: {
+    alignContent: "center",
     columnGap: spacing.sm,
     rowGap: spacing.xs,
     minHeight: 22,

@@ -22,16 +22,25 @@ function convertToRegion({ centre, latSpan, lngSpan }: Bounds): Region {
   return { ...convertToLatLng(centre), latitudeDelta: latSpan, longitudeDelta: lngSpan };
 }
 
-/** The library has no tile error event, and only Google Maps reports loaded tiles. Returns the `onMapLoaded` handler. */
-function useTileTimeout(onTimeout: () => void): () => void {
+interface TileTimeout {
+  restartTimeout: () => void;
+  cancelTimeout: () => void;
+}
+
+/** The library has no tile error event, and only Google Maps reports loaded tiles. */
+function useTileTimeout(onTimeout: () => void): TileTimeout {
   const [isWaiting, setIsWaiting] = useState(Platform.OS === "android");
+  const [restartCount, setRestartCount] = useState(0);
   const reportTimeout = useEffectEvent(onTimeout);
   useEffect(() => {
     if (!isWaiting) return undefined;
     const timer = setTimeout(() => reportTimeout(), TILE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting]);
-  return () => setIsWaiting(false);
+  }, [isWaiting, restartCount]);
+  return {
+    restartTimeout: () => setRestartCount((count) => count + 1),
+    cancelTimeout: () => setIsWaiting(false),
+  };
 }
 
 /**
@@ -84,7 +93,7 @@ export function NativeMapView({
   const [initialBounds] = useState(targetBounds);
   const [isReady, setIsReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
-  const handleMapLoaded = useTileTimeout(onLoadError);
+  const { restartTimeout, cancelTimeout } = useTileTimeout(onLoadError);
   const orderedMarkers = useMountOrder(markers);
   const prefersReducedMotion = useReducedMotion();
 
@@ -96,6 +105,8 @@ export function NativeMapView({
   }, [hasSize, initialBounds, isReady, prefersReducedMotion, targetBounds]);
 
   function reportRegion(region: Region): void {
+    // Google Maps withholds `onMapLoaded` while each move requests new tiles.
+    restartTimeout();
     const { latitudeDelta: latSpan, longitudeDelta: lngSpan } = region;
     // No zoom level can be derived from the empty region of a map that has no size yet.
     if (latSpan > 0 && lngSpan > 0)
@@ -115,7 +126,7 @@ export function NativeMapView({
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
       onMapReady={() => setIsReady(true)}
-      onMapLoaded={handleMapLoaded}
+      onMapLoaded={cancelTimeout}
       onRegionChangeComplete={reportRegion}
       onPress={({ nativeEvent }) => {
         // A marker's press event bubbles up to the map.

@@ -33,7 +33,7 @@ export const opportunities = {
     label: "Search opportunities",
     placeholder: "Job, skill, town…",
     clear: "Clear the search",
-    savedOnly: "You only see the opportunities already on this phone.",
+    cachedOnly: "You only see the opportunities already on this phone.",
     empty: {
       title: "Nothing found",
       message: "Try another word, or look in all types and regions.",
@@ -57,7 +57,8 @@ export const opportunities = {
     preferredRegion: "It is in a region you chose",
     otherRegion: "It is outside your regions",
     allSkills: "Skills: {{skills}}",
-    someSkills: "{{shared}} of {{count}} skills: {{skills}}",
+    someSkills_one: "{{count}} of {{skillCount}} skills: {{skills}}",
+    someSkills_other: "{{count}} of {{skillCount}} skills: {{skills}}",
     noSharedSkills: "Skills not in your profile yet",
     noSkills: "No skill is listed",
     sharedSector: "You have worked in this sector",

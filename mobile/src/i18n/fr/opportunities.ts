@@ -35,7 +35,7 @@ export const opportunities: typeof english = {
     label: "Rechercher une offre",
     placeholder: "Métier, ville…",
     clear: "Effacer la recherche",
-    savedOnly: "Vous ne voyez que les offres déjà sur ce téléphone.",
+    cachedOnly: "Vous ne voyez que les offres déjà sur ce téléphone.",
     empty: {
       title: "Aucun résultat",
       message: "Essayez un autre mot, ou cherchez dans tous les types et toutes les régions.",
@@ -59,7 +59,8 @@ export const opportunities: typeof english = {
     preferredRegion: "C’est dans une région choisie",
     otherRegion: "C’est hors de vos régions",
     allSkills: "Compétences : {{skills}}",
-    someSkills: "{{shared}} sur {{count}} compétences : {{skills}}",
+    someSkills_one: "{{count}} compétence sur {{skillCount}} : {{skills}}",
+    someSkills_other: "{{count}} compétences sur {{skillCount}} : {{skills}}",
     noSharedSkills: "Compétences absentes de votre profil",
     noSkills: "Aucune compétence indiquée",
     sharedSector: "Vous connaissez ce domaine",

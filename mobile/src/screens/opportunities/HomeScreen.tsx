@@ -70,7 +70,11 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
         header={
           <>
             <HomeHeader hasScores={hasScores} />
-            <ProfilePrompt isPersonalised={isPersonalised} listQuery={query} />
+            <ProfilePrompt
+              isPersonalised={isPersonalised}
+              listUpdatedAt={updatedAt}
+              isListRefetching={query.isRefetching}
+            />
             {isPersonalised === false && <SectionTitle title={t("opportunities.home.newest")} />}
             <TypeFilter value={type} onChange={setType} />
           </>

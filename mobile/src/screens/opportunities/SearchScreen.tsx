@@ -41,7 +41,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
       </Row>
       {!isOnline && !query.data && (
         <Text variant="caption" tone="secondary">
-          {t("opportunities.search.savedOnly")}
+          {t("opportunities.search.cachedOnly")}
         </Text>
       )}
     </>

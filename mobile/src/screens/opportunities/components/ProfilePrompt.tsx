@@ -50,13 +50,16 @@ function EmptyProfileCard({ hasIdentity }: { hasIdentity: boolean }): ReactEleme
 
 interface ProfilePromptProps {
   isPersonalised: boolean | undefined;
-  listQuery: { isRefetching: boolean; dataUpdatedAt: number };
+  /** Epoch milliseconds at which the displayed cards were fetched. */
+  listUpdatedAt: number;
+  isListRefetching: boolean;
 }
 
 /** Says why Home has no scores or incomplete ones, and what to do about it. */
 export function ProfilePrompt({
   isPersonalised,
-  listQuery,
+  listUpdatedAt,
+  isListRefetching,
 }: ProfilePromptProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -70,8 +73,8 @@ export function ProfilePrompt({
   const profileUpdatedAt = profileQuery.data?.profile?.updatedAt;
   const isListOutdated =
     isPersonalised === false ||
-    (profileUpdatedAt !== undefined && Date.parse(profileUpdatedAt) > listQuery.dataUpdatedAt);
-  const isReranking = isListOutdated && (listQuery.isRefetching || !isOnline);
+    (profileUpdatedAt !== undefined && Date.parse(profileUpdatedAt) > listUpdatedAt);
+  const isReranking = isListOutdated && (isListRefetching || !isOnline);
 
   if (isReadOnly) return null;
   if (!personalisationEnabled) {

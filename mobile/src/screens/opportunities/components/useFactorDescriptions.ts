@@ -30,15 +30,14 @@ export function useFactorDescriptions({
   function describeSkills(): string {
     if (skillCount === 0) return t("opportunities.match.noSkills");
     if (sharedSkillCount === 0) return t("opportunities.match.noSharedSkills");
-    const counts = { shared: sharedSkillCount, count: skillCount };
     const sharedSkills = detail ? getSharedSkills(detail) : [];
     // `detail` can be older than `match`.
     if (sharedSkills.length !== sharedSkillCount)
-      return t("opportunityCard.reasons.skills", counts);
+      return t("opportunityCard.reasons.skills", { shared: sharedSkillCount, count: skillCount });
     const skills = sharedSkills.map(getSkillLabel).join(", ");
     return sharedSkillCount === skillCount
       ? t("opportunities.match.allSkills", { skills })
-      : t("opportunities.match.someSkills", { ...counts, skills });
+      : t("opportunities.match.someSkills", { count: sharedSkillCount, skillCount, skills });
   }
 
   function describeSector(): string {
