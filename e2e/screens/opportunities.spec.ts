@@ -197,11 +197,16 @@ test("search", async ({ page, context, server, t, openApp, captureScreen }) => {
   await getButton(page, t("map.allRegions")).click();
   await captureScreen("search-region");
   await page.getByRole("radio", { name: t("enums.region.adamawa") }).click();
-  await expect(page.getByText(t("opportunities.search.empty.title"))).toBeVisible();
-  await captureScreen("search-empty");
+  await expect(page.getByText(t("opportunities.search.emptyFilter.title"))).toBeVisible();
+  await captureScreen("search-empty-filter");
+
+  await getButton(page, t("opportunities.search.emptyFilter.action")).click();
+  await page.getByRole("textbox").fill("astronaute");
+  await expect(page.getByText(t("opportunities.search.emptyText.message"))).toBeVisible();
+  await captureScreen("search-empty-text");
 
   await context.setOffline(true);
-  await getButton(page, t("opportunities.search.empty.action")).click();
+  await getButton(page, t("opportunities.search.emptyText.action")).click();
   await expect(getButton(page, "Ateliers du Wouri")).toBeVisible();
   await captureScreen("search-offline");
 });

@@ -5,6 +5,7 @@ import { addUser } from "../support/api/auth";
 import { addOpportunity, buildMatch } from "../support/api/opportunities";
 import { getProfile, setProfile } from "../support/api/profile";
 import { getRequests, overrideRoute, refuseRoute, setOnline } from "../support/api/server";
+import { waitForEmptyQueue } from "../support/conditions";
 import { getSession, pressControl, renderApp, restartApp } from "../support/renderApp";
 
 const CARD_NAME = /^Welder and delivery driver,/;
@@ -239,6 +240,19 @@ describe("missing skills", () => {
     await screen.findByText("Updating your matches…");
     releaseResponses();
     await waitFor(() => expect(screen.queryByText("Updating your matches…")).not.toBeOnTheScreen());
+  });
+
+  it("keeps the updating notice until the new list arrives", async () => {
+    addJobWithMissingSkill();
+    await openDetail();
+    holdResponses("GET /me/recommendations");
+    await pressControl("I have this skill");
+    await screen.findByText(/is now in your profile/);
+    await waitForEmptyQueue();
+
+    await pressControl("Back");
+
+    expect(await screen.findByText("Updating your matches…")).toBeOnTheScreen();
   });
 
   it("refuses a 16th skill with an explanation", async () => {

@@ -48,6 +48,16 @@ describe("search", () => {
     await expectCardTitles(["Cook", "Mason"]);
   });
 
+  it("keeps the typed text when a search is widened to all types", async () => {
+    await openSearch();
+    await pressControl("Internships", "radio");
+    await typeText("Search opportunities", "Mason");
+
+    await pressControl("Search everywhere");
+
+    await expectCardTitles(["Mason"]);
+  });
+
   it("searches the cached cards offline, ignoring accents", async () => {
     await renderApp({ user: addUser() });
     await findCard("Cook");

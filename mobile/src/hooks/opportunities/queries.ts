@@ -4,12 +4,13 @@ import type { Schemas } from "../../api/types";
 import { createCachedQuery, type CachedQuery } from "../../offline/cachedQuery";
 import { SCORED_QUERY_KEY } from "../matchQueries";
 
+export const RECOMMENDATIONS_QUERY_KEY_PREFIX = [SCORED_QUERY_KEY, "recommendations"];
 export const DETAIL_QUERY_KEY_PREFIX = [SCORED_QUERY_KEY, "opportunityDetail"];
 
 export function createRecommendationsQuery(
   type: Schemas["OpportunityType"] | undefined,
 ): CachedQuery<Schemas["Recommendations"]> {
-  return createCachedQuery([SCORED_QUERY_KEY, "recommendations", type ?? "all"], (etag) =>
+  return createCachedQuery([...RECOMMENDATIONS_QUERY_KEY_PREFIX, type ?? "all"], (etag) =>
     getRecommendations(type, etag),
   );
 }

@@ -34,9 +34,14 @@ export const opportunities = {
     placeholder: "Job, skill, town…",
     clear: "Clear the search",
     cachedOnly: "You only see the opportunities already on this phone.",
-    empty: {
+    emptyFilter: {
+      title: "Nothing found here",
+      message: "Look in the other types and regions too.",
+      action: "Search everywhere",
+    },
+    emptyText: {
       title: "Nothing found",
-      message: "Try another word, or look in all types and regions.",
+      message: "Try another word: a job, a skill or a town.",
       action: "Show everything",
     },
   },

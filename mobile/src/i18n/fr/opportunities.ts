@@ -36,9 +36,14 @@ export const opportunities: typeof english = {
     placeholder: "Métier, ville…",
     clear: "Effacer la recherche",
     cachedOnly: "Vous ne voyez que les offres déjà sur ce téléphone.",
-    empty: {
+    emptyFilter: {
+      title: "Aucun résultat ici",
+      message: "Cherchez aussi dans les autres types et les autres régions.",
+      action: "Chercher partout",
+    },
+    emptyText: {
       title: "Aucun résultat",
-      message: "Essayez un autre mot, ou cherchez dans tous les types et toutes les régions.",
+      message: "Essayez un autre mot : un métier, une compétence ou une ville.",
       action: "Tout afficher",
     },
   },
@@ -117,7 +122,7 @@ export const opportunities: typeof english = {
   },
   contact: {
     phone: "Appeler",
-    email: "Envoyer un e-mail",
+    email: "Écrire",
     url: "Ouvrir le site",
     emailSubject: "Candidature : {{title}}",
     failed: "Aucune application de ce téléphone ne peut ouvrir {{value}}.",

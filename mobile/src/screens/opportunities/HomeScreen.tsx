@@ -70,11 +70,7 @@ export function HomeScreen({ navigation }: TabScreenProps<"Home">): ReactElement
         header={
           <>
             <HomeHeader hasScores={hasScores} />
-            <ProfilePrompt
-              isPersonalised={isPersonalised}
-              listUpdatedAt={updatedAt}
-              isListRefetching={query.isRefetching}
-            />
+            <ProfilePrompt isPersonalised={isPersonalised} listUpdatedAt={updatedAt} />
             {isPersonalised === false && <SectionTitle title={t("opportunities.home.newest")} />}
             <TypeFilter value={type} onChange={setType} />
           </>

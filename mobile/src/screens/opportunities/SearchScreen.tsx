@@ -25,12 +25,31 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
     type,
     region,
   });
-  const hasFilters = searchText !== "" || type !== undefined || region !== undefined;
+  const hasTypeOrRegion = type !== undefined || region !== undefined;
+  const hasFilters = searchText !== "" || hasTypeOrRegion;
 
-  function clearFilters(): void {
-    setText("");
+  function clearTypeAndRegion(): void {
     setType(undefined);
     setRegion(undefined);
+  }
+
+  function renderEmptyState(): ReactElement {
+    const states = {
+      "search.emptyFilter": { icon: "funnel", onPress: clearTypeAndRegion },
+      "search.emptyText": { icon: "search", onPress: () => setText("") },
+      "home.empty": { icon: "time", onPress: () => void query.refetch() },
+    } as const;
+    const unfilteredKey = searchText === "" ? "home.empty" : "search.emptyText";
+    const key = hasTypeOrRegion ? "search.emptyFilter" : unfilteredKey;
+    return (
+      <StateMessage
+        shape="magnifier"
+        icon={states[key].icon}
+        title={t(`opportunities.${key}.title`)}
+        message={t(`opportunities.${key}.message`)}
+        action={{ label: t(`opportunities.${key}.action`), onPress: states[key].onPress }}
+      />
+    );
   }
 
   const filters = (
@@ -45,19 +64,6 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         </Text>
       )}
     </>
-  );
-  const emptyKey = hasFilters ? "search" : "home";
-  const emptyState = (
-    <StateMessage
-      shape="magnifier"
-      icon={hasFilters ? "search" : "time"}
-      title={t(`opportunities.${emptyKey}.empty.title`)}
-      message={t(`opportunities.${emptyKey}.empty.message`)}
-      action={{
-        label: t(`opportunities.${emptyKey}.empty.action`),
-        onPress: hasFilters ? clearFilters : () => void query.refetch(),
-      }}
-    />
   );
 
   return (
@@ -83,7 +89,7 @@ export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
         placeholder={
           // Offline, other filters may still match cached cards.
           query.data || (!isOnline && hasFilters) ? (
-            emptyState
+            renderEmptyState()
           ) : (
             <QueryPlaceholder query={query} shape="magnifier" />
           )

@@ -49,13 +49,17 @@ export function SelectionPanel({ ids, onClose }: SelectionPanelProps): ReactElem
 
   if (ids.length === 1) {
     const [card] = query.data?.pages[0]?.items ?? fallbackCards;
+    const hasNotice = !card && !query.isFetching;
     return (
       <>
         <View style={styles.closeButton}>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </View>
         {/* A card with large text or a long title can exceed the panel. */}
-        <ScrollView alwaysBounceVertical={false} style={styles.panel}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.panel, hasNotice && styles.noticePanel]}
+        >
           {card ? <OpportunityCard opportunity={card} matchDetail="score" /> : renderPlaceholder()}
         </ScrollView>
       </>
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.sheet,
   },
+  noticePanel: { borderRadius: radii.input },
   listPanel: {
     height: MAX_PANEL_HEIGHT,
     // Offsets part of the list's own padding.

@@ -13,6 +13,7 @@ import {
   useIsNarrowWindow,
 } from "../../../design-system";
 import { isProfileEmpty, PROFILE_STEPS } from "../../../domain/profileSteps";
+import { useIsReranking } from "../../../hooks/opportunities/useIsReranking";
 import { useProfile } from "../../../hooks/profile/useProfile";
 import { updateProfileWrite } from "../../../hooks/profile/writes";
 import { useIsOnline } from "../../../hooks/useIsOnline";
@@ -50,16 +51,14 @@ function EmptyProfileCard({ hasIdentity }: { hasIdentity: boolean }): ReactEleme
 
 interface ProfilePromptProps {
   isPersonalised: boolean | undefined;
-  /** Epoch milliseconds at which the displayed cards were fetched. */
+  /** Epoch milliseconds at which the displayed cards were fetched, or 0 without a list. */
   listUpdatedAt: number;
-  isListRefetching: boolean;
 }
 
 /** Says why Home has no scores or incomplete ones, and what to do about it. */
 export function ProfilePrompt({
   isPersonalised,
   listUpdatedAt,
-  isListRefetching,
 }: ProfilePromptProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -67,14 +66,14 @@ export function ProfilePrompt({
   const { profile, query: profileQuery } = useProfile();
   const isReadOnly = useIsReadOnly();
   const isOnline = useIsOnline();
+  const isReranking = useIsReranking();
   const pendingWrites = useQueuedWrites(updateProfileWrite, (write) => write.status === "pending");
   // The profile includes its queued changes, so it is more recent than `isPersonalised`.
   const needsProfile = profile === undefined ? isPersonalised === false : isProfileEmpty(profile);
-  const profileUpdatedAt = profileQuery.data?.profile?.updatedAt;
+  const savedProfile = profileQuery.data?.profile;
+  const profileUpdatedAt = savedProfile ? Date.parse(savedProfile.updatedAt) : 0;
   const isListOutdated =
-    isPersonalised === false ||
-    (profileUpdatedAt !== undefined && Date.parse(profileUpdatedAt) > listUpdatedAt);
-  const isReranking = isListOutdated && (isListRefetching || !isOnline);
+    isPersonalised === false || (listUpdatedAt > 0 && profileUpdatedAt > listUpdatedAt);
 
   if (isReadOnly) return null;
   if (!personalisationEnabled) {
@@ -91,7 +90,7 @@ export function ProfilePrompt({
     );
   }
   if (needsProfile) return <EmptyProfileCard hasIdentity={Boolean(profile)} />;
-  if (pendingWrites.length > 0 || isReranking)
+  if (pendingWrites.length > 0 || (isOnline ? isReranking : isListOutdated))
     return (
       <Notice
         icon="cloud-upload-outline"
