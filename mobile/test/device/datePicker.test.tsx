@@ -63,6 +63,16 @@ describe("iOS sheet", () => {
     expect(props.onSelect.mock.calls).toEqual([[SELECTED_DATE]]);
   });
 
+  it.each([
+    ["minimumDate", new Date(2005, 0, 1)],
+    ["maximumDate", new Date(1995, 0, 1)],
+  ])("reports %s when the initial value is beyond it", (propName, limitDate) => {
+    const props = { ...createProps(), [propName]: limitDate };
+    render(<IosDatePicker {...props} mode="date" />);
+    fireEvent.press(screen.getByRole("button", { name: i18n.t("common.confirm") }));
+    expect(props.onSelect).toHaveBeenCalledWith(limitDate);
+  });
+
   it("names the selected year on its button in year mode", () => {
     render(<IosDatePicker {...createProps()} />);
     fireEvent(screen.getByTestId("native-picker"), "valueChange", {}, SELECTED_DATE);

@@ -47,6 +47,11 @@ export function AndroidDatePicker({
   return null;
 }
 
+function clampDate(date: Date, minimumDate?: Date, maximumDate?: Date): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 export function IosDatePicker({
   title,
   mode,
@@ -57,7 +62,8 @@ export function IosDatePicker({
   onCancel,
 }: DatePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const [value, setValue] = useState(initialValue);
+  // The wheels clamp an out-of-range value without a change event.
+  const [value, setValue] = useState(clampDate(initialValue, minimumDate, maximumDate));
   const isYearMode = mode === "year";
   const confirmLabel = isYearMode
     ? t("profile.yearPicker.confirm", { year: value.getFullYear() })

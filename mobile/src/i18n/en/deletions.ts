@@ -6,7 +6,7 @@ export const deletions = {
       "We will erase your account within {{dayCount}} days: by {{day}} at the latest. You can change your mind until it is erased.",
     erasedTitle: "What is erased",
     erased: {
-      profile: "Your profile and your number or e-mail",
+      profile: "Your profile and contact details",
       applications: "Your favourites and applications",
       questionnaires: "Your questionnaire answers and results",
       requests: "Your photos, your messages and the text of your requests",

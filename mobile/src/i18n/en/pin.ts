@@ -29,7 +29,7 @@ export const pin = {
     action: "I forgot my PIN",
     title: "Sign in with a new code",
     message:
-      "Enter your number or e-mail to get a code. You need the network. What you have not sent yet is kept.",
+      "You will get a code by SMS or e-mail. You need the network. What you have not sent yet is kept.",
     confirm: "Sign in again",
   },
 };

@@ -34,7 +34,7 @@ export const pin: typeof english = {
     action: "J’ai oublié mon PIN",
     title: "Connectez-vous avec un nouveau code",
     message:
-      "Entrez votre numéro ou votre e-mail pour recevoir un code. Il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
+      "Vous recevrez un code par SMS ou par e-mail. Il vous faut du réseau. Ce que vous n’avez pas encore envoyé est gardé.",
     confirm: "Me reconnecter",
   },
 };

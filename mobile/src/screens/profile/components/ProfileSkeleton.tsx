@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, Row, SkeletonBlock } from "../../../design-system";
+import { Card, Column, Row, SkeletonBlock } from "../../../design-system";
+import { PROFILE_STEPS } from "../../../domain/profileSteps";
 import { AVATAR_SIZE } from "./ProfileHeader";
 
 export function ProfileSkeleton(): ReactElement {
@@ -15,7 +16,17 @@ export function ProfileSkeleton(): ReactElement {
           <SkeletonBlock width="40%" height={12} />
         </Column>
       </Row>
-      <SkeletonBlock height={184} />
+      <Card>
+        {PROFILE_STEPS.map((step) => (
+          <Row key={step} gap="md">
+            <SkeletonBlock width={40} height={40} />
+            <Column gap="sm" fill>
+              <SkeletonBlock width="45%" />
+              <SkeletonBlock width="70%" height={11} />
+            </Column>
+          </Row>
+        ))}
+      </Card>
     </Column>
   );
 }
