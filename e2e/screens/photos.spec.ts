@@ -20,9 +20,13 @@ function openSupport(page, t) {
   return openTab(page, t("common.tabs.Support"));
 }
 
-/** A refusal's toast covers part of the screen until it times out. */
+/** A toast covers part of the screen until it times out. */
 function waitForToastToClose(page, message) {
   return expect(page.getByText(message, { exact: true })).toHaveCount(0);
+}
+
+function waitForRefusalToastToClose(page, t, errorCode) {
+  return waitForToastToClose(page, t("common.writeRefused", { reason: t(`errors.${errorCode}`) }));
 }
 
 async function fillForm(page, t) {
@@ -80,7 +84,7 @@ test("new request, from empty to uploading", async ({
   );
   await context.setOffline(false);
   await expect(page.getByText(t("photos.notSent", { number: 1 }))).toBeVisible();
-  await waitForToastToClose(page, t("errors.invalid_image"));
+  await waitForRefusalToastToClose(page, t, "invalid_image");
   await getButton(page, t("photos.removeNumbered", { number: 2 })).scrollIntoViewIfNeeded();
   await captureScreen("photos-refused-and-uploading");
 
@@ -114,7 +118,7 @@ test("refused phone number", async ({ page, server, t, openApp, captureScreen })
   await getButton(page, t("support.queued.editRequest")).click();
   await getButton(page, t("newRequest.send")).click();
   await expect(page.getByText(t("newRequest.contact.refusedPhone"))).toBeInViewport();
-  await expect(page.getByText(t("errors.validation_failed"))).toHaveCount(0);
+  await waitForRefusalToastToClose(page, t, "validation_failed");
   await captureScreen("new-request-refused-phone");
 });
 
@@ -135,7 +139,7 @@ test("another draft", async ({ page, server, t, openApp, captureScreen }) => {
   await getButton(page, t("common.close")).first().click();
   await getButton(page, DESCRIPTION).click();
   await expect(page.getByText(t("newRequest.otherDraft.title"))).toBeVisible();
-  await waitForToastToClose(page, t("errors.request_limit"));
+  await waitForRefusalToastToClose(page, t, "request_limit");
   await captureScreen("new-request-other-draft");
 });
 

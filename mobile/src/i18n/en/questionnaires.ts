@@ -40,7 +40,7 @@ export const questionnaires = {
     score: "Score: {{score}} out of 100",
     supportSuggestion: "An advisor can listen and help you find a next step.",
     helpline: "Need to talk to someone now?",
-    callHelpline: "Call the helpline on {{number}}",
+    callHelpline: "Call the helpline on {{number}} (in Cameroon)",
     trendTitle: "Over time",
     trendPoint: "{{day}}: {{score}}",
     firstResult: "This is your first result. Next time, you will see how things have changed.",

@@ -25,6 +25,7 @@ export const support = {
     gendarmerie: "Gendarmerie",
     fire: "Fire brigade",
     helpline: "Someone to talk to",
+    abroad: "These numbers work in Cameroon. In another country, call its emergency number.",
   },
   detail: {
     title: "Request",

@@ -28,6 +28,8 @@ export const support: typeof english = {
     gendarmerie: "Gendarmerie",
     fire: "Pompiers",
     helpline: "Ligne d’écoute",
+    abroad:
+      "Ces numéros fonctionnent au Cameroun. Dans un autre pays, appelez son numéro d’urgence.",
   },
   detail: {
     title: "Demande",

@@ -42,22 +42,27 @@ export function EmergencyNumbers(): ReactElement {
         onClose={() => setIsSheetVisible(false)}
       >
         {numbers ? (
-          <ListGroup>
-            {SERVICES.map(({ name, icon }) => (
-              <ListRow
-                key={name}
-                icon={icon}
-                label={t(`support.emergency.${name}`)}
-                value={numbers[name]}
-                trailing={
-                  <Text variant="bodyBold" style={styles.number}>
-                    {numbers[name]}
-                  </Text>
-                }
-                onPress={() => callNumber(numbers[name])}
-              />
-            ))}
-          </ListGroup>
+          <>
+            <ListGroup>
+              {SERVICES.map(({ name, icon }) => (
+                <ListRow
+                  key={name}
+                  icon={icon}
+                  label={t(`support.emergency.${name}`)}
+                  value={numbers[name]}
+                  trailing={
+                    <Text variant="bodyBold" style={styles.number}>
+                      {numbers[name]}
+                    </Text>
+                  }
+                  onPress={() => callNumber(numbers[name])}
+                />
+              ))}
+            </ListGroup>
+            <Text variant="caption" tone="secondary">
+              {t("support.emergency.abroad")}
+            </Text>
+          </>
         ) : (
           <QueryPlaceholder
             query={configQuery}
