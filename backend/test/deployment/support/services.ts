@@ -70,9 +70,13 @@ export async function startProxy(upstreamPort) {
   };
   const template = await readFile(join(DEPLOY_DIRECTORY, "nginx.conf.template"), "utf8");
   const siteConfiguration = template.replace(/\$\{(\w+)\}/g, (_match, name) => variables[name]);
+  // The defaults are system directories, which only root can create.
+  const temporaryPaths = ["client_body", "proxy", "fastcgi", "uwsgi", "scgi"]
+    .map((name) => `${name}_temp_path ${name};`)
+    .join(" ");
   await writeFile(
     join(directory, "nginx.conf"),
-    `daemon off; master_process off; pid nginx.pid; events {} http { client_body_temp_path body; proxy_temp_path proxy; ${siteConfiguration} }`,
+    `daemon off; master_process off; pid nginx.pid; events {} http { ${temporaryPaths} ${siteConfiguration} }`,
   );
 
   await startService(port, "nginx", ["-e", "stderr", "-p", directory, "-c", "nginx.conf"]);
