@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 import type { Executor, Transaction } from "../../db/connection.ts";
 import { users, type UserRow } from "../../db/tables/users.ts";
 
@@ -30,11 +30,14 @@ export async function lockUser(
 
 /** Locks in ascending id order, so that two callers cannot deadlock. Returns the ids that exist. */
 export async function lockUsers(transaction: Transaction, userIds: string[]): Promise<string[]> {
-  const lockedIds: string[] = [];
-  for (const userId of [...new Set(userIds)].sort()) {
-    if (await lockUser(transaction, userId)) lockedIds.push(userId);
-  }
-  return lockedIds;
+  const rows = await transaction
+    .select({ id: users.id })
+    // On a small table, the optimiser could scan another index and lock other rows.
+    .from(users, { forceIndex: "PRIMARY" })
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for("update");
+  return rows.map(({ id }) => id);
 }
 
 export async function updateUser(
