@@ -244,7 +244,7 @@ test("Deletions tab", async ({
   const user = await createBeneficiary(
     server,
     { fullName: LONG_NAME },
-    { deletionRequestedAt: new Date("2027-02-09T12:00:00+01:00") },
+    { authId: "+237670000071", deletionRequestedAt: new Date("2027-02-09T12:00:00+01:00") },
   );
   await createRequest(server.context, user);
   await pressLastButton("deletions.list.refresh");
