@@ -26,7 +26,6 @@ test("offer list and form", async ({ page, server, t, openApp, captureScreen }) 
   await page.getByLabel(t("offers.fields.titleFr")).fill("Formation en pâtisserie");
   await captureScreen("offers-form");
 
-  await page.getByLabel(t("offers.fields.contactUrl")).fill("voir l’affiche");
   await pressButton(page, t("offers.form.publish"));
   await expect(page.getByText(t("offers.form.required")).first()).toBeInViewport();
   await captureScreen("offers-form-errors");
@@ -44,7 +43,9 @@ test("offer list and form", async ({ page, server, t, openApp, captureScreen }) 
     .getByText(t("offers.form.criteriaSection"))
     .evaluate((element) => element.scrollIntoView());
   await captureScreen("offers-form-criteria");
-  await page.getByLabel(t("offers.fields.contactUrl")).scrollIntoViewIfNeeded();
+  await page.getByLabel(t("offers.fields.contactUrl")).fill("voir l’affiche");
+  await pressButton(page, t("offers.form.publish"));
+  await expect(page.getByText(t("offers.form.invalidUrl"))).toBeInViewport();
   await captureScreen("offers-form-contact");
 
   await page.reload();

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { addOffer, offerState } from "../support/api/offers";
-import { pressControl } from "../support/renderApp";
+import { pressControl, typeText } from "../support/renderApp";
 import { openOffers, saveDraft } from "./offersSupport";
 
 it("shows the number of saves and applications", async () => {
@@ -16,6 +16,16 @@ it("filters by status", async () => {
   await openOffers();
   await pressControl("Drafts", "radio");
   expect(await screen.findByText("No offer matches")).toBeOnTheScreen();
+});
+
+it("lists a new offer that the previous search would hide", async () => {
+  await openOffers();
+  await typeText("Search offers", "Baker");
+  await screen.findByText("No offer matches");
+  await pressControl("New offer");
+  await typeText("Title in English", "Pastry course");
+  await saveDraft();
+  expect(await screen.findByRole("button", { name: /^Pastry course,/ })).toBeOnTheScreen();
 });
 
 it("shows a colleague's new offer on returning to the tab", async () => {

@@ -2,17 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  colors,
-  hideToast,
-  Icon,
-  radii,
-  Row,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from "../../design-system";
+import { colors, Icon, radii, Row, sizes, spacing, Text, Touchable } from "../../design-system";
 import type { TrackedApplication } from "../../hooks/applications/trackedApplication";
 import { ApplicationBadges } from "./ApplicationBadges";
 import { describeBadges } from "./describeBadges";
@@ -25,21 +15,16 @@ export function ApplicationLink({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-
-  function openApplication(): void {
-    // The toast's undo action would also delete a note typed on the next screen.
-    hideToast();
-    navigation.navigate(
-      "ApplicationDetail",
-      { opportunityId: application.opportunity.id },
-      { pop: true },
-    );
-  }
-
   return (
     <Touchable
       label={`${t("tracker.apply.open")}, ${describeBadges(application, t)}`}
-      onPress={openApplication}
+      onPress={() =>
+        navigation.navigate(
+          "ApplicationDetail",
+          { opportunityId: application.opportunity.id },
+          { pop: true },
+        )
+      }
       style={styles.link}
     >
       <Row>

@@ -6,6 +6,7 @@ import { ScrollScreen, StackHeader } from "../../design-system";
 import { useOffer } from "../../hooks/offers/useOffers";
 import type { ScreenProps, StackParamList } from "../../navigation/types";
 import { OfferForm } from "./components/OfferForm";
+import { OfferFormSkeleton } from "./components/OfferFormSkeleton";
 import { convertToFormValues, EMPTY_FORM_VALUES, type OfferFormValues } from "./formValues";
 import { useRestoredOffer } from "./unsavedOffers";
 
@@ -23,7 +24,7 @@ function DownloadedOfferForm({ opportunityId, mode }: StoredOfferParams): ReactE
     const title = t(mode === "edit" ? "offers.form.editTitle" : "offers.form.newTitle");
     return (
       <ScrollScreen header={<StackHeader backKind="close" title={title} />}>
-        <QueryPlaceholder query={query} shape="pencil" />
+        <QueryPlaceholder query={query} shape="pencil" skeleton={<OfferFormSkeleton />} />
       </ScrollScreen>
     );
   }

@@ -32,11 +32,16 @@ export function OffersScreen({ navigation }: TabScreenProps<"Offers">): ReactEle
     { value: undefined, label: t("common.all") },
     ...STATUS_FILTERS.map((value) => ({ value, label: t(`offers.filter.${value}`) })),
   ];
-  const openNewOffer = (): void => navigation.navigate("OfferForm");
 
   function clearFilters(): void {
     setStatus(undefined);
     setSearchText("");
+  }
+
+  function openNewOffer(): void {
+    // A filter could hide the new offer once it is saved.
+    clearFilters();
+    navigation.navigate("OfferForm");
   }
 
   const emptyState =

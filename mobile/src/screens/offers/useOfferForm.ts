@@ -16,7 +16,6 @@ import {
   type OfferFieldName,
   type OfferFormValues,
 } from "./formValues";
-import { listPublicationBlockers } from "./listPublicationBlockers";
 import { findInvalidLanguage, getInitialLanguage } from "./textLanguage";
 import type { EditedOffer } from "./unsavedOffers";
 
@@ -76,7 +75,6 @@ export function useOfferForm({
 
   function saveOffer(shouldPublish: boolean, replacedVersion?: number): void {
     const values = form.getValues();
-    const resultingStatus = shouldPublish ? "open" : status;
     let isStored = false;
     Keyboard.dismiss();
     form.clearErrors();
@@ -98,10 +96,7 @@ export function useOfferForm({
         onError(error) {
           if (isStored) showToast({ kind: "info", message: t("offers.form.savedNotPublished") });
           if (!(error instanceof ApiError) || error.code !== "validation_failed") return;
-          showFieldErrors([
-            ...OFFER_FIELD_NAMES.filter((name) => name in error.fields),
-            ...(resultingStatus === "open" ? listPublicationBlockers(values) : []),
-          ]);
+          showFieldErrors(OFFER_FIELD_NAMES.filter((name) => name in error.fields));
         },
       },
     );

@@ -2,8 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ScreenHeader } from "../../../components/ScreenHeader";
-import { Divider, IconButton, ScrollScreen, SectionTitle } from "../../../design-system";
+import {
+  Column,
+  Divider,
+  hideToast,
+  IconButton,
+  ScrollScreen,
+  SectionTitle,
+} from "../../../design-system";
 import { convertToOfferFields } from "../formValues";
 import { useOfferForm, type OfferFormOptions } from "../useOfferForm";
 import { OfferContactFields } from "./OfferContactFields";
@@ -22,6 +30,9 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
   const { form, status, textLanguage, setTextLanguage, saveMutation } = offerForm;
   const { scrollRef, ...fieldScroll } = offerForm.fieldScroll;
   const isNewOffer = props.initialOffer.version === null;
+
+  // The toast about the previous offer would seem to describe this one.
+  useEffect(() => hideToast(), []);
 
   // In an effect, so that the guard below has been released first.
   useEffect(() => {
@@ -49,33 +60,38 @@ export function OfferForm(props: OfferFormOptions): ReactElement {
         }
         footer={<OfferFormFooter offerForm={offerForm} />}
       >
-        <SectionTitle
-          title={t("offers.form.textSection")}
-          trailing={<OfferStatusBadge status={status} />}
-        />
-        <OfferTypeField />
-        <OfferTextFields
-          {...fieldScroll}
-          language={textLanguage}
-          onChangeLanguage={setTextLanguage}
-        />
-        <Divider />
-        <SectionTitle title={t("offers.form.locationSection")} />
-        <OfferLocationFields {...fieldScroll} />
-        <Divider />
-        <SectionTitle
-          title={t("offers.form.criteriaSection")}
-          subtitle={t("offers.form.criteriaHint")}
-        />
-        <OfferCriteriaFields {...fieldScroll} />
-        <Divider />
-        <SectionTitle
-          title={t("offers.form.contactSection")}
-          subtitle={t("offers.form.contactHint")}
-        />
-        <OfferContactFields {...fieldScroll} />
+        {/* The form closes once it is saved, which would discard text typed during the request. */}
+        <Column gap="lg" collapsable={false} style={saveMutation.isPending && styles.disabled}>
+          <SectionTitle
+            title={t("offers.form.textSection")}
+            trailing={<OfferStatusBadge status={status} />}
+          />
+          <OfferTypeField />
+          <OfferTextFields
+            {...fieldScroll}
+            language={textLanguage}
+            onChangeLanguage={setTextLanguage}
+          />
+          <Divider />
+          <SectionTitle title={t("offers.form.locationSection")} />
+          <OfferLocationFields {...fieldScroll} />
+          <Divider />
+          <SectionTitle
+            title={t("offers.form.criteriaSection")}
+            subtitle={t("offers.form.criteriaHint")}
+          />
+          <OfferCriteriaFields {...fieldScroll} />
+          <Divider />
+          <SectionTitle
+            title={t("offers.form.contactSection")}
+            subtitle={t("offers.form.contactHint")}
+          />
+          <OfferContactFields {...fieldScroll} />
+        </Column>
       </ScrollScreen>
       <UnsavedOfferGuard id={props.initialOffer.id} offerForm={offerForm} />
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({ disabled: { opacity: 0.6, pointerEvents: "none" } });
