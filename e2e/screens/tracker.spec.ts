@@ -34,6 +34,14 @@ function expectText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 }
 
+/** A list's rows are transparent until they are measured, which Playwright counts as visible. */
+function waitForCard(page, name) {
+  const card = getButton(page, name);
+  return expect
+    .poll(() => card.evaluate((element) => element.checkVisibility({ opacityProperty: true })))
+    .toBe(true);
+}
+
 test("applications and favourites", async ({
   page,
   context,
@@ -44,7 +52,7 @@ test("applications and favourites", async ({
 }) => {
   await openApp(await seedTracker(server));
   await openTab(page, t("common.tabs.Tracker"));
-  await expectText(page, t("tracker.interview.inDays", { dayCount: 4 }));
+  await waitForCard(page, t("tracker.interview.inDays", { dayCount: 4 }));
   await captureScreen("tracker-list");
 
   await page
@@ -140,6 +148,19 @@ test("interview with long texts", async ({ page, server, t, openApp, captureScre
   await captureScreen("tracker-list-no-result");
 });
 
+test.describe("outside Cameroon", () => {
+  test.use({ timezoneId: "America/Toronto" });
+
+  test("interview form", async ({ page, server, t, openApp, captureScreen }) => {
+    await openApp(await seedTracker(server));
+    await openTab(page, t("common.tabs.Tracker"));
+    await pressButton(page, t("tracker.interview.inDays", { dayCount: 4 }));
+    await pressButton(page, t("tracker.interview.edit"));
+    await expectText(page, t("tracker.interview.phoneTimeHint"));
+    await captureScreen("tracker-interview-form-abroad");
+  });
+});
+
 test("notifications refused", async ({ page, server, t, openApp, captureScreen }) => {
   await page.addInitScript(() => localStorage.setItem("preview:notificationPermission", "denied"));
   await openApp(await seedTracker(server));
@@ -221,6 +242,7 @@ test("pending and refused application", async ({
 
   await pressButton(page, t("common.back"));
   await openTab(page, t("common.tabs.Tracker"));
+  await waitForCard(page, LONG_TITLE);
   await captureScreen("tracker-sync-pending");
 
   await closeAllOpportunities(server);

@@ -7,6 +7,7 @@ import { addApplication } from "../support/api/tracker";
 import { waitForEmptyQueue } from "../support/conditions";
 import { pressControl, renderApp, typeText } from "../support/renderApp";
 import {
+  advanceCalendarDays,
   backgroundAndResumeApp,
   changeStatus,
   getRelativeDate,
@@ -86,6 +87,18 @@ describe("interview", () => {
     notifications.permission = "granted";
     backgroundAndResumeApp();
     await expectReminderTimes(notifications, [getRelativeDate(3, 18, 0)]);
+  });
+
+  it("schedules no reminder whose time passed before the permission was granted", async () => {
+    const { notifications } = await planInterview("denied");
+    await screen.findByText(/Notifications are off/);
+    await waitForEmptyQueue();
+    const replaceReminders = jest.spyOn(notifications, "replaceReminders");
+    advanceCalendarDays(4);
+    notifications.permission = "granted";
+    backgroundAndResumeApp();
+    await waitFor(() => expect(replaceReminders).toHaveBeenCalled());
+    expect(replaceReminders).toHaveBeenNthCalledWith(1, [], expect.anything());
   });
 
   it("moves the reminder with the date", async () => {

@@ -10,6 +10,7 @@ import {
   backgroundAndResumeApp,
   markAsApplied,
   openFavourites,
+  openTracker,
   pressCard,
   waitUntilPersisted,
 } from "./trackerSupport";
@@ -55,7 +56,9 @@ describe("marking as applied", () => {
     await renderHome();
     await markAsApplied("Welder");
     await screen.findByText("Undo");
-    await pressControl(/^See my application/);
+    await pressControl("Back");
+    await openTracker();
+    await pressCard("Welder");
     await screen.findByText("History");
     expect(screen.queryByText("Undo")).not.toBeOnTheScreen();
   });

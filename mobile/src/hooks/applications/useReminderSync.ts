@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../../design-system";
 import type { Reminder } from "../../device/notifications";
@@ -21,7 +21,6 @@ export function useReminderSync(applications: TrackedApplication[]): void {
   const { t } = useTranslation();
   const { notifications } = useDevice();
   const { permission } = useNotificationPermission();
-  const reminders = useMemo(() => listReminders(applications), [applications]);
 
   useEffect(() => {
     if (permission !== "granted") return;
@@ -31,7 +30,7 @@ export function useReminderSync(applications: TrackedApplication[]): void {
       channelName: t("tracker.reminder.channelName"),
     };
     notifications
-      .replaceReminders(reminders, text)
+      .replaceReminders(listReminders(applications), text)
       .catch(() => showToast({ kind: "error", message: t("tracker.reminder.failed") }));
-  }, [notifications, permission, reminders, t]);
+  }, [applications, notifications, permission, t]);
 }

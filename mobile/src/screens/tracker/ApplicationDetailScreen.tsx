@@ -1,10 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
-import { useRef, type ReactElement } from "react";
+import { useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ScreenHeader } from "../../components/ScreenHeader";
-import { Button, Notice, ScrollScreen } from "../../design-system";
+import { Button, hideToast, Notice, ScrollScreen } from "../../design-system";
 import { getFollowUpDayCount } from "../../hooks/applications/applicationSchedule";
 import { applicationsQuery } from "../../hooks/applications/queries";
 import {
@@ -37,6 +37,9 @@ function ApplicationDetail({ application }: { application: TrackedApplication })
   const isEditable = !isReadOnly && !isCreationRefused(application);
   const followUpDayCount = getFollowUpDayCount(application);
   const noteEditor = useNoteEditor(application, isEditable);
+
+  // The undo action of "Mark as applied" would also delete whatever is entered on this screen.
+  useEffect(() => hideToast(), []);
 
   function submitNote(): void {
     Keyboard.dismiss();

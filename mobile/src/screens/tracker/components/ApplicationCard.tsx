@@ -73,13 +73,15 @@ export const ApplicationCard = memo(function ApplicationCard({
         {(!interviewAt || application.unconfirmedWrite) && (
           <Row wrap gap="sm">
             <ApplicationBadges application={application} />
-            <Text
-              variant="caption"
-              tone={followUpPrompt ? "accent" : "secondary"}
-              style={styles.date}
-            >
-              {dateLabel}
-            </Text>
+            {!interviewAt && (
+              <Text
+                variant="caption"
+                tone={followUpPrompt ? "accent" : "secondary"}
+                style={styles.date}
+              >
+                {dateLabel}
+              </Text>
+            )}
           </Row>
         )}
       </Card>

@@ -8,6 +8,8 @@ import { DateField } from "../../../components/DateField";
 import { Column, IconButton, Row } from "../../../design-system";
 
 const DEFAULT_HOUR = 9;
+/** UTC+1 all year, as `getTimezoneOffset` reports it. */
+const CAMEROON_OFFSET_MINUTES = -60;
 
 function combineDayAndTime(day: Date, time: Date): Date {
   return set(startOfDay(day), { hours: time.getHours(), minutes: time.getMinutes() });
@@ -22,6 +24,7 @@ interface InterviewDateFieldsProps {
 export function InterviewDateFields({ value, onChange }: InterviewDateFieldsProps): ReactElement {
   const { t } = useTranslation();
   const initialValue = value ?? set(startOfTomorrow(), { hours: DEFAULT_HOUR });
+  const isOnCameroonTime = initialValue.getTimezoneOffset() === CAMEROON_OFFSET_MINUTES;
   return (
     <>
       <Row gap="sm" align="flex-end">
@@ -50,6 +53,7 @@ export function InterviewDateFields({ value, onChange }: InterviewDateFieldsProp
         <DateField
           mode="time"
           label={t("tracker.interview.time")}
+          hint={isOnCameroonTime ? undefined : t("tracker.interview.phoneTimeHint")}
           value={value}
           defaultValue={value}
           onChange={(time) => onChange(combineDayAndTime(value, time))}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import type { Schemas } from "../../../api/types";
 import { OPPORTUNITY_TYPE_APPEARANCES } from "../../../components/appearances";
-import { Column, Icon, IconTile, Row, Text, useIsLargeText } from "../../../design-system";
+import { Column, Icon, IconTile, Row, Text, useIsNarrowWindow } from "../../../design-system";
 import { isLongTitle } from "../../../domain/isLongTitle";
 import { useFormatters } from "../../../i18n/useFormatters";
 
@@ -20,13 +20,13 @@ export function OpportunityHeading({
   leading,
 }: OpportunityHeadingProps): ReactElement {
   const { pickText } = useFormatters();
-  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const { icon, tone } = OPPORTUNITY_TYPE_APPEARANCES[opportunity.type];
   const title = pickText(opportunity.titleFr, opportunity.titleEn);
-  const typeIcon = isLargeText || isLongTitle(title) ? null : <IconTile name={icon} tone={tone} />;
+  const typeIcon = isNarrowWindow ? null : <IconTile name={icon} tone={tone} />;
   return (
     <Row gap="md">
-      {leading ?? typeIcon}
+      {!isLongTitle(title) && (leading ?? typeIcon)}
       <Column fill>
         {overline ? (
           <Text variant="captionMedium" tone="accent">
