@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { selectDate } from "../support/adapters/DatePicker";
 import { createErrorResponse } from "../support/api/http";
@@ -126,8 +126,9 @@ it("scrolls to the first invalid field", async () => {
   for (const [label, y] of Object.entries({ Organiser: 100, Town: 1400, "Web link": 2900 }))
     fireEvent(screen.getByText(label), "layout", { nativeEvent: { layout: { y } } });
   await pressControl("Save draft");
-  await screen.findByText(/^To check:/);
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1400, animated: false });
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 1400, animated: false }),
+  );
 });
 
 it("switches to the language of an invalid text", async () => {

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -39,6 +39,11 @@ export interface OfferFormState {
   saveOffer: (shouldPublish: boolean, replacedVersion?: number) => void;
 }
 
+function listRefusedFields(error: Error | null): OfferFieldName[] {
+  if (!(error instanceof ApiError) || error.code !== "validation_failed") return [];
+  return OFFER_FIELD_NAMES.filter((name) => name in error.fields);
+}
+
 export function useOfferForm({
   initialOffer,
   isRestored = false,
@@ -55,6 +60,15 @@ export function useOfferForm({
   const hasUnsavedChanges =
     (form.formState.isDirty || hasRestoredChanges) && !saveMutation.isSuccess;
 
+  const scrollToRefusedFields = useEffectEvent(() =>
+    fieldScroll.scrollToFields(listInvalidGroups(listRefusedFields(saveMutation.error))),
+  );
+  // Until the error lines are laid out, the content is too short to scroll to the last of them.
+  useEffect(() => {
+    const frameId = requestAnimationFrame(() => scrollToRefusedFields());
+    return () => cancelAnimationFrame(frameId);
+  }, [saveMutation.error]);
+
   function markAsStored(values: OfferFormValues, storedVersion: number): void {
     form.reset(values, { keepValues: true });
     setVersion(storedVersion);
@@ -70,7 +84,6 @@ export function useOfferForm({
     }
     const invalidLanguage = findInvalidLanguage(values, names);
     if (invalidLanguage) setTextLanguage(invalidLanguage);
-    fieldScroll.scrollToFields(listInvalidGroups(names));
   }
 
   function saveOffer(shouldPublish: boolean, replacedVersion?: number): void {
@@ -95,8 +108,7 @@ export function useOfferForm({
           }),
         onError(error) {
           if (isStored) showToast({ kind: "info", message: t("offers.form.savedNotPublished") });
-          if (!(error instanceof ApiError) || error.code !== "validation_failed") return;
-          showFieldErrors(OFFER_FIELD_NAMES.filter((name) => name in error.fields));
+          showFieldErrors(listRefusedFields(error));
         },
       },
     );
