@@ -90,7 +90,7 @@ export const tracker = {
     introduction: "Fill in what you know. You can add the rest later.",
     date: "Date",
     time: "Time",
-    phoneTimeHint: "Enter your phone’s time. It is not the same as in Cameroon.",
+    phoneTimeHint: "This is your local time, not Cameroon time.",
     location: "Place",
     locationPlaceholder: "Address or landmark",
     locationTooLong: "Use {{max}} characters at most.",

@@ -94,7 +94,7 @@ export const tracker: typeof english = {
     introduction: "Indiquez ce que vous savez. Vous pourrez compléter plus tard.",
     date: "Date",
     time: "Heure",
-    phoneTimeHint: "Indiquez l’heure de votre téléphone. Ce n’est pas celle du Cameroun.",
+    phoneTimeHint: "C’est votre heure locale, pas celle du Cameroun.",
     location: "Lieu",
     locationPlaceholder: "Adresse ou point de repère",
     locationTooLong: "Utilisez {{max}} caractères au plus.",

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { ApiError } from "../../api/errors";
 import type { Schemas } from "../../api/types";
-import { showToast } from "../../design-system";
+import { hideToast, showToast } from "../../design-system";
 import { useSaveOffer, type SaveOfferMutation } from "../../hooks/offers/useSaveOffer";
 import { useFieldScroll } from "../../hooks/useFieldScroll";
 import type { Language } from "../../i18n";
@@ -90,6 +90,7 @@ export function useOfferForm({
     const values = form.getValues();
     let isStored = false;
     Keyboard.dismiss();
+    hideToast();
     form.clearErrors();
     saveMutation.mutate(
       {
