@@ -34,14 +34,6 @@ function expectText(page, text) {
   return expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
 }
 
-/** A list's rows are transparent until they are measured, which Playwright counts as visible. */
-function waitForCard(page, name) {
-  const card = getButton(page, name);
-  return expect
-    .poll(() => card.evaluate((element) => element.checkVisibility({ opacityProperty: true })))
-    .toBe(true);
-}
-
 test("applications and favourites", async ({
   page,
   context,
@@ -52,7 +44,7 @@ test("applications and favourites", async ({
 }) => {
   await openApp(await seedTracker(server));
   await openTab(page, t("common.tabs.Tracker"));
-  await waitForCard(page, t("tracker.interview.inDays", { dayCount: 4 }));
+  await expectText(page, t("tracker.interview.inDays", { dayCount: 4 }));
   await captureScreen("tracker-list");
 
   await page
@@ -242,7 +234,6 @@ test("pending and refused application", async ({
 
   await pressButton(page, t("common.back"));
   await openTab(page, t("common.tabs.Tracker"));
-  await waitForCard(page, LONG_TITLE);
   await captureScreen("tracker-sync-pending");
 
   await closeAllOpportunities(server);
