@@ -3,7 +3,7 @@ export { Button } from "./components/Button";
 export { ButtonRow } from "./components/ButtonRow";
 export { Card } from "./components/Card";
 export { Checkbox } from "./components/Checkbox";
-export { Chip, ChipScroller } from "./components/Chip";
+export { Chip } from "./components/Chip";
 export { ChipFilter } from "./components/ChipFilter";
 export { ConfirmSheet } from "./components/ConfirmSheet";
 export { FadeInView } from "./components/FadeInView";

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { colors, getTint, radii, sizes, spacing } from "../tokens";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -48,29 +48,6 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls from edge to edge of a padded screen. */
-export function ChipScroller({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrollerContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
@@ -87,10 +64,4 @@ const styles = StyleSheet.create({
   },
   solid: { borderColor: colors.accent, backgroundColor: colors.accent },
   ticked: { borderColor: getTint("accent", 0.6), backgroundColor: getTint("accent", 0.12) },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  scrollerContent: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: CHIP_HIT_SLOP,
-  },
 });
