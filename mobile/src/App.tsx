@@ -18,7 +18,7 @@ import { SignedOutNavigator } from "./navigation/SignedOutNavigator";
 import { checkConnectivity, monitorConnectivity } from "./offline/connectivity";
 import { createQueryClient } from "./offline/queryClient";
 import { restoreSession } from "./session/sessionLifecycle";
-import { useAuthStore } from "./store/authStore";
+import { useSignInStore } from "./store/signInStore";
 import { restoreLanguage } from "./store/languagePreference";
 
 interface AppProps {
@@ -51,7 +51,7 @@ function useStartup({ adapters, apiUrl }: AppProps): boolean {
 
 function AppContent(props: AppProps): ReactElement | null {
   const isStarted = useStartup(props);
-  const session = useAuthStore((state) => state.session);
+  const session = useSignInStore((state) => state.session);
   const [anonymousQueryClient] = useState(createQueryClient);
   if (!isStarted) return null;
   return (

@@ -1,5 +1,5 @@
 import { createContext, use } from "react";
-import type { AccountSession } from "../store/authStore";
+import type { AccountSession } from "../store/signInStore";
 
 export const SessionContext = createContext<AccountSession | null>(null);
 

@@ -1,13 +1,13 @@
 import type { InitialState } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { usePendingSignIn } from "../hooks/auth/usePendingSignIn";
-import { useAuthStore } from "../store/authStore";
+import { useSignInStore } from "../store/signInStore";
 import { StackNavigator } from "./Stack";
 import { authScreens, privacyNoticeScreen } from "./stacks/auth";
 
 export function SignedOutNavigator(): ReactElement | null {
   const { isPending: isLoading, data: pendingSignIn } = usePendingSignIn();
-  const endReason = useAuthStore((state) => state.endReason);
+  const endReason = useSignInStore((state) => state.endReason);
   if (isLoading) return null;
 
   const routes: InitialState["routes"] = [{ name: "Welcome" }];

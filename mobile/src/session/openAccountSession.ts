@@ -14,7 +14,7 @@ import { createQueryClient } from "../offline/queryClient";
 import { QueryPersister } from "../offline/queryPersister";
 import { queuedWriteSchema } from "../offline/queuedWrite";
 import type { WriteContext } from "../offline/writeDefinition";
-import type { AccountSession } from "../store/authStore";
+import type { AccountSession } from "../store/signInStore";
 import type { Credentials } from "../store/credentials";
 import { loadDraftStore } from "../store/draftStore";
 

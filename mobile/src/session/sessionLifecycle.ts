@@ -5,7 +5,7 @@ import { hideToast } from "../design-system";
 import type { DeviceAdapters } from "../device/deviceAdapters";
 import { deleteAccountStorage } from "../offline/accountStorage";
 import { createSerialExecutor } from "../offline/serialExecutor";
-import { useAuthStore, type SessionEndReason } from "../store/authStore";
+import { useSignInStore, type SessionEndReason } from "../store/signInStore";
 import {
   createCredentials,
   deleteCredentials,
@@ -25,7 +25,7 @@ const runTransition = createSerialExecutor();
 
 /** A refresh can finish after its session closed; its result must not reach the next session. */
 function isCurrentSession(tokenProvider: TokenProvider): boolean {
-  return useAuthStore.getState().session?.tokenProvider === tokenProvider;
+  return useSignInStore.getState().session?.tokenProvider === tokenProvider;
 }
 
 async function startSession(adapters: DeviceAdapters, credentials: Credentials): Promise<void> {
@@ -42,7 +42,7 @@ async function startSession(adapters: DeviceAdapters, credentials: Credentials):
   });
   const session = await openAccountSession(credentials, tokenProvider, adapters);
   setTokenProvider(tokenProvider);
-  useAuthStore.setState({ session, endReason: null });
+  useSignInStore.setState({ session, endReason: null });
   session.queue.resumeSending();
 }
 
@@ -54,7 +54,7 @@ async function applyRefreshedCredentials(
 ): Promise<void> {
   if (!isCurrentSession(tokenProvider)) return;
   await saveCredentials(adapters.secureStorage, credentials);
-  const hasRoleChanged = useAuthStore.getState().session?.role !== credentials.role;
+  const hasRoleChanged = useSignInStore.getState().session?.role !== credentials.role;
   if (!isCurrentSession(tokenProvider) || !hasRoleChanged) return;
   await closeSession();
   await startSession(adapters, credentials);
@@ -71,9 +71,9 @@ async function revokeAccess({ secureStorage, sharing }: DeviceAdapters): Promise
 
 /** Releases the session in memory and leaves everything stored. */
 export async function closeSession(endReason: SessionEndReason | null = null): Promise<void> {
-  const { session } = useAuthStore.getState();
+  const { session } = useSignInStore.getState();
   setTokenProvider(null);
-  useAuthStore.setState({ session: null, endReason });
+  useSignInStore.setState({ session: null, endReason });
   hideToast();
   await session?.close();
 }
@@ -81,7 +81,7 @@ export async function closeSession(endReason: SessionEndReason | null = null): P
 export function restoreSession(adapters: DeviceAdapters): Promise<void> {
   return runTransition(async () => {
     // Android can remount the app's root in a running JavaScript context.
-    if (useAuthStore.getState().session) return;
+    if (useSignInStore.getState().session) return;
     const credentials = await loadCredentials(adapters.secureStorage);
     if (credentials) await startSession(adapters, credentials);
   });
@@ -91,7 +91,7 @@ export function signIn(adapters: DeviceAdapters, serverSession: Schemas["Session
   return runTransition(async () => {
     const credentials = createCredentials(serverSession);
     // A slow verification of one code can finish after the user has signed in with another.
-    if (useAuthStore.getState().session) return;
+    if (useSignInStore.getState().session) return;
     await saveCredentials(adapters.secureStorage, credentials);
     await startSession(adapters, credentials);
   });
@@ -114,7 +114,7 @@ export async function signOut(
   adapters: DeviceAdapters,
   endReason: SessionEndReason | null = null,
 ): Promise<void> {
-  const userId = useAuthStore.getState().session?.userId;
+  const userId = useSignInStore.getState().session?.userId;
   if (!userId) return;
   const sessionClosure = closeSession(endReason);
   await runTransition(async () => {

@@ -1,7 +1,7 @@
 import { refreshSession } from "../api/auth";
 import type { TokenProvider } from "../api/client";
 import { getErrorCode, isTokenError } from "../api/errors";
-import type { SessionEndReason } from "../store/authStore";
+import type { SessionEndReason } from "../store/signInStore";
 import { createCredentials, type Credentials } from "../store/credentials";
 
 const EXPIRY_MARGIN_MS = 30_000;

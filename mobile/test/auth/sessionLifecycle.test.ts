@@ -1,10 +1,10 @@
 import { closeSession, restoreSession, signIn, signOut } from "../../src/session/sessionLifecycle";
-import { useAuthStore } from "../../src/store/authStore";
+import { useSignInStore } from "../../src/store/signInStore";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser, createSession } from "../support/api/auth";
 
 function getSession() {
-  return useAuthStore.getState().session;
+  return useSignInStore.getState().session;
 }
 
 async function startSession(user = addUser()) {
@@ -50,7 +50,7 @@ it("opens one session when the root mounts twice during startup", async () => {
   const adapters = await startSession();
   await closeSession();
   const listener = jest.fn();
-  const unsubscribe = useAuthStore.subscribe(listener);
+  const unsubscribe = useSignInStore.subscribe(listener);
   await Promise.all([restoreSession(adapters), restoreSession(adapters)]);
   unsubscribe();
   expect(listener).toHaveBeenCalledTimes(1);

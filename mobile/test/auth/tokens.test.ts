@@ -3,7 +3,7 @@ import { AxiosError } from "axios";
 import { convertAxiosError } from "../../src/api/errors";
 import { getCurrentUser } from "../../src/api/user";
 import { signIn, signOut } from "../../src/session/sessionLifecycle";
-import { useAuthStore } from "../../src/store/authStore";
+import { useSignInStore } from "../../src/store/signInStore";
 import { createFakeAdapters } from "../support/adapters";
 import { addUser, authState, createSession } from "../support/api/auth";
 import { getRequests, refuseRoute } from "../support/api/server";
@@ -26,14 +26,14 @@ it("keeps the session when the refresh meets a server error", async () => {
   await signInWithExpiredToken();
   refuseRoute("POST /auth/refresh", 503, "service_unavailable");
   await expect(getCurrentUser()).rejects.toMatchObject({ status: 503 });
-  expect(useAuthStore.getState().session).not.toBeNull();
+  expect(useSignInStore.getState().session).not.toBeNull();
 });
 
 it("asks for a new sign-in when the refresh token is revoked", async () => {
   await signInWithExpiredToken();
   authState.usersByRefreshToken.clear();
   await expect(getCurrentUser()).rejects.toMatchObject({ status: 401 });
-  expect(useAuthStore.getState()).toEqual({ session: null, endReason: "expired" });
+  expect(useSignInStore.getState()).toEqual({ session: null, endReason: "expired" });
 });
 
 it("deletes the account's keys when the server reports it erased", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "../../src/App";
 import { closeSession } from "../../src/session/sessionLifecycle";
-import { useAuthStore } from "../../src/store/authStore";
+import { useSignInStore } from "../../src/store/signInStore";
 import { createCredentials, saveCredentials } from "../../src/store/credentials";
 import { createFakeAdapters } from "./adapters";
 import { createSession } from "./api/auth";
@@ -23,7 +23,7 @@ export async function restartApp(adapters) {
 }
 
 export function getSession() {
-  return useAuthStore.getState().session;
+  return useSignInStore.getState().session;
 }
 
 /** Waits for the control to be enabled, then presses it. */

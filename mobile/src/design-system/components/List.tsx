@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../tokens";
-import { useRefreshControl } from "../useRefreshControl";
+import { usePullToRefresh } from "../usePullToRefresh";
 import { FadeInView } from "./FadeInView";
 
 interface ListProps<Item> {
@@ -30,7 +30,7 @@ export function List<Item>({
   onRefresh,
   onEndReached,
 }: ListProps<Item>): ReactElement {
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const renderRow = useCallback(

@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { registerFooter } from "../toastStore";
 import { colors, spacing } from "../tokens";
-import { useRefreshControl } from "../useRefreshControl";
+import { usePullToRefresh } from "../usePullToRefresh";
 import { Gradient } from "./Gradient";
 
 /** Keeps an error line or a row of suggestions visible under the focused input. */
@@ -96,7 +96,7 @@ export function ScrollScreen({
   ...frameProps
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <ScreenFrame {...frameProps}>

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import type { PhotoFileStore } from "../../device/photos";
 import { isWriteOf } from "../../offline/writeDefinition";
-import type { AccountSession } from "../../store/authStore";
+import type { AccountSession } from "../../store/signInStore";
 import { useDevice } from "../useDevice";
 import { useSession } from "../useSession";
 import { getDraftPhotos } from "./draftPhotos";

@@ -21,7 +21,7 @@ import { useDraft } from "../useDraft";
 import { useFieldScroll } from "../useFieldScroll";
 import { useQueuedWrites } from "../useQueuedWrites";
 import { useSession } from "../useSession";
-import { useUpdateProfile } from "./useUpdateProfile";
+import { useEnqueueProfileUpdate } from "./useEnqueueProfileUpdate";
 import { updateProfileWrite } from "./writes";
 
 const draftSchema = profileValuesSchema.partial();
@@ -50,7 +50,7 @@ export function useProfileStepForm({
   keepsDraft,
 }: ProfileStepFormOptions): ProfileStepForm {
   const { queue } = useSession();
-  const updateProfile = useUpdateProfile();
+  const updateProfile = useEnqueueProfileUpdate();
   const fieldScroll = useFieldScroll<ProfileFieldName>();
   const { draft, saveDraft } = useDraft(`profileStep:${step}`, draftSchema);
   const refusedWrites = useQueuedWrites(

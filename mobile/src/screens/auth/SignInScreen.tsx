@@ -22,7 +22,7 @@ import {
 import { useRequestCode } from "../../hooks/auth/useSignInCode";
 import { useFieldScroll } from "../../hooks/useFieldScroll";
 import type { ScreenProps } from "../../navigation/types";
-import { useAuthStore } from "../../store/authStore";
+import { useSignInStore } from "../../store/signInStore";
 
 const formSchema = z.object({
   identifier: z.string().trim().min(1),
@@ -31,7 +31,7 @@ const formSchema = z.object({
 
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useTranslation();
-  const endReason = useAuthStore((state) => state.endReason);
+  const endReason = useSignInStore((state) => state.endReason);
   const codeRequest = useRequestCode((pendingSignIn) => navigation.navigate("Code", pendingSignIn));
   const isShortWindow = useIsShortWindow();
   const { scrollRef, recordFieldOffset, scrollToFields } = useFieldScroll<"identifier">();

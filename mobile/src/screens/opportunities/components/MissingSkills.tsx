@@ -20,7 +20,7 @@ import {
 } from "../../../design-system";
 import { useCatalogLabels } from "../../../hooks/catalog/useCatalogLabels";
 import { useProfile } from "../../../hooks/profile/useProfile";
-import { useUpdateProfile } from "../../../hooks/profile/useUpdateProfile";
+import { useEnqueueProfileUpdate } from "../../../hooks/profile/useEnqueueProfileUpdate";
 import { updateProfileWrite } from "../../../hooks/profile/writes";
 import { useQueuedWrites } from "../../../hooks/useQueuedWrites";
 import { useIsReadOnly } from "../../../hooks/user/useCurrentUser";
@@ -30,7 +30,7 @@ function AddSkillAction({ skill, label }: { skill: string; label: string }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile } = useProfile();
-  const updateProfile = useUpdateProfile();
+  const updateProfile = useEnqueueProfileUpdate();
   const isReadOnly = useIsReadOnly();
   const queuedWrite = useQueuedWrites(updateProfileWrite).at(-1);
 

@@ -22,10 +22,10 @@ export interface AccountSession {
 
 export type SessionEndReason = "expired" | "erased";
 
-interface AuthState {
+interface SignInState {
   session: AccountSession | null;
   /** Set when the server ended the last session. */
   endReason: SessionEndReason | null;
 }
 
-export const useAuthStore = create<AuthState>(() => ({ session: null, endReason: null }));
+export const useSignInStore = create<SignInState>(() => ({ session: null, endReason: null }));

@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from "react-native";
 import { colors } from "./tokens";
 
 /** The indicator shows only for the user's own pull, not for background refetches. */
-export function useRefreshControl(
+export function usePullToRefresh(
   onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const [isRefreshing, setIsRefreshing] = useState(false);
