@@ -42,7 +42,7 @@ export const questionnaires: typeof english = {
     score: "Score : {{score}} sur 100",
     supportSuggestion: "Un conseiller peut vous écouter et vous aider à avancer.",
     helpline: "Besoin de parler maintenant ?",
-    callHelpline: "Appeler la ligne d’écoute au {{number}} (depuis le Cameroun)",
+    callHelpline: "Appeler le {{number}} (au Cameroun)",
     trendTitle: "Votre évolution",
     trendPoint: "{{day}} : {{score}}",
     firstResult: "C’est votre premier résultat. La prochaine fois, vous verrez ce qui a changé.",
