@@ -36,12 +36,17 @@ export function StateMessage({
           {message}
         </Text>
       </Column>
-      {action && <Button isCompact label={action.label} onPress={action.onPress} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button isCompact label={action.label} onPress={action.onPress} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
-  compact: { paddingVertical: spacing.sm },
+  container: { paddingHorizontal: spacing.md, paddingTop: 56, paddingBottom: spacing.xl },
+  compact: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  action: { minWidth: 168, maxWidth: "100%" },
 });
