@@ -4,10 +4,18 @@ import { colors, sizes, spacing, typography } from "../tokens";
 import { Field, inputStyles, type FieldProps } from "./Field";
 import { Icon, type IconName } from "./Icon";
 
+const WRAPPING_PROPS: TextInputProps = {
+  multiline: true,
+  submitBehavior: "blurAndSubmit",
+  returnKeyType: "done",
+};
+
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For a value without line breaks that can be long: the input grows instead of scrolling sideways. */
+  isWrapping?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +28,7 @@ export function TextField({
   icon,
   leading,
   trailing,
+  isWrapping = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -42,6 +51,7 @@ export function TextField({
           cursorColor={colors.accent}
           keyboardAppearance="dark"
           {...inputProps}
+          {...(isWrapping && WRAPPING_PROPS)}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -50,7 +60,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            isWrapping && styles.wrapping,
+          ]}
         />
         {trailing}
       </View>
@@ -71,5 +85,7 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  // iOS aligns a multiline input to its top, so the padding centres the first line.
+  wrapping: { lineHeight: 22, paddingTop: 15, paddingBottom: 15 },
   multiline: { minHeight: 122, lineHeight: 22, textAlignVertical: "top" },
 });

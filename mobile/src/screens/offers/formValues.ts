@@ -75,7 +75,7 @@ function addMissingScheme(url: string): string {
   return url === "" || isEmailAddress || /^https?:/i.test(url) ? url : `https://${url}`;
 }
 
-/** Text copied from a PDF or a message has line breaks, which a single-line input hides. */
+/** Text copied from a PDF or a message can have line breaks. */
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, " ").trim();
 }

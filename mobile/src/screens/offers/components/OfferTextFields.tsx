@@ -44,6 +44,7 @@ function CountedTextField({
       value={value}
       onChangeText={onChange}
       multiline={isMultiline}
+      isWrapping={!isMultiline}
       counter={characterCount > 0 ? `${characterCount} / ${maxLength}` : undefined}
       error={characterCount > maxLength ? t("offers.form.tooLong", { maxLength }) : error}
     />

@@ -13,9 +13,13 @@ import {
   IconLabel,
   Notice,
   spacing,
+  Text,
 } from "../../../design-system";
 import { useSession } from "../../../hooks/useSession";
 import { BeneficiaryFacts } from "./BeneficiaryFacts";
+
+/** The header can truncate a longer name, so the card repeats it in full. */
+const MAX_HEADER_NAME_LENGTH = 24;
 
 interface BeneficiarySummaryProps {
   request: Schemas["RequestDetail"];
@@ -41,6 +45,9 @@ export function BeneficiarySummary({
 
   return (
     <Card style={styles.card}>
+      {beneficiary.fullName && beneficiary.fullName.length > MAX_HEADER_NAME_LENGTH ? (
+        <Text variant="bodyMedium">{beneficiary.fullName}</Text>
+      ) : null}
       <BeneficiaryFacts request={request} beneficiary={beneficiary} />
       {role === "coordinator" && (
         <>
