@@ -25,7 +25,7 @@ export const common = {
   readOnlyShortAction: "View or cancel",
   offline: {
     title: "You are offline",
-    message: "This page will load as soon as the network is back.",
+    message: "This page will load when the network is back.",
     notice: "You are offline.",
     noticeWithTime: "You are offline. Last updated {{time}}.",
   },

@@ -27,7 +27,7 @@ export const common: typeof english = {
   readOnlyShortAction: "Voir ou annuler",
   offline: {
     title: "Vous êtes hors ligne",
-    message: "Cette page s’affichera dès le retour du réseau.",
+    message: "Cette page s’affichera dès que le réseau sera de retour.",
     notice: "Pas de réseau.",
     noticeWithTime: "Pas de réseau. Mis à jour {{time}}.",
   },
