@@ -39,7 +39,7 @@ const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
 const config: ExpoConfig = {
   name: "Sanaga",
   slug: "sanaga",
-  version: "1.0.0",
+  version: "1.0.1",
   platforms: ["android", "ios"],
   orientation: "portrait",
   userInterfaceStyle: "dark",
